@@ -1,0 +1,70 @@
+// What a change to an event means, and how it reads.
+import { dayOf, formatInstant, timeOf, ZONE_LABEL } from './dates';
+import type { EventField } from './events';
+import { formatCount } from './fields';
+import type { FieldChange, FieldValue } from './notices';
+
+const isTime = (field: EventField): boolean =>
+  field === 'startAt' || field === 'endAt';
+
+/** Whether someone travelling to the event has to know. */
+export function movesEvent({ field, from, to }: FieldChange): boolean {
+  if (field === 'latitude' || field === 'longitude') {
+    // Filling in or clearing the map point leaves the venue where it was.
+    return from !== null && to !== null;
+  }
+  return isTime(field) || ['venue', 'city', 'state'].includes(field);
+}
+
+export const isImportant = (change: FieldChange): boolean =>
+  movesEvent(change) || (change.field === 'status' && change.to === 'open');
+
+function quote(label: string, change: FieldChange): string {
+  const { field, from, to, reverted } = change;
+  const show = (value: FieldValue): string => {
+    if (isTime(field)) {
+      return formatInstant(String(value));
+    }
+    return typeof value === 'number' ? formatCount(value) : String(value);
+  };
+  const zone = isTime(field) ? ` (${ZONE_LABEL})` : '';
+  if (reverted) {
+    return `${label}: voltou a ser ${show(to)}${zone}; desconsidere ${show(from)}`;
+  }
+  const sameDay = isTime(field) && dayOf(String(from)) === dayOf(String(to));
+  const next = sameDay ? timeOf(String(to)) : show(to);
+  return `${label}: ${show(from)} → ${next}${zone}`;
+}
+
+const mapPoint = ({ reverted }: FieldChange): string =>
+  reverted ? 'Ponto no mapa voltou ao anterior' : 'Ponto no mapa atualizado';
+
+// In reading order: a tray shows only the first lines.
+const WORDING: Record<EventField, (change: FieldChange) => string> = {
+  startAt: (change) => quote('Início', change),
+  endAt: (change) => quote('Término', change),
+  venue: (change) => quote('Local', change),
+  city: (change) => quote('Cidade', change),
+  state: (change) => quote('UF', change),
+  latitude: mapPoint,
+  longitude: mapPoint,
+  status: ({ to, reverted }) =>
+    `Inscrições ${to === 'open' ? 'abertas' : 'encerradas'}${reverted ? ' novamente' : ''}`,
+  title: (change) => quote('Título', change),
+  capacity: (change) => quote('Vagas', change),
+  requiresApproval: ({ to, reverted }) => {
+    if (reverted) {
+      return `Inscrição voltou a ${to ? 'exigir' : 'dispensar'} aprovação`;
+    }
+    return `Inscrição ${to ? 'agora exige' : 'não exige mais'} aprovação`;
+  },
+  description: ({ reverted }) =>
+    reverted ? 'Descrição voltou à versão anterior' : 'Descrição atualizada',
+};
+
+export function describeChanges(changes: FieldChange[]): string {
+  const lines = Object.entries(WORDING).flatMap(([field, word]) =>
+    changes.filter((change) => change.field === field).map(word)
+  );
+  return [...new Set(lines)].join('\n');
+}

@@ -1,0 +1,153 @@
+import * as z from 'zod';
+
+import { EVENT_FIELDS } from './events';
+import { pageOf } from './http';
+import { typedTime } from './typed';
+
+export const NOTICE_RETENTION_DAYS = 90;
+export const MAIL_FALLBACK_MINUTES = 10;
+export const MAX_IDS_PER_REQUEST = 500;
+
+export const SWITCHES = [
+  'newEvents',
+  'eventUpdates',
+  'reservations',
+  'news',
+  'reminders',
+] as const;
+export type SwitchName = (typeof SWITCHES)[number];
+
+const noticeSubject = z.object({
+  eventId: z.string().optional(),
+  registrationId: z.string().optional(),
+  reservationId: z.string().optional(),
+  newsId: z.string().optional(),
+  ticketId: z.string().optional(),
+});
+export type NoticeSubject = z.output<typeof noticeSubject>;
+
+export interface NoticeKind {
+  /** The switch that lets it through; null for always. */
+  switch: SwitchName | null;
+  /** The record that a tap opens. */
+  opens: keyof NoticeSubject | null;
+  /** Also obeys "only my events" and the event's mute. */
+  followsEvent?: true;
+}
+
+/** Every notice type. A domain adds its own here and nowhere else. */
+export const NOTICE_KINDS = {
+  event_created: { switch: 'newEvents', opens: 'eventId' },
+  event_updated: {
+    switch: 'eventUpdates',
+    opens: 'eventId',
+    followsEvent: true,
+  },
+  event_cancelled: {
+    switch: 'eventUpdates',
+    opens: 'eventId',
+    followsEvent: true,
+  },
+  registration_status: { switch: 'eventUpdates', opens: 'eventId' },
+  reservation_status: { switch: 'reservations', opens: 'reservationId' },
+  news_published: { switch: 'news', opens: 'newsId' },
+  ticket_replied: { switch: null, opens: 'ticketId' },
+  test: { switch: null, opens: null },
+} satisfies Record<string, NoticeKind>;
+export type NoticeType = keyof typeof NOTICE_KINDS;
+export const NOTICE_TYPES = Object.keys(NOTICE_KINDS) as NoticeType[];
+
+export const kindOf = (type: NoticeType): NoticeKind => NOTICE_KINDS[type];
+
+const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+export type FieldValue = z.output<typeof fieldValue>;
+
+const fieldChange = z.object({
+  field: z.enum(EVENT_FIELDS),
+  from: fieldValue,
+  to: fieldValue,
+  /** The field is back at its old value; `from` is what it had become. */
+  reverted: z.literal(true).optional(),
+});
+export type FieldChange = z.output<typeof fieldChange>;
+
+export const notice = noticeSubject.extend({
+  /** A decimal number that grows with each notice about the same record. */
+  id: z.string(),
+  type: z.enum(NOTICE_TYPES),
+  title: z.string(),
+  body: z.string(),
+  important: z.boolean(),
+  /** False for silent notices and during the member's quiet hours. */
+  sound: z.boolean(),
+  createdAt: z.string(),
+  readAt: z.string().optional(),
+  changes: z.array(fieldChange).optional(),
+  replaces: z.array(z.string()).optional(),
+});
+export type Notice = z.output<typeof notice>;
+
+export const inboxPage = pageOf(notice).extend({ unreadCount: z.int() });
+export type InboxPage = z.output<typeof inboxPage>;
+
+export const noticeIds = z.array(z.string().max(64)).max(MAX_IDS_PER_REQUEST);
+
+export const readInput = z
+  .object({
+    ids: noticeIds.optional(),
+    /** Marks every notice up to this one, so a newer one stays unread. */
+    through: z.string().max(64).optional(),
+  })
+  .refine((input) => input.ids ?? input.through, {
+    path: ['ids'],
+    error: 'Informe as notificações lidas.',
+  });
+export type ReadInput = z.output<typeof readInput>;
+
+export const unreadSummary = inboxPage.pick({ unreadCount: true });
+
+const storedPrefs = z.object({
+  newEvents: z.boolean(),
+  eventUpdates: z.boolean(),
+  reservations: z.boolean(),
+  news: z.boolean(),
+  reminders: z.boolean(),
+  onlyMyEvents: z.boolean(),
+  emailFallback: z.boolean(),
+  quietHours: z.boolean(),
+  quietStart: z.string(),
+  quietEnd: z.string(),
+  /** Belongs to this sign-in; the rest is shared by all devices. */
+  pushToken: z
+    .string()
+    .regex(/^[ -~]{1,200}$/)
+    .nullable(),
+});
+
+export const notificationPrefs = storedPrefs.extend({
+  mutedEventIds: z.array(z.string()),
+});
+export type NotificationPrefs = z.output<typeof notificationPrefs>;
+
+export const prefsPatch = storedPrefs
+  .extend({ quietStart: typedTime, quietEnd: typedTime })
+  .partial();
+export type PrefsPatch = z.output<typeof prefsPatch>;
+
+export const noticePreview = z.object({
+  notice: notice
+    .pick({ type: true, title: true, body: true, important: true })
+    .nullable(),
+  recipients: z.int(),
+});
+export type NoticePreview = z.output<typeof noticePreview>;
+
+export const noticeReport = notice
+  .pick({ id: true, type: true, title: true, body: true, createdAt: true })
+  .extend({
+    addressed: z.int(),
+    received: z.int(),
+    read: z.int(),
+    emailed: z.int(),
+  });
+export type NoticeReport = z.output<typeof noticeReport>;
