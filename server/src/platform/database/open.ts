@@ -1,0 +1,35 @@
+import { mkdirSync } from 'node:fs';
+
+import { sql } from 'kysely';
+
+import type { Config } from '../config';
+import { errorCode, OperatorError } from '../errors';
+import type { Logger } from '../log';
+
+import type { Engine } from './engine';
+
+// Each driver is loaded only when used, to keep the other out of memory.
+export async function openEngine(config: Config, log: Logger): Promise<Engine> {
+  try {
+    mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+    const engine = config.DATABASE_URL
+      ? (await import('./postgres')).openPostgres(config.DATABASE_URL, log)
+      : (await import('./sqlite')).openSqlite(config.DATA_DIR);
+    await sql`select 1`.execute(engine.db);
+    return engine;
+  } catch (error) {
+    const setting = config.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+    const reason = (error as Error).message || errorCode(error);
+    throw new OperatorError(`cannot open the database (${setting}): ${reason}`);
+  }
+}
+
+/** Whether the database is down, full or busy, rather than misused. */
+export const isOutage = (error: unknown): boolean =>
+  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|(08|53|57|58)\w{3}$)/.test(
+    errorCode(error)
+  ) ||
+  // node-postgres gives these no code.
+  /^(Connection terminated|Client has encountered|timeout exceeded|Query read timeout)/.test(
+    (error as Error).message
+  );

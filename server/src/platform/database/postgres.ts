@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+
+import type { Logger } from '../log';
+
+import type { Engine, PeerListener } from './engine';
+
+const CHANNEL = 'agenda_signals';
+const WRITE_LOCK = 20_270_106;
+const RELISTEN_MS = 500;
+const PROBE_MS = 15_000;
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Keeps a LISTEN connection up until the returned function is called. */
+async function keepListening(
+  options: pg.ClientConfig,
+  listener: PeerListener,
+  log: Logger
+): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let timer: NodeJS.Timeout | undefined;
+  let stopped = false;
+
+  const listen = async (): Promise<void> => {
+    const attempt = new pg.Client({ ...options, query_timeout: PROBE_MS });
+    client = attempt;
+    attempt.on('error', (err) => log.warn({ err }, 'signal link lost'));
+    attempt.on('notification', ({ payload = '' }) =>
+      listener.onMessage(payload)
+    );
+    attempt.once('end', () => {
+      clearTimeout(timer);
+      if (!stopped) {
+        timer = setTimeout(relisten, RELISTEN_MS);
+      }
+    });
+    const hangUp = (): void => void attempt.connection.stream.destroy();
+    try {
+      await attempt.connect();
+      await attempt.query(`listen ${CHANNEL}`);
+    } catch (error) {
+      hangUp();
+      throw error;
+    }
+    // A link that dies silently would otherwise look idle for ever.
+    timer = setInterval(
+      () => void attempt.query('select').catch(hangUp),
+      PROBE_MS
+    );
+  };
+  const relisten = (): void => {
+    listen().then(listener.onReconnect, (err: unknown) =>
+      log.debug({ err }, 'signal link still down')
+    );
+  };
+
+  await listen();
+  return async () => {
+    stopped = true;
+    clearTimeout(timer);
+    await client.end();
+  };
+}
+
+export function openPostgres(connectionString: string, log: Logger): Engine {
+  const options: pg.ClientConfig = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    query_timeout: 60_000,
+    // A frozen instance must not keep the write lock from the others.
+    idle_in_transaction_session_timeout: 30_000,
+  };
+  const pool = new pg.Pool(options);
+  // The failing query reports the error; unheard, it would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) =>
+    client.on('error', (err) => log.warn({ err }, 'database connection lost'))
+  );
+  const db: Engine['db'] = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+  });
+  const sender = randomUUID();
+  let stopListening: (() => Promise<void>) | undefined;
+
+  return {
+    name: 'postgres',
+    db,
+    beginWrite: `begin isolation level read committed; select pg_advisory_xact_lock(${WRITE_LOCK})`,
+    integers: (values) => sql`(select unnest(${values}::integer[]) as value)`,
+    texts: (values) => sql`(select unnest(${values}::text[]) as value)`,
+    async tellPeers(transaction, message) {
+      await sql`select pg_notify(${CHANNEL}, ${sender + message})`.execute(
+        transaction
+      );
+    },
+    async join({ onMessage, onReconnect }) {
+      const fromPeers = (payload: string): void => {
+        if (!payload.startsWith(sender)) {
+          onMessage(payload.slice(sender.length));
+        }
+      };
+      stopListening = await keepListening(
+        options,
+        { onMessage: fromPeers, onReconnect },
+        log
+      );
+    },
+    scrub: () => undefined,
+    async close() {
+      await stopListening?.();
+      await db.destroy();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { Generated } from 'kysely';
+
+import type { AccountTables } from '../../accounts/tables';
+import type { EventTables } from '../../events/tables';
+import type { FileTables } from '../../files/tables';
+import type { NotificationTables } from '../../notifications/tables';
+import type { Sealed } from '../cipher';
+import type { Mail } from '../mail/transport';
+
+export interface Tables
+  extends AccountTables, EventTables, FileTables, NotificationTables {
+  meta: {
+    version: number;
+    keyCheck: string;
+    /** Changes with every write to events or registrations. */
+    eventsRevision: Generated<string>;
+  };
+  outbox: {
+    id: Generated<number>;
+    userId: number;
+    mail: Sealed<Mail>;
+    dueAt: string;
+    expiresAt: string;
+  };
+  replies: {
+    userId: number;
+    key: string;
+    requestHash: string;
+    body: Sealed<unknown>;
+    expiresAt: string;
+  };
+}

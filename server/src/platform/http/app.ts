@@ -1,0 +1,138 @@
+import { readFileSync } from 'node:fs';
+import { createSecureContext } from 'node:tls';
+
+import { problemsOf } from '@agenda/contract';
+import etag from '@fastify/etag';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyRequest, LogController } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { ZodType } from 'zod';
+
+import { version } from '../../../../package.json';
+import { type Config, publicUrl } from '../config';
+import { invalid, OperatorError, Refusal } from '../errors';
+import type { Service } from '../service';
+
+import type { Api } from './api';
+import { genericRefusal, sendRefusal } from './refusals';
+
+const MAX_BODY_BYTES = 256 * 1024;
+const WRITES_PER_MINUTE = { member: 600, staff: 20_000 };
+
+function readCertificate(config: Config): object | undefined {
+  if (!config.TLS_CERT_FILE || !config.TLS_KEY_FILE) {
+    return undefined;
+  }
+  try {
+    const cert = readFileSync(config.TLS_CERT_FILE);
+    const key = readFileSync(config.TLS_KEY_FILE);
+    createSecureContext({ cert, key });
+    return { https: { cert, key } };
+  } catch (error) {
+    throw new OperatorError(
+      `cannot use TLS_CERT_FILE and TLS_KEY_FILE: ${(error as Error).message}`
+    );
+  }
+}
+
+function acceptEmptyJson(api: Api): void {
+  const parse = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body ? parse(request, body, done) : done(null, undefined)
+  );
+}
+
+function protectTransport(api: Api, config: Config): void {
+  const proxied = config.TRUSTED_PROXY.length > 0;
+  const headers = {
+    // Keeps private answers out of the phone's and the browser's HTTP caches.
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    ...(publicUrl(config).startsWith('https:') && {
+      'strict-transport-security': 'max-age=31536000',
+    }),
+  };
+  api.addHook('onRequest', (request, reply, done) => {
+    reply.headers(headers);
+    const plain =
+      proxied && request.protocol !== 'https' && request.url !== '/health';
+    done(plain ? new Refusal(403, 'Use uma conexão HTTPS.') : undefined);
+  });
+}
+
+async function limitWrites(api: Api): Promise<void> {
+  api.addHook('onRoute', (route) => {
+    if (
+      !/GET|HEAD/.test(String(route.method)) &&
+      route.config?.access !== 'public'
+    ) {
+      route.config = { rateLimit: {}, ...route.config };
+    }
+  });
+  await api.register(rateLimit, {
+    global: false,
+    hook: 'preParsing',
+    timeWindow: 60_000,
+    keyGenerator: ({ viewer }) => viewer.userId,
+    max: ({ viewer }: FastifyRequest) =>
+      WRITES_PER_MINUTE[viewer.isStaff ? 'staff' : 'member'],
+  });
+}
+
+/** The HTTP service with its shared behaviour, and no domain's routes yet. */
+export async function createApi(service: Service): Promise<Api> {
+  const { config } = service;
+  const api = Fastify({
+    ...readCertificate(config),
+    loggerInstance: service.log as Api['log'],
+    // Addresses carry link secrets.
+    logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 120_000,
+    trustProxy: config.TRUSTED_PROXY.length ? config.TRUSTED_PROXY : false,
+    return503OnClosing: false,
+    frameworkErrors: sendRefusal,
+  }) as unknown as Api;
+
+  api.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
+    const parsed = schema.safeParse(input);
+    return parsed.success
+      ? { value: parsed.data }
+      : { error: invalid(problemsOf(parsed.error)) };
+  });
+  api.setSerializerCompiler(() => (body) => JSON.stringify(body));
+  api.setErrorHandler(sendRefusal);
+  api.setNotFoundHandler(() => Promise.reject(genericRefusal(404)));
+  api.removeContentTypeParser('text/plain');
+  acceptEmptyJson(api);
+  protectTransport(api, config);
+  await limitWrites(api);
+  await api.register(etag);
+  await api.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Agenda Legislativa', version },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
+      security: [{ session: [] }],
+    },
+  });
+  return api;
+}
+
+export function serviceRoutes(api: Api, service: Service): void {
+  const config = { access: 'public' } as const;
+  api.get('/openapi.json', { config }, async () => api.swagger());
+  api.get('/health', { config }, async () => {
+    await sql`select version from meta`.execute(service.read().db);
+    return { status: 'ok' };
+  });
+}

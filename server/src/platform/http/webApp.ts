@@ -1,0 +1,32 @@
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+
+import { type Api, PUBLIC_PAGE } from './api';
+
+/** Serves the app's web build, which may talk to this server alone. */
+export async function serveWebApp(api: Api, root: string): Promise<void> {
+  api.addHook(
+    'onRoute',
+    (route) => void Object.assign(route, structuredClone(PUBLIC_PAGE))
+  );
+  await api.register(helmet, {
+    hsts: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  await api.register(staticFiles, {
+    root,
+    prefix: '/app',
+    redirect: true,
+    preCompressed: true,
+  });
+  api.get('/', (_request, reply) => reply.redirect('/app/'));
+}
