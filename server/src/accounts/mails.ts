@@ -1,0 +1,54 @@
+import { queueMail } from '../platform/mail/outbox';
+import type { Work } from '../platform/service';
+
+import { countAttempt, hasRoom } from './attempts';
+import { issueLink } from './links';
+
+const IGNORE = 'Se não foi você que pediu, ignore esta mensagem.';
+
+const LINK_MAILS = {
+  confirm: {
+    subject: 'Confirme o seu e-mail',
+    lead: 'Confirme este endereço para receber por e-mail as mudanças urgentes dos seus eventos. O link vale por 7 dias:',
+  },
+  reset: {
+    subject: 'Defina uma nova senha',
+    lead: 'Abra o link para escolher uma nova senha. Ele vale por 1 hora e encerra as sessões abertas da sua conta:',
+  },
+  'change-email': {
+    subject: 'Confirme o seu novo e-mail',
+    lead: 'Abra o link para passar a entrar com este endereço. Ele vale por 24 horas:',
+  },
+};
+
+/** Past the recipient's limit it sends nothing, and tells no one so. */
+export async function mailLink(
+  work: Work,
+  userId: number,
+  purpose: keyof typeof LINK_MAILS,
+  to: string
+): Promise<void> {
+  if (!(await hasRoom(work, 'mailsPerRecipient', to))) {
+    return;
+  }
+  await countAttempt(work, 'mailsPerRecipient', to);
+  const link = await issueLink(work, { userId, purpose, payload: to });
+  const { subject, lead } = LINK_MAILS[purpose];
+  await queueMail(work, userId, {
+    to,
+    subject: `Agenda Legislativa: ${subject}`,
+    text: `${lead}\n\n${link}\n\n${IGNORE}`,
+  });
+}
+
+export const mailEmailChanged = (
+  work: Work,
+  userId: number,
+  oldAddress: string,
+  newAddress: string
+): Promise<void> =>
+  queueMail(work, userId, {
+    to: oldAddress,
+    subject: 'Agenda Legislativa: O e-mail da sua conta mudou',
+    text: `A sua conta agora entra com ${newAddress}.\n\nSe não foi você que fez a troca, avise imediatamente: ${work.service.config.ASSOCIATION_NAME}.`,
+  });

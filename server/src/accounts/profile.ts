@@ -1,0 +1,68 @@
+import {
+  CONSENT_REQUIRED,
+  type Profile,
+  type ProfileInput,
+  type QueueItem,
+} from '@agenda/contract';
+
+import { removeFile, requireOwnFile } from '../files/store';
+import { createPrefs } from '../notifications/prefs';
+import { invalid } from '../platform/errors';
+import type { Scope, Work } from '../platform/service';
+
+import { loadUser, updateUser, type User } from './users';
+
+/** The privacy notice's date. Change it whenever the notice's terms change. */
+export const CONSENT_VERSION = '2027-01-06';
+
+const NO_DETAILS = { name: '', role: null, state: null, office: '', phone: '' };
+
+export const presentProfile = ({ cipher }: Scope, user: User): Profile => ({
+  id: user.subject,
+  email: cipher.open(user.email),
+  emailConfirmed: user.emailConfirmed === 1,
+  ...(user.details ? cipher.open(user.details) : NO_DETAILS),
+  photoFileId: user.photoFileId,
+  isStaff: user.isStaff === 1,
+  consentAt: user.consentAt,
+  consentVersion: user.consentVersion,
+  createdAt: user.createdAt,
+});
+
+/** The little that staff see of whoever asks them for something. */
+export function presentRequester(
+  { cipher }: Scope,
+  details: User['details']
+): QueueItem['member'] {
+  if (!details) {
+    return null;
+  }
+  const { name, office, state } = cipher.open(details);
+  return { name, office, state };
+}
+
+export async function saveProfile(
+  work: Work,
+  userId: number,
+  input: ProfileInput
+): Promise<Profile> {
+  const user = await loadUser(work, userId);
+  const { consent, photoFileId = user.photoFileId, ...details } = input;
+  if (!user.consentAt) {
+    if (!consent) {
+      throw invalid({ consent: CONSENT_REQUIRED });
+    }
+    await createPrefs(work, userId);
+  }
+  if (photoFileId !== user.photoFileId) {
+    await requireOwnFile(work, userId, photoFileId, 'photoFileId');
+    await removeFile(work, user.photoFileId);
+  }
+  const saved = await updateUser(work, userId, {
+    details: work.cipher.seal(details),
+    photoFileId,
+    consentAt: user.consentAt ?? work.now,
+    consentVersion: user.consentVersion ?? CONSENT_VERSION,
+  });
+  return presentProfile(work, saved);
+}
