@@ -1,0 +1,63 @@
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
+
+import { email } from '@agenda/contract';
+import { Command } from 'commander';
+
+import { version } from '../../package.json';
+
+import { inviteStaff, revokeStaff } from './accounts/staff';
+import { readConfig, requireSafeExposure } from './platform/config';
+import { OperatorError } from './platform/errors';
+import { openService, type Work } from './platform/service';
+import { exitOnError, say, serve } from './run';
+
+async function forAccount<Result>(
+  typed: string,
+  job: (work: Work, address: string) => Promise<Result>
+): Promise<Result> {
+  const address = email.safeParse(typed).data;
+  if (!address) {
+    throw new OperatorError(
+      `${JSON.stringify(typed)} is not an e-mail address`
+    );
+  }
+  const service = await openService(readConfig(process.env));
+  return service.write((work) => job(work, address)).finally(service.close);
+}
+
+const program = new Command('agenda-legislativa')
+  .description('Settings come from the environment; see docs/operating.md.')
+  .version(version);
+
+program
+  .command('serve')
+  .description('run the service')
+  .action(async () => {
+    const config = readConfig(process.env);
+    requireSafeExposure(config);
+    await serve(config, fileURLToPath(new URL('web', import.meta.url)));
+  });
+
+const staff = program.command('staff').description('manage staff accounts');
+
+staff
+  .command('invite <email>')
+  .description(
+    "print a single-use link that sets the account's password and makes it staff"
+  )
+  .action(async (address: string) =>
+    say(await forAccount(address, inviteStaff))
+  );
+
+staff
+  .command('revoke <email>')
+  .description('take the staff flag from an account')
+  .action(async (address: string) => {
+    await forAccount(address, revokeStaff);
+    say(`${address} is no longer staff.`);
+  });
+
+// Data, keys and backups are for the service's user alone.
+process.umask(0o077);
+await program.parseAsync().catch(exitOnError);

@@ -1,0 +1,24 @@
+import type { EventContent, RegistrationStatus } from '@agenda/contract';
+import type { Generated } from 'kysely';
+
+import type { Flag } from '../platform/database/queries';
+
+export interface EventTables {
+  events: Omit<EventContent, 'requiresApproval'> & {
+    id: string;
+    requiresApproval: Flag;
+    registeredCount: Generated<number>;
+    version: Generated<number>;
+    updatedAt: string;
+  };
+  registrations: {
+    id: string;
+    eventId: string;
+    /** Null once the account is deleted. */
+    userId: number | null;
+    /** 1 for a member's first registration for the event, and so on. */
+    attempt: number;
+    status: RegistrationStatus;
+    createdAt: string;
+  };
+}

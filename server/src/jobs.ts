@@ -1,0 +1,92 @@
+// Timed work. Each job acts on what is due inside a write, so it happens once
+// however many instances run, and catches up after the service was down.
+import { endSessions } from './accounts/sessions';
+import { lapseRegistrations } from './events/registrations';
+import { removeAbandonedFiles } from './files/store';
+import { removeExpiredNotices } from './notifications/inbox';
+import { fallbackMail } from './notifications/mailFallback';
+import { deliverMail } from './platform/mail/courier';
+import { outboxMail } from './platform/mail/outbox';
+import { openTransport } from './platform/mail/transport';
+import type { Service, Work } from './platform/service';
+
+const TICK_MS = 5000;
+const TIDY_EVERY_MS = 10 * 60_000;
+
+async function removeExpired(work: Work): Promise<void> {
+  for (const table of ['links', 'attempts', 'outbox', 'replies'] as const) {
+    await work.db
+      .deleteFrom(table)
+      .where('expiresAt', '<=', work.now)
+      .execute();
+  }
+  await endSessions(work, 'expiresAt', '<=', work.now);
+  await removeExpiredNotices(work);
+  await removeAbandonedFiles(work);
+}
+
+export interface Jobs {
+  /** Runs everything that is due, and resolves when it is done. */
+  runDue(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function startJobs(service: Service): Promise<Jobs> {
+  const transport = openTransport(service.config);
+  const stopping = new AbortController();
+  let tidiedAt = 0;
+
+  /** Runs never overlap, and calls made during one share the next. */
+  function serially(
+    name: string,
+    job: () => Promise<void>
+  ): () => Promise<void> {
+    let last = Promise.resolve();
+    let waiting = false;
+    return () => {
+      if (!waiting) {
+        waiting = true;
+        last = last
+          .then(() => {
+            waiting = false;
+            return stopping.signal.aborted ? undefined : job();
+          })
+          .catch((err: unknown) =>
+            service.log.error({ err }, `${name} failed`)
+          );
+      }
+      return last;
+    };
+  }
+
+  const settle = serially('timed jobs', () =>
+    service.write(async (work) => {
+      await lapseRegistrations(work);
+      const now = Date.parse(work.now);
+      if (now - tidiedAt >= TIDY_EVERY_MS) {
+        tidiedAt = now;
+        await removeExpired(work);
+      }
+    })
+  );
+  const sendMail = serially('mail delivery', () =>
+    deliverMail(service, transport, [fallbackMail, outboxMail], stopping.signal)
+  );
+  const runDue = async (): Promise<void> => {
+    await settle();
+    await sendMail();
+  };
+
+  await settle();
+  service.wakeups.on('mail', sendMail);
+  const timer = setInterval(runDue, TICK_MS);
+  return {
+    runDue,
+    async stop() {
+      clearInterval(timer);
+      stopping.abort();
+      await runDue();
+      transport.close();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { EventEmitter } from 'node:events';
+
+import type { Service } from '../../platform/service';
+import type { Signal } from '../signals';
+
+import type { Connection } from './connection';
+
+const MAX_SOCKETS_PER_MEMBER = 20;
+const NONE: Connection[] = [];
+
+/** The signed-in sockets of this instance, by member. */
+export class Listeners extends EventEmitter<{ signal: [Signal] }> {
+  readonly #byMember = new Map<number, Connection[]>();
+
+  has(userId: number): boolean {
+    return this.#byMember.has(userId);
+  }
+
+  of(userId: number): Connection[] {
+    return this.#byMember.get(userId) ?? NONE;
+  }
+
+  members(): Iterable<number> {
+    return this.#byMember.keys();
+  }
+
+  add(connection: Connection): void {
+    const sockets = this.of(connection.userId).concat(connection);
+    if (sockets.length > MAX_SOCKETS_PER_MEMBER) {
+      sockets.shift()?.terminate();
+    }
+    this.#byMember.set(connection.userId, sockets);
+  }
+
+  remove(connection: Connection): void {
+    const rest = this.of(connection.userId).filter(
+      (other) => other !== connection
+    );
+    if (rest.length) {
+      this.#byMember.set(connection.userId, rest);
+    } else {
+      this.#byMember.delete(connection.userId);
+    }
+  }
+}
+
+const byService = new WeakMap<Service, Listeners>();
+
+export function listenersOf(service: Service): Listeners {
+  const listeners = byService.get(service) ?? new Listeners();
+  byService.set(service, listeners);
+  return listeners;
+}

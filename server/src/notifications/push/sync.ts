@@ -1,0 +1,192 @@
+// The database side of the sockets, done for many at a time: signing in,
+// recording acknowledgements and sending what a device has not confirmed.
+import { CLOSE_CODES, timeOf } from '@agenda/contract';
+import { sql } from 'kysely';
+
+import { groupBy } from '../../platform/batch';
+import { idList, parseIdList } from '../../platform/database/queries';
+import type { Work } from '../../platform/service';
+import { presentNotice } from '../present';
+import { markExposed, markReceived, noticesOfMembers } from '../recipients';
+import { asFlag, isQuietAt, isUnread, stillWanted } from '../rules';
+
+import { type Connection, encodeFrame } from './connection';
+import { listenersOf } from './listeners';
+
+interface Greeting {
+  kind: 'greeting';
+  connection: Connection;
+  tokenHash: string;
+}
+interface Ack {
+  kind: 'ack';
+  connection: Connection;
+  noticeId: number;
+}
+interface Resync {
+  kind: 'resync';
+  connection: Connection;
+  sinceId?: number;
+}
+export type SocketTask = Greeting | Ack | Resync;
+
+const READY = encodeFrame({ type: 'ready' });
+const CAUGHT_UP = encodeFrame({ type: 'caught_up' });
+const INBOX_CHANGED = encodeFrame({ type: 'inbox_changed' });
+
+async function recordAcks(work: Work, acks: Ack[]): Promise<void> {
+  for (const [noticeId, group] of groupBy(acks, (ack) => ack.noticeId)) {
+    const sessionIds = group.map(({ connection }) => connection.sessionId);
+    await sql`
+      insert into receipts ("noticeId", "sessionId", "userId")
+      select ${noticeId}, id, "userId" from sessions
+      where id in ${work.service.engine.integers(sessionIds)}
+      on conflict do nothing`.execute(work.db);
+    await markReceived(
+      work,
+      noticeId,
+      group.map(({ connection }) => connection.userId)
+    );
+  }
+  work.afterCommit(() =>
+    acks.forEach(({ connection, noticeId }) => connection.forget(noticeId))
+  );
+}
+
+/** Closes each socket whose sign-in is gone or has no push token. */
+async function checkSessions(
+  work: Work,
+  tasks: (Greeting | Resync)[]
+): Promise<void> {
+  const hashes = tasks.flatMap((task) =>
+    task.kind === 'greeting' ? task.tokenHash : []
+  );
+  const ids = tasks.map(({ connection }) => connection.sessionId);
+  const sessions = await work.db
+    .selectFrom('sessions')
+    .select(['id', 'userId', 'tokenHash', 'pushToken', 'expiresAt'])
+    .where((eb) =>
+      eb('id', 'in', work.service.engine.integers(ids)).or(
+        'tokenHash',
+        'in',
+        work.service.engine.texts(hashes)
+      )
+    )
+    .execute();
+  const byKey = new Map<string | number, (typeof sessions)[number]>();
+  for (const session of sessions.filter(
+    ({ expiresAt }) => expiresAt > work.now
+  )) {
+    byKey.set(session.id, session).set(session.tokenHash, session);
+  }
+  for (const task of tasks) {
+    const { connection } = task;
+    const session = byKey.get(
+      task.kind === 'greeting' ? task.tokenHash : connection.sessionId
+    );
+    if (!session?.pushToken) {
+      connection.close(
+        session ? CLOSE_CODES.noPushToken : CLOSE_CODES.signedOut
+      );
+    } else if (task.kind === 'greeting' && connection.isOpen) {
+      connection.userId = session.userId;
+      connection.sessionId = session.id;
+      listenersOf(work.service).add(connection);
+    }
+  }
+}
+
+async function sendBacklog(
+  work: Work,
+  connections: Connection[],
+  sinceId: number
+): Promise<void> {
+  const bySession = groupBy(connections, ({ sessionId }) => sessionId);
+  const { integers } = work.service.engine;
+  const groups = await noticesOfMembers(work.db)
+    .crossJoin('sessions')
+    .selectAll('notices')
+    .select([
+      'mine',
+      'exposed',
+      asFlag(isQuietAt(timeOf(work.now))).as('quiet'),
+      idList('sessions.id').as('sessionIds'),
+    ])
+    .where(
+      'prefs.userId',
+      'in',
+      integers(connections.map(({ userId }) => userId))
+    )
+    .whereRef('sessions.userId', '=', 'prefs.userId')
+    .where('notices.id', '>=', sinceId)
+    .where(isUnread)
+    .where(stillWanted)
+    .where(
+      sql<boolean>`not exists (select 1 from receipts
+        where receipts."noticeId" = notices.id
+        and receipts."userId" = sessions."userId"
+        and receipts."sessionId" = sessions.id)`
+    )
+    .groupBy(['notices.id', 'mine', 'exposed', 'quiet'])
+    .orderBy('notices.id')
+    .execute();
+  for (const group of groups) {
+    const targets = parseIdList(group.sessionIds).flatMap(
+      (id) => bySession.get(id) ?? []
+    );
+    if (!group.exposed) {
+      await markExposed(
+        work,
+        [group.id],
+        targets.map(({ userId }) => userId)
+      );
+    }
+    work.afterCommit(() => {
+      const frame = encodeFrame(presentNotice(group, group, work.now));
+      targets.forEach((connection) => connection.sendNotice(group.id, frame));
+    });
+  }
+}
+
+export async function runSocketTasks(
+  work: Work,
+  tasks: SocketTask[]
+): Promise<void> {
+  // First, so that what a device has just confirmed is not sent to it again.
+  await recordAcks(
+    work,
+    tasks.filter((task) => task.kind === 'ack')
+  );
+  const syncs = tasks.filter((task) => task.kind !== 'ack');
+  if (!syncs.length) {
+    return;
+  }
+  await checkSessions(work, syncs);
+  const live = syncs.filter(({ connection }) => connection.isOpen);
+  const greeted = live.filter((task) => task.kind === 'greeting');
+  const sinceIds = live.map(
+    (task) => (task.kind === 'resync' && task.sinceId) || 0
+  );
+  work.afterCommit(() => {
+    for (const { connection } of greeted) {
+      connection.ready = true;
+      connection.sendFrame(READY);
+    }
+  });
+  if (live.length) {
+    await sendBacklog(
+      work,
+      live.map(({ connection }) => connection),
+      Math.min(...sinceIds)
+    );
+  }
+  work.afterCommit(() => {
+    for (const task of live) {
+      if (task.kind === 'greeting') {
+        task.connection.sendFrame(CAUGHT_UP);
+      } else if (!task.sinceId) {
+        task.connection.sendFrame(INBOX_CHANGED);
+      }
+    }
+  });
+}

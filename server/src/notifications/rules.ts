@@ -1,0 +1,50 @@
+// Preferences as SQL, applied alike when a notice is addressed and when it is
+// delivered. Each expects `prefs` in the query.
+import { kindOf, NOTICE_TYPES, type NoticeType } from '@agenda/contract';
+import { type Expression, type RawBuilder, sql } from 'kysely';
+
+type Condition = RawBuilder<boolean>;
+
+export function wantsType(
+  type: NoticeType,
+  isMine: Expression<boolean>,
+  hasMuted: Expression<boolean>
+): Condition {
+  const kind = kindOf(type);
+  const switchedOn: Condition = kind.switch
+    ? sql`${sql.ref(`prefs.${kind.switch}`)} = 1`
+    : sql`true`;
+  return kind.followsEvent
+    ? sql`(${switchedOn} and (prefs."onlyMyEvents" = 0 or ${isMine}) and not ${hasMuted})`
+    : switchedOn;
+}
+
+const subjectIsMuted: Condition = sql`exists (
+  select 1 from mutes
+  where mutes."userId" = prefs."userId" and mutes."eventId" = notices."subjectId")`;
+
+/** Also expects `notices` and `recipients`, as do the two after it. */
+export const stillWanted: Condition = sql`case notices.type ${sql.join(
+  NOTICE_TYPES.map(
+    (type) =>
+      sql`when ${sql.lit(type)} then ${wantsType(type, sql`recipients.mine = 1`, subjectIsMuted)}`
+  ),
+  sql` `
+)} end`;
+
+export const isUnread: Condition = sql`(notices.superseded = 0 and recipients."readAt" is null)`;
+
+/** A switch turned off holds back what the member has not yet been shown. */
+export const isInInbox: Condition = sql`(recipients."readAt" is not null or
+  (notices.superseded = 0 and (recipients.exposed = 1 or ${stillWanted})))`;
+
+/** `time` is Brasília's, as HH:mm. */
+export const isQuietAt = (
+  time: string
+): Condition => sql`(prefs."quietHours" = 1 and
+  case when prefs."quietStart" < prefs."quietEnd"
+    then prefs."quietStart" <= ${time} and ${time} < prefs."quietEnd"
+    else prefs."quietStart" <= ${time} or ${time} < prefs."quietEnd" end)`;
+
+export const asFlag = (condition: Expression<boolean>): RawBuilder<number> =>
+  sql`case when ${condition} then 1 else 0 end`;

@@ -1,0 +1,134 @@
+// Speaks to a server as the app does. Shared with the app's own tests.
+import { createHash, randomBytes } from 'node:crypto';
+
+import axios from 'axios';
+
+export const PASSWORD = 'senha bem comprida';
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const http = axios.create({
+  validateStatus: null,
+  maxRedirects: 0,
+  proxy: false,
+});
+
+export function clientOf(url, token?) {
+  const send =
+    (method) =>
+    async (path, data?, headers = {}) => {
+      const response = await http.request({
+        method,
+        url: url + path,
+        data,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(data === undefined && { 'content-type': false }),
+          ...headers,
+        },
+      });
+      return {
+        status: response.status,
+        body: response.data,
+        headers: response.headers,
+      };
+    };
+  return {
+    token,
+    send: (method, ...rest) => send(method)(...rest),
+    get: (path, headers?) => send('GET')(path, undefined, headers),
+    post: send('POST'),
+    put: send('PUT'),
+    patch: send('PATCH'),
+    delete: send('DELETE'),
+  };
+}
+
+/** The body of a request that has to succeed. */
+export async function ok(request) {
+  const { status, body } = await request;
+  if (status >= 300) {
+    throw new Error(`${status} ${JSON.stringify(body)}`);
+  }
+  return body;
+}
+
+export const items = async (client, path) => (await ok(client.get(path))).items;
+
+/** Opens a hosted page and submits its form, as a browser would. */
+export async function submitPage(address, fields) {
+  const page = await http.get(address);
+  const [, _csrf] = /name="_csrf" value="([^"]+)"/.exec(page.data) ?? [];
+  if (!_csrf) {
+    return page;
+  }
+  return http.post(
+    address,
+    new URLSearchParams({ _csrf, ...fields }).toString(),
+    {
+      headers: { cookie: page.headers['set-cookie'][0].split(';')[0] },
+    }
+  );
+}
+
+export function signInRequest(url, page = 'sign-in') {
+  const verifier = randomBytes(32).toString('base64url');
+  const query = new URLSearchParams({
+    redirect_uri: 'agendalegislativa://auth',
+    code_challenge: createHash('sha256').update(verifier).digest('base64url'),
+  });
+  return { verifier, address: `${url}/auth/${page}?${query}` };
+}
+
+export const codeIn = (response) =>
+  new URL(response.headers.location).searchParams.get('code');
+
+export async function signInThroughPage(
+  url,
+  email,
+  page = 'sign-in',
+  password = PASSWORD
+) {
+  const { verifier, address } = signInRequest(url, page);
+  const code = codeIn(await submitPage(address, { email, password }));
+  const grant = await ok(
+    clientOf(url).post('/auth/token', { code, codeVerifier: verifier })
+  );
+  return { ...clientOf(url, grant.token), email };
+}
+
+export const linkIn = (mail) => /https?:\S+token=\S+/.exec(mail)[0];
+
+export const PROFILE = {
+  name: 'Maria da Conceição D’Ávila',
+  role: 'representative',
+  state: 'AC',
+  office: 'ALEAC',
+  phone: '(68) 99912-3456',
+  consent: true,
+};
+
+export const eventAt = (start, fields = {}) => ({
+  title: 'Fórum das Assembleias',
+  description: 'Debate sobre o pacto federativo.',
+  startAt: new Date(start).toISOString(),
+  endAt: new Date(start + 8 * HOUR).toISOString(),
+  venue: 'Plenário 2',
+  city: 'Brasília',
+  state: 'DF',
+  capacity: 100,
+  status: 'open',
+  ...fields,
+});
+
+export async function editEvent(staff, { id }, fields) {
+  const { version } = await ok(staff.get(`/events/${id}`));
+  return ok(staff.patch(`/staff/events/${id}`, { version, ...fields }));
+}
+
+export const register = (member, event) =>
+  member.post(`/events/${event.id}/registrations`);
+
+export const setPrefs = (member, prefs) =>
+  ok(member.patch('/me/notification-prefs', prefs));
