@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { EVENT_FIELDS } from './events';
-import { pageOf } from './http';
+import { recordId } from './fields';
+import { pageOf, pageQuery } from './http';
 import { typedTime } from './typed';
 
 export const NOTICE_RETENTION_DAYS = 90;
@@ -86,6 +87,12 @@ export const notice = noticeSubject.extend({
   replaces: z.array(z.string()).optional(),
 });
 export type Notice = z.output<typeof notice>;
+
+export const inboxQuery = pageQuery.extend({
+  /** Only the notices about this record. */
+  about: recordId.optional(),
+});
+export type InboxQuery = z.output<typeof inboxQuery>;
 
 export const inboxPage = pageOf(notice).extend({ unreadCount: z.int() });
 export type InboxPage = z.output<typeof inboxPage>;

@@ -1,8 +1,8 @@
 import {
   DAY_MS,
   type InboxPage,
+  type InboxQuery,
   NOTICE_RETENTION_DAYS,
-  type PageQuery,
   type ReadInput,
   shift,
   timeOf,
@@ -23,7 +23,16 @@ import { asFlag, isInInbox, isQuietAt, isUnread, stillWanted } from './rules';
 import { signalMembers } from './signals';
 
 const selectPage = prepared(
-  (db, by: { userId: number; before: number; limit: number; time: string }) =>
+  (
+    db,
+    by: {
+      userId: number;
+      before: number;
+      limit: number;
+      time: string;
+      about: string;
+    }
+  ) =>
     noticesOfMembers(db)
       .selectAll('notices')
       .select([
@@ -34,6 +43,7 @@ const selectPage = prepared(
       ])
       .where('prefs.userId', '=', by.userId)
       .where('notices.id', '<', by.before)
+      .where(sql<boolean>`${by.about} in ('', notices."subjectId")`)
       .where(isInInbox)
       .orderBy('notices.id', 'desc')
       .limit(by.limit)
@@ -68,7 +78,7 @@ async function unreadCountOf({ db }: Scope, userId: number): Promise<number> {
 async function loadInbox(
   scope: Scope,
   userId: number,
-  { cursor, limit }: PageQuery
+  { cursor, limit, about = '' }: InboxQuery
 ): Promise<{ inbox: InboxPage; unexposed: number[] }> {
   const { db, now } = scope;
   const rows = await selectPage(db, {
@@ -76,6 +86,7 @@ async function loadInbox(
     before: idBefore(cursor),
     limit: limit + 1,
     time: timeOf(now),
+    about,
   });
   const page = cutPage(rows, limit, ({ id }) => String(id));
   return {
@@ -91,7 +102,7 @@ async function loadInbox(
 export async function fetchInbox(
   service: Service,
   userId: number,
-  query: PageQuery
+  query: InboxQuery
 ): Promise<InboxPage> {
   const glance = await loadInbox(service.read(), userId, query);
   if (!glance.unexposed.length) {

@@ -1,7 +1,7 @@
 import {
   inboxPage,
+  inboxQuery,
   notificationPrefs,
-  pageQuery,
   prefsPatch,
   readInput,
   unreadSummary,
@@ -18,7 +18,7 @@ const TEST_NOTICES_PER_MINUTE = 10;
 export const notificationRoutes: Routes = (api, service) => {
   api.get(
     '/notifications',
-    { schema: { querystring: pageQuery, response: answers(inboxPage) } },
+    { schema: { querystring: inboxQuery, response: answers(inboxPage) } },
     ({ viewer, query }) => fetchInbox(service, viewer.userId, query)
   );
 
