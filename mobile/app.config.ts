@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'br.org.agendalegislativa';
+const MAPS_KEY = process.env.ANDROID_MAPS_KEY;
+const CRIMSON = '#D11149';
+
+const config: ExpoConfig = {
+  name: 'Agenda Legislativa',
+  slug: 'agenda-legislativa',
+  version: '0.1.0',
+  scheme: 'agendalegislativa',
+  icon: './assets/icon.png',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { CFBundleDevelopmentRegion: 'pt-BR' },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      backgroundColor: CRIMSON,
+    },
+    permissions: ['SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`
+    ),
+  },
+  web: { lang: 'pt-BR', favicon: './assets/icon.png', output: 'single' },
+  experiments: { baseUrl: '/app' },
+  extra: {
+    apiUrl: process.env.API_URL ?? 'http://127.0.0.1:3000',
+    hasAndroidMapsKey: Boolean(MAPS_KEY),
+  },
+  plugins: [
+    'expo-background-task',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-notifications', { icon: './assets/mark.png', color: CRIMSON }],
+    [
+      'expo-splash-screen',
+      { image: './assets/mark.png', backgroundColor: CRIMSON, imageWidth: 220 },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Usamos a galeria para você escolher uma foto.',
+        cameraPermission: 'Usamos a câmera para você tirar uma foto.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;
