@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DialogHost, dismissDialog } from '@components/Dialog';
+import { hideToast, ToastHost } from '@components/Toasts';
+import { layout, usePalette } from '@styles/theme';
+import { dark } from '@styles/tokens';
+
+import { RootStack } from './navigation/RootStack';
+import { navigator } from './navigation/routes';
+import { revokeEndedSessions } from './services/signIn';
+import { watchConnection } from './stores/connection';
+import { restoreSession, useSession } from './stores/session';
+
+function start(): () => void {
+  const revoke = (): void => void revokeEndedSessions().catch(() => undefined);
+  void restoreSession().then(revoke);
+  const stops = [
+    watchConnection(revoke),
+    useSession.subscribe(() => {
+      hideToast();
+      dismissDialog();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+export function App(): ReactElement {
+  const palette = usePalette();
+  useEffect(() => start(), []);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: palette === dark,
+      colors: {
+        primary: palette.accent,
+        notification: palette.accent,
+        background: palette.page,
+        card: palette.page,
+        text: palette.text,
+        border: palette.rule,
+      },
+    }),
+    [palette]
+  );
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <SafeAreaProvider>
+        <StatusBar style='auto' />
+        <NavigationContainer
+          ref={navigator}
+          theme={theme}
+          documentTitle={{ enabled: false }}
+        >
+          <RootStack />
+        </NavigationContainer>
+        <DialogHost />
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,96 @@
+// Writing: every action gets "Sem conexão", retry and refresh from here.
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { asFailure, type Failure, noConnection } from '@app/services/http';
+import { useConnection } from '@app/stores/connection';
+import { syncInbox } from '@app/stores/delivery';
+import { refreshEssentials, refreshVisible } from '@app/stores/freshness';
+import { useSession } from '@app/stores/session';
+import { showToast } from '@components/Toasts';
+
+/** Thrown by a step that the person backed out of. */
+export class Declined extends Error {}
+
+export interface Steps<Result> {
+  /** `key` stays the same for a retry, so a create happens once. */
+  perform(key: string): Promise<Result>;
+  onDone?(result: Result): void;
+  /** By default a refusal is left in `refusal`, for the screen to show. */
+  onRefused?(failure: Failure): void;
+  /** What the retry toast does, if not these same steps. */
+  retry?(): void;
+}
+
+export interface Action {
+  busy: boolean;
+  refusal: string | undefined;
+  run<Result>(steps: Steps<Result>): Promise<void>;
+}
+
+export const toastDone = (title: string): void =>
+  showToast({ look: 'done', title });
+
+export const toastRefusal = ({ message }: Failure): void =>
+  showToast({ look: 'failed', title: message });
+
+export function useAction(): Action {
+  const { t } = useTranslation();
+  const [busy, setBusy] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const attempt = useRef<{ running: boolean; key?: string }>({
+    running: false,
+  });
+
+  async function run<Result>(steps: Steps<Result>): Promise<void> {
+    const state = attempt.current;
+    const { token } = useSession.getState();
+    const sameAccount = (): boolean =>
+      !token || token === useSession.getState().token;
+    const catchUp = async (): Promise<void> => {
+      if (token && sameAccount()) {
+        void Promise.all([refreshEssentials(), syncInbox()]);
+        await refreshVisible();
+      }
+    };
+    if (state.running) {
+      return;
+    }
+    state.running = true;
+    setBusy(true);
+    setRefusal(undefined);
+    try {
+      if (!useConnection.getState().connected) {
+        throw noConnection();
+      }
+      const result = await steps.perform((state.key ??= randomUUID()));
+      state.key = undefined;
+      if (sameAccount()) {
+        steps.onDone?.(result);
+      }
+      await catchUp();
+    } catch (error) {
+      const failure = asFailure(error);
+      if (error instanceof Declined || !sameAccount()) {
+        return;
+      }
+      if (failure.isTemporary) {
+        const retry = {
+          label: t('common.retry'),
+          run: steps.retry ?? (() => void run(steps)),
+        };
+        showToast({ look: 'failed', title: failure.message, action: retry });
+      } else {
+        state.key = undefined;
+        (steps.onRefused ?? (() => setRefusal(failure.message)))(failure);
+        await catchUp();
+      }
+    } finally {
+      state.running = false;
+      setBusy(false);
+    }
+  }
+
+  return { busy, refusal, run };
+}

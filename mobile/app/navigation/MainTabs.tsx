@@ -1,0 +1,74 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCached } from '@app/hooks/useRemote';
+import { EventsScreen } from '@app/screens/events/EventsScreen';
+import { HomeScreen } from '@app/screens/home/HomeScreen';
+import { StaffScreen } from '@app/screens/staff/StaffScreen';
+import { myProfile } from '@app/services/account';
+import { Copy } from '@components/Copy';
+import { Icon } from '@components/Icon';
+
+import { WordmarkHeader } from './headers';
+import type { TabName } from './routes';
+
+const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
+const BAR_HEIGHT = 60;
+
+const TABS = [
+  ['Home', HomeScreen, 'home'],
+  ['Events', EventsScreen, 'people'],
+  ['Staff', StaffScreen, 'briefcase'],
+] as const;
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  const isStaff = useCached(myProfile)?.isStaff;
+  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        header: () => <WordmarkHeader />,
+        tabBarStyle: { height },
+        tabBarLabelPosition: 'below-icon',
+      }}
+    >
+      {TABS.filter(([name]) => isStaff || name !== 'Staff').map(
+        ([name, component, icon]) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{
+              title: t(`tabs.${name}`),
+              tabBarAccessibilityLabel: t(`tabs.${name}`),
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={focused ? icon : `${icon}-outline`}
+                  size={25}
+                  ink={focused ? 'accent' : 'secondary'}
+                />
+              ),
+              // Six labels have to fit 360 points whole.
+              tabBarLabel: ({ focused, children }) => (
+                <Copy
+                  kind='tag'
+                  ink={focused ? 'accent' : 'secondary'}
+                  allowFontScaling={false}
+                  style={styles.label}
+                >
+                  {children}
+                </Copy>
+              ),
+            }}
+          />
+        )
+      )}
+    </Tabs.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ label: { marginHorizontal: -5 } });

@@ -1,0 +1,98 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLiveUpdates } from '@app/hooks/useLiveUpdates';
+import { useCached } from '@app/hooks/useRemote';
+import { StartingScreen } from '@app/screens/welcome/StartingScreen';
+import { WelcomeScreen } from '@app/screens/welcome/WelcomeScreen';
+import { myProfile } from '@app/services/account';
+import { useSession } from '@app/stores/session';
+import { layout } from '@styles/theme';
+
+import { openDestination } from './destinations';
+import { StackHeader } from './headers';
+import { MainTabs } from './MainTabs';
+import type { Routes, ScreenProps } from './routes';
+import {
+  MEMBER_SCREENS,
+  ONBOARDING_SCREENS,
+  SETTINGS_SCREENS,
+  STAFF_SCREENS,
+} from './screens';
+
+const Stack = createStackNavigator<Routes>();
+const BARE = { headerShown: false };
+
+type Titled = Exclude<keyof Routes, 'Starting' | 'Welcome' | 'Tabs'>;
+type Screens = { [Name in Titled]?: ComponentType<ScreenProps<Name>> };
+
+/** Mounted after the navigator, so that the tap of a cold start finds it ready. */
+function LiveUpdates(): null {
+  useLiveUpdates(openDestination);
+  return null;
+}
+
+export function RootStack(): ReactElement {
+  const { t } = useTranslation();
+  const { status } = useSession();
+  const profile = useCached(myProfile);
+
+  const group = (screens: Screens, gradient = false): ReactElement => (
+    <Stack.Group
+      screenOptions={{
+        header: (props) => <StackHeader {...props} gradient={gradient} />,
+      }}
+    >
+      {(Object.keys(screens) as Titled[]).map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={screens[name] as ComponentType}
+          options={{ title: t(`screens.${name}`) }}
+        />
+      ))}
+    </Stack.Group>
+  );
+
+  function reachable(): ReactElement {
+    if (status === 'signedOut') {
+      return (
+        <Stack.Screen name='Welcome' component={WelcomeScreen} options={BARE} />
+      );
+    }
+    if (status !== 'signedIn' || !profile) {
+      return (
+        <Stack.Screen
+          name='Starting'
+          component={StartingScreen}
+          options={BARE}
+        />
+      );
+    }
+    if (!profile.consentAt) {
+      return group(ONBOARDING_SCREENS, true);
+    }
+    return (
+      <>
+        <Stack.Screen name='Tabs' component={MainTabs} options={BARE} />
+        {group(MEMBER_SCREENS)}
+        {group(SETTINGS_SCREENS, true)}
+        {profile.isStaff && group(STAFF_SCREENS)}
+      </>
+    );
+  }
+
+  // The key drops the last account's screens at once, with no transition.
+  return (
+    <>
+      <Stack.Navigator
+        key={status}
+        screenOptions={{ headerMode: 'screen', cardStyle: layout.fill }}
+      >
+        {reachable()}
+      </Stack.Navigator>
+      {status === 'signedIn' && profile?.consentAt ? <LiveUpdates /> : null}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { tray } from '@app/services/device/tray';
+import { askPermission, usePermission } from '@app/stores/delivery';
+import { Button } from '@components/Button';
+import { Callout } from '@components/Callout';
+
+/** Explains before the system asks. Settings also shows a refusal. */
+export function PermissionCard({
+  showDenied,
+}: {
+  showDenied?: boolean;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const { permission } = usePermission();
+  const { openSettings } = tray;
+  if (permission === 'undetermined') {
+    return (
+      <Callout
+        tone='info'
+        icon='notifications'
+        title={t('notifications.askTitle')}
+        text={t('notifications.askText')}
+      >
+        <Button label={t('notifications.ask')} onPress={askPermission} />
+      </Callout>
+    );
+  }
+  return permission === 'denied' && showDenied ? (
+    <Callout
+      tone='warning'
+      icon='notifications-off'
+      title={t('notifications.deniedTitle')}
+      text={t(
+        openSettings
+          ? 'notifications.deniedText'
+          : 'notifications.deniedInBrowser'
+      )}
+    >
+      {openSettings && (
+        <Button
+          kind='outline'
+          label={t('notifications.openSettings')}
+          onPress={openSettings}
+        />
+      )}
+    </Callout>
+  ) : null;
+}

@@ -1,0 +1,90 @@
+import {
+  dayOf,
+  type EventRecord,
+  type EventStanding,
+  formatCount,
+  standingOf,
+} from '@agenda/contract';
+import { t as translate } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useNow } from '@app/hooks/useNow';
+import { goTo } from '@app/navigation/routes';
+import { Card } from '@components/Card';
+import { Copy } from '@components/Copy';
+import { DateTile } from '@components/DateTile';
+import { IconLine } from '@components/Details';
+import { Tag } from '@components/Tag';
+import { periodText } from '@localization/phrases';
+import { layout } from '@styles/theme';
+import type { Tone } from '@styles/tokens';
+
+const STANDING_TONES: Record<EventStanding, Tone> = {
+  draft: 'neutral',
+  open: 'info',
+  soldOut: 'warning',
+  closed: 'neutral',
+  underWay: 'info',
+  finished: 'neutral',
+  cancelled: 'brand',
+};
+
+const REGISTRATION_TONES = {
+  pending: 'warning',
+  confirmed: 'success',
+  declined: 'brand',
+} as const;
+
+export function EventTags({ event }: { event: EventRecord }): ReactElement {
+  const { t } = useTranslation();
+  const standing = standingOf(event, useNow());
+  const mine = event.myRegistration?.status;
+  return (
+    <>
+      <Tag
+        tone={STANDING_TONES[standing]}
+        label={t(`events.standing.${standing}`)}
+      />
+      {mine && mine !== 'cancelled' && (
+        <Tag tone={REGISTRATION_TONES[mine]} label={t(`events.mine.${mine}`)} />
+      )}
+    </>
+  );
+}
+
+export const seatsText = (event: EventRecord): string =>
+  translate('events.seats', {
+    taken: formatCount(event.registeredCount),
+    capacity: formatCount(event.capacity),
+  });
+
+export function EventRow(props: {
+  item: EventRecord;
+  opens?: 'Event' | 'ManageEvent';
+}): ReactElement {
+  const { item, opens = 'Event' } = props;
+  const isOff = item.status === 'cancelled' || item.status === 'draft';
+  return (
+    <Card
+      onPress={() => goTo(opens, { id: item.id })}
+      lead={
+        <DateTile
+          day={dayOf(item.startAt)}
+          tone={isOff ? 'neutral' : 'brand'}
+        />
+      }
+    >
+      <Copy kind='section' numberOfLines={3}>
+        {item.title}
+      </Copy>
+      <IconLine icon='time-outline' text={periodText(item)} />
+      <IconLine icon='location-outline' text={`${item.city}/${item.state}`} />
+      <IconLine icon='people-outline' text={seatsText(item)} />
+      <View style={layout.wrap}>
+        <EventTags event={item} />
+      </View>
+    </Card>
+  );
+}

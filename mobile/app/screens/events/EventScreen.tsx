@@ -1,0 +1,111 @@
+import {
+  describeChanges,
+  type EventField,
+  type FieldChange,
+} from '@agenda/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRemoteRecord } from '@app/hooks/useRemote';
+import { useUnreadAbout } from '@app/hooks/useUnreadAbout';
+import type { ScreenProps } from '@app/navigation/routes';
+import { eventLists, oneEvent } from '@app/services/events';
+import { Callout } from '@components/Callout';
+import { Copy } from '@components/Copy';
+import { Heading, Section } from '@components/Details';
+import { PlaceCard } from '@components/PlaceCard';
+import { Tag } from '@components/Tag';
+import { periodText } from '@localization/phrases';
+
+import { RemotePage } from '../common/RemoteViews';
+
+import { EventTags, seatsText } from './EventParts';
+import { MuteSwitch } from './MuteSwitch';
+import { RegistrationButton } from './RegistrationButton';
+
+export function EventScreen({ route }: ScreenProps<'Event'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const remote = useRemoteRecord(id, oneEvent(id), Object.values(eventLists));
+  const updates = useUnreadAbout(id).filter(({ changes }) => changes);
+  // Newest first, so an earlier change of the same field gives way.
+  const changes = updates
+    .flatMap((notice): FieldChange[] => notice.changes ?? [])
+    .filter(
+      (change, index, all) =>
+        all.findIndex(({ field }) => field === change.field) === index
+    );
+  const flag = (...fields: EventField[]): ReactElement | null =>
+    changes.some(({ field }) => fields.includes(field)) ? (
+      <Tag tone='warning' label={t('events.changed')} />
+    ) : null;
+  return (
+    <RemotePage
+      remote={remote}
+      footer={(event) => <RegistrationButton event={event} />}
+    >
+      {(event) => (
+        <>
+          <Heading title={event.title}>
+            <EventTags event={event} />
+          </Heading>
+          {event.status === 'cancelled' ? (
+            <Callout
+              tone='brand'
+              title={t('events.cancelledTitle')}
+              text={t('events.cancelledText')}
+            />
+          ) : (
+            changes.length > 0 && (
+              <Callout
+                tone='warning'
+                title={t('events.whatChanged')}
+                text={describeChanges(changes)}
+              />
+            )
+          )}
+          <Section
+            icon='calendar-outline'
+            title={t('events.when')}
+            aside={flag('startAt', 'endAt')}
+          >
+            <Copy>{periodText(event)}</Copy>
+          </Section>
+          <Section
+            icon='location-outline'
+            title={t('events.where')}
+            aside={flag('venue', 'city', 'state', 'latitude', 'longitude')}
+          >
+            <PlaceCard
+              {...event}
+              address={event.venue}
+              city={`${event.city}/${event.state}`}
+            />
+          </Section>
+          <Section
+            icon='people-outline'
+            title={t('events.participants')}
+            aside={flag('capacity', 'requiresApproval', 'status')}
+          >
+            <Copy>{seatsText(event)}</Copy>
+            {event.requiresApproval && (
+              <Copy kind='meta' ink='secondary'>
+                {t('events.needsApproval')}
+              </Copy>
+            )}
+          </Section>
+          {event.description ? (
+            <Section
+              icon='document-text-outline'
+              title={t('events.description')}
+              aside={flag('description')}
+            >
+              <Copy selectable>{event.description}</Copy>
+            </Section>
+          ) : null}
+          {event.status !== 'cancelled' && <MuteSwitch event={event} />}
+        </>
+      )}
+    </RemotePage>
+  );
+}

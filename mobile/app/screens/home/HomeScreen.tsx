@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '@app/hooks/useNow';
+import { useCached, useRemoteList } from '@app/hooks/useRemote';
+import { goToTab } from '@app/navigation/routes';
+import { myProfile } from '@app/services/account';
+import { eventLists } from '@app/services/events';
+import { Heading } from '@components/Details';
+
+import { PermissionCard } from '../common/PermissionCard';
+import { RemotePage } from '../common/RemoteViews';
+import { EventRow } from '../events/EventParts';
+
+import { HomeSection } from './HomeSection';
+
+const SHOWN = 3;
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const events = useRemoteList(eventLists.mine);
+  return (
+    <RemotePage remote={{ ...events, data: useCached(myProfile) }}>
+      {({ name }) => (
+        <>
+          <Heading
+            title={t('home.greeting', { name: name.split(' ')[0] ?? name })}
+          />
+          <PermissionCard />
+          <HomeSection
+            icon='people-outline'
+            title={t('home.events')}
+            remote={events}
+            pick={(all) =>
+              all
+                .filter(
+                  ({ myRegistration, endAt }) =>
+                    myRegistration?.status === 'confirmed' && endAt > now
+                )
+                .slice(0, SHOWN)
+            }
+            Row={EventRow}
+            empty={t('home.noEvents')}
+            link={{
+              label: t('home.seeEvents'),
+              onPress: () => goToTab('Events'),
+            }}
+          />
+        </>
+      )}
+    </RemotePage>
+  );
+}

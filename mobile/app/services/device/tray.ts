@@ -1,0 +1,115 @@
+import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
+import { Linking, Platform } from 'react-native';
+
+import type { Destination, Tray, TrayEntry } from './trayTypes';
+
+// A channel's importance can never change, so each loudness has its own.
+const CHANNELS = {
+  important: { importance: Notifications.AndroidImportance.HIGH },
+  silent: { importance: Notifications.AndroidImportance.LOW, sound: null },
+};
+
+// In the foreground the app shows its own banner for a notice. Android cannot
+// sound without adding a second one.
+Notifications.setNotificationHandler({
+  async handleNotification({ request: { content } }) {
+    const isReminder = Boolean(content.data?.appointmentId);
+    return {
+      shouldShowBanner: isReminder,
+      shouldShowList: true,
+      shouldPlaySound:
+        isReminder || (Platform.OS === 'ios' && Boolean(content.sound)),
+      shouldSetBadge: false,
+    };
+  },
+});
+
+async function createChannels(): Promise<void> {
+  if (Platform.OS === 'android') {
+    for (const id of ['important', 'silent'] as const) {
+      const name = t(`notifications.channels.${id}`);
+      await Notifications.setNotificationChannelAsync(id, {
+        name,
+        ...CHANNELS[id],
+      });
+    }
+  }
+}
+
+async function post(entry: TrayEntry, at?: string): Promise<void> {
+  const { id, title, body, sound, destination } = entry;
+  const channelId = sound ? 'important' : 'silent';
+  const now = Platform.OS === 'android' ? { channelId } : null;
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound, data: { ...destination } },
+    trigger: at
+      ? {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: new Date(at),
+          channelId,
+        }
+      : now,
+  });
+}
+
+let lastTap = '';
+
+export const tray: Tray = {
+  async permission() {
+    await createChannels();
+    const { granted, canAskAgain, status } =
+      await Notifications.getPermissionsAsync();
+    if (granted) {
+      return 'granted';
+    }
+    // Android 13 reports "denied" until it has asked.
+    const unasked =
+      Platform.OS === 'android' ? canAskAgain : status === 'undetermined';
+    return unasked ? 'undetermined' : 'denied';
+  },
+  async askPermission() {
+    await createChannels();
+    await Notifications.requestPermissionsAsync();
+  },
+  openSettings: () => Linking.openSettings(),
+  show: (entry) => post(entry),
+  shownIds: async () =>
+    (await Notifications.getPresentedNotificationsAsync()).map(
+      ({ request }) => request.identifier
+    ),
+  dismiss: (id) => Notifications.dismissNotificationAsync(id),
+  async setBadge(count) {
+    await Notifications.setBadgeCountAsync(count);
+  },
+  async schedule(reminders) {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const reminder of reminders) {
+      await post(reminder, reminder.at);
+    }
+  },
+  onTap(handler) {
+    const report = (
+      response: Notifications.NotificationResponse | null
+    ): void => {
+      const { request, date } = response?.notification ?? {};
+      // A cold start's tap can come both as the last response and as an event.
+      if (request && lastTap !== request.identifier + date) {
+        lastTap = request.identifier + date;
+        Notifications.clearLastNotificationResponse();
+        handler(request.content.data as Destination);
+      }
+    };
+    report(Notifications.getLastNotificationResponse());
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(report);
+    return () => subscription.remove();
+  },
+  async clear() {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.setBadgeCountAsync(0);
+  },
+};

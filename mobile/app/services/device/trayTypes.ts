@@ -1,0 +1,38 @@
+import type { Instant, NoticeSubject } from '@agenda/contract';
+
+export type Permission = 'granted' | 'denied' | 'undetermined';
+
+/** What a tap opens: a record, an appointment, or else the inbox. */
+export interface Destination extends NoticeSubject {
+  appointmentId?: string;
+}
+
+export interface TrayEntry {
+  id: string;
+  title: string;
+  body: string;
+  sound: boolean;
+  destination: Destination;
+}
+
+export interface Reminder extends TrayEntry {
+  at: Instant;
+}
+
+/** The system's notification centre. */
+export interface Tray {
+  permission(): Promise<Permission>;
+  askPermission(): Promise<void>;
+  /** Missing where the app cannot open the system's settings. */
+  openSettings?(): Promise<void>;
+  show(entry: TrayEntry): Promise<void>;
+  shownIds(): Promise<string[]>;
+  dismiss(id: string): Promise<void>;
+  setBadge(count: number): Promise<void>;
+  /** Replaces whatever was scheduled. */
+  schedule(reminders: Reminder[]): Promise<void>;
+  /** Also reports, once, the tap that started the app. */
+  onTap(handler: (destination: Destination) => void): () => void;
+  /** Entries, reminders, the badge and a tap not yet handled. */
+  clear(): Promise<void>;
+}

@@ -1,0 +1,63 @@
+// Notices as the tray and the banner show them.
+import { type InboxPage, kindOf, type Notice } from '@agenda/contract';
+import { t } from 'i18next';
+
+import type { Destination, TrayEntry } from '../device/trayTypes';
+
+const MAX_SEPARATE_ENTRIES = 3;
+const SUMMARY_ID = 'summary';
+
+export function destinationOf(notice: Notice): Destination {
+  // A newer server may send a type that this version does not know.
+  const opens = kindOf(notice.type)?.opens;
+  return opens ? { [opens]: notice[opens] } : {};
+}
+
+const entryOf = (notice: Notice): TrayEntry => ({
+  id: notice.id,
+  title: notice.title,
+  body: notice.body,
+  sound: notice.sound,
+  destination: destinationOf(notice),
+});
+
+const urgency = ({ type, important }: Notice): number =>
+  Number(important) * (kindOf(type)?.followsEvent ? 2 : 1);
+
+/** Moves and cancellations lead, so that a summary cannot bury one. */
+const summaryOf = (notices: Notice[]): TrayEntry => ({
+  id: SUMMARY_ID,
+  title: t('inbox.summary', { count: notices.length }),
+  body: [...notices]
+    .sort((a, b) => urgency(b) - urgency(a))
+    .slice(0, MAX_SEPARATE_ENTRIES)
+    .map(({ title }) => title)
+    .join('\n'),
+  sound: notices.some(({ sound }) => sound),
+  destination: {},
+});
+
+export const trayEntries = (notices: Notice[]): TrayEntry[] =>
+  notices.length > MAX_SEPARATE_ENTRIES
+    ? [summaryOf(notices)]
+    : notices.map(entryOf);
+
+export const bannerOf = (notices: [Notice, ...Notice[]]): TrayEntry =>
+  notices.length > 1 ? summaryOf(notices) : entryOf(notices[0]);
+
+/** Whether a tray entry is for something since read, replaced or withdrawn. */
+export function isOutdated(
+  entryId: string,
+  { items, nextCursor, unreadCount }: InboxPage
+): boolean {
+  if (entryId === SUMMARY_ID) {
+    return unreadCount === 0;
+  }
+  if (!/^\d+$/.test(entryId)) {
+    return false;
+  }
+  const listed = items.find(({ id }) => id === entryId);
+  const beyondThisPage =
+    nextCursor !== null && Number(entryId) < Number(items.at(-1)?.id);
+  return listed ? Boolean(listed.readAt) : !beyondThisPage || unreadCount === 0;
+}

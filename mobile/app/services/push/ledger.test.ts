@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+
+import { admit, EMPTY_LEDGER } from './ledger';
+import { retryDelay } from './PushLink';
+
+const update = (id) => ({
+  id: String(id),
+  type: 'event_updated',
+  eventId: `event-${id % 2}`,
+  sound: true,
+  changes: [{ field: 'venue', from: 'A', to: `Sala ${id}` }],
+});
+
+test('however notices are repeated, grouped and reordered, none shows twice or after a newer one', () => {
+  const arrivals = fc.array(
+    fc.array(fc.integer({ min: 1, max: 12 }), { maxLength: 4 })
+  );
+  fc.assert(
+    fc.property(arrivals, (groups) => {
+      let ledger = EMPTY_LEDGER;
+      const shown = groups.flatMap((ids) => {
+        const result = admit(
+          JSON.parse(JSON.stringify(ledger)),
+          ids.map(update)
+        );
+        ledger = result.ledger;
+        return result.fresh.map(({ id }) => Number(id));
+      });
+      for (const parity of [0, 1]) {
+        const ofEvent = (ids) => ids.filter((id) => id % 2 === parity);
+        expect(ofEvent(shown)).toEqual(
+          [...new Set(ofEvent(shown))].sort((a, b) => a - b)
+        );
+        expect(Math.max(...ofEvent(shown))).toBe(
+          Math.max(...ofEvent(groups.flat()))
+        );
+      }
+    }),
+    { seed: 2027 }
+  );
+});
+
+test('a notice that arrives after the one that replaced it is not shown', () => {
+  const { ledger } = admit(EMPTY_LEDGER, [
+    { id: '9', type: 'event_cancelled', eventId: 'e', replaces: ['3'] },
+  ]);
+  expect(
+    admit(ledger, [{ id: '3', type: 'event_created', eventId: 'e' }]).fresh
+  ).toEqual([]);
+});
+
+test('reconnection backs off to half a minute, and phones do not return together', () => {
+  const delays = (failures) =>
+    Array.from({ length: 200 }, () => retryDelay(failures));
+  expect(Math.max(...delays(0))).toBeLessThanOrEqual(1000);
+  expect(Math.min(...delays(50))).toBeGreaterThan(1000);
+  expect(Math.max(...delays(50))).toBeLessThanOrEqual(30_000);
+  expect(new Set(delays(3)).size).toBeGreaterThan(100);
+});

@@ -1,0 +1,87 @@
+import type { SessionGrant } from '@agenda/contract';
+import {
+  CryptoDigestAlgorithm,
+  CryptoEncoding,
+  digestStringAsync,
+  randomUUID,
+} from 'expo-crypto';
+import {
+  maybeCompleteAuthSession,
+  openAuthSessionAsync,
+} from 'expo-web-browser';
+
+import { serverUrl, signInRedirect } from './device/address';
+import { readSecret, writeSecret } from './device/secrets';
+import { asFailure, request, send, withQuery } from './http';
+import { inTurn } from './inTurn';
+
+// On the web the sign-in popup ends on this app, and hands its address back.
+maybeCompleteAuthSession();
+
+export type SignInPage = 'sign-in' | 'sign-up';
+
+/** Resolves to undefined if the person closes the sheet. */
+export async function signInOnPage(
+  page: SignInPage
+): Promise<SessionGrant | undefined> {
+  // Otherwise the sheet would open on the browser's own error page.
+  await request({ url: '/health' });
+  const codeVerifier = randomUUID() + randomUUID();
+  const digest = await digestStringAsync(
+    CryptoDigestAlgorithm.SHA256,
+    codeVerifier,
+    {
+      encoding: CryptoEncoding.BASE64,
+    }
+  );
+  const address = withQuery(`${serverUrl()}/auth/${page}`, {
+    redirect_uri: signInRedirect(),
+    code_challenge: digest
+      .replace(/=/g, '')
+      .replace(/\+/g, '-')
+      .replace(/\//g, '_'),
+  });
+  const result = await openAuthSessionAsync(address, signInRedirect(), {
+    preferEphemeralSession: true,
+  });
+  if (result.type !== 'success') {
+    return undefined;
+  }
+  const code = new URL(result.url).searchParams.get('code');
+  return send<SessionGrant>('POST', '/auth/token', { code, codeVerifier });
+}
+
+const MAX_ENDED_SESSIONS = 20;
+const next = inTurn();
+
+const endedSessions = async (): Promise<string[]> =>
+  (await readSecret('endedSessions'))?.split(' ') ?? [];
+
+const storeEnded = (tokens: string[]): Promise<void> =>
+  writeSecret(
+    'endedSessions',
+    tokens.slice(-MAX_ENDED_SESSIONS).join(' ') || null
+  );
+
+/** Keeps the token only so that the server can be told, now or once online. */
+export const rememberEnded = (token: string): Promise<void> =>
+  next(async () => storeEnded([...(await endedSessions()), token]));
+
+export async function revokeEndedSessions(): Promise<void> {
+  for (const token of await next(endedSessions)) {
+    const headers = { Authorization: `Bearer ${token}`, 'Content-Type': false };
+    const told = await request({
+      method: 'POST',
+      url: '/auth/sign-out',
+      headers,
+    }).then(
+      () => true,
+      (error: unknown) => asFailure(error).status === 401
+    );
+    if (told) {
+      await next(async () =>
+        storeEnded((await endedSessions()).filter((other) => other !== token))
+      );
+    }
+  }
+}

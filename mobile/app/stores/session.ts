@@ -1,0 +1,90 @@
+import { create } from 'zustand';
+
+import { myProfile } from '@app/services/account';
+import { setBackgroundTask } from '@app/services/device/background';
+import { readSecret, writeSecret } from '@app/services/device/secrets';
+import { setCredentials } from '@app/services/http';
+import { inTurn } from '@app/services/inTurn';
+import { push } from '@app/services/push/localPush';
+import {
+  rememberEnded,
+  revokeEndedSessions,
+  signInOnPage,
+  type SignInPage,
+} from '@app/services/signIn';
+import { wipeVault } from '@app/services/vault';
+
+import { clearCache, remember, restoreCache } from './cache';
+import { clearPhotos } from './photos';
+
+interface SessionState {
+  /** `unreadable`: the secure store failed, which is not a sign-out. */
+  status: 'starting' | 'unreadable' | 'signedOut' | 'signedIn';
+  token?: string;
+  /** The server ended the last sign-in. */
+  expired?: boolean;
+}
+
+export const useSession = create<SessionState>(() => ({ status: 'starting' }));
+const next = inTurn();
+
+function enter(token: string): void {
+  setCredentials({ token, onRejected: () => void leave({ expired: true }) });
+  useSession.setState({ status: 'signedIn', token }, true);
+}
+
+async function wipeDevice(): Promise<void> {
+  // One step failing must not leave the others undone.
+  await Promise.allSettled([
+    writeSecret('session', null),
+    push.forget(),
+    setBackgroundTask(false),
+  ]);
+  await wipeVault();
+}
+
+/** Forgets the account on this device, without telling the server. */
+export function leave({ expired = false } = {}): Promise<void> {
+  setCredentials(undefined);
+  push.hangUp();
+  useSession.setState({ status: 'signedOut', expired }, true);
+  clearCache();
+  clearPhotos();
+  return next(wipeDevice);
+}
+
+export const restoreSession = (): Promise<void> =>
+  next(async () => {
+    if (useSession.getState().token) {
+      return;
+    }
+    const token = await readSecret('session').catch(() => undefined);
+    if (token) {
+      await restoreCache();
+      enter(token);
+    } else {
+      useSession.setState({
+        status: token === null ? 'signedOut' : 'unreadable',
+      });
+    }
+  });
+
+export async function signIn(page: SignInPage): Promise<void> {
+  const grant = await signInOnPage(page);
+  if (grant) {
+    await next(async () => {
+      // In case the app was killed halfway through the last sign-out.
+      await wipeDevice();
+      await writeSecret('session', grant.token);
+      remember(myProfile, grant.profile);
+      enter(grant.token);
+    });
+  }
+}
+
+/** Works offline too; the server is told as soon as it can be. */
+export async function signOut(): Promise<void> {
+  const { token } = useSession.getState();
+  await Promise.all([leave(), token && rememberEnded(token)]);
+  await revokeEndedSessions();
+}
