@@ -1,0 +1,190 @@
+// Drives the web build in Chromium. mobile/test/phone.tsx has the same verbs.
+import { existsSync, readFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { chromium } from 'playwright-core';
+
+import { PASSWORD } from '../../server/test/client';
+import { photo } from '../../server/test/photos';
+import { eventually } from '../stage';
+
+const ROLES = ['button', 'tab', 'link', 'checkbox', 'switch'];
+
+export function launchBrowser() {
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) =>
+      join(folder, name)
+    )
+  );
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM ?? onPath.find(existsSync),
+    args: ['--disable-quic', '--disable-background-networking'],
+  });
+}
+
+export async function openTab(
+  browser,
+  url,
+  { permission = 'granted', width = 390, ...options } = {}
+) {
+  const context = await browser.newContext({
+    viewport: { width, height: 800 },
+    locale: 'pt-BR',
+    ...options,
+  });
+  context.setDefaultTimeout(18_000);
+  const problems = [];
+  context.on('weberror', (error) => problems.push(error.error().stack));
+  context.on('request', (request) => {
+    if (
+      !/^(data|blob):/.test(request.url()) &&
+      new URL(request.url()).origin !== url
+    ) {
+      problems.push(`contacted ${request.url()}`);
+    }
+  });
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) {
+      problems.push(message.text());
+    }
+  });
+  // A browser with no network still has the app's own files, as a phone does.
+  let online = true;
+  await context.route(`${url}/app/**`, (route) => {
+    const file = new URL(route.request().url()).pathname.replace(
+      '/app/',
+      'dist/web/'
+    );
+    return online
+      ? route.fallback()
+      : route.fulfill({ path: file.replace(/\/$/, '/index.html') });
+  });
+  const page = await context.newPage();
+  page.on('websocket', (socket) => {
+    if (new URL(socket.url()).host !== new URL(url).host) {
+      problems.push(`contacted ${socket.url()}`);
+    }
+  });
+
+  const devtools = await browser.newBrowserCDPSession();
+  const { targetInfo } = await (
+    await context.newCDPSession(page)
+  ).send('Target.getTargetInfo');
+  const setPermission = (state) =>
+    devtools.send('Browser.setPermission', {
+      browserContextId: targetInfo.browserContextId,
+      permission: { name: 'notifications' },
+      setting: state === 'undetermined' ? 'prompt' : state,
+    });
+  await setPermission(permission);
+  await page.goto(url);
+
+  // Screens underneath stay in the page, hidden from readers.
+  const showing = (locator) =>
+    locator
+      .and(page.locator(':not([aria-hidden=true] *):not([inert] *)'))
+      .filter({ visible: true });
+  const control = (name) =>
+    showing(
+      ROLES.map((role) => page.getByRole(role, { name, exact: true })).reduce(
+        (a, b) => a.or(b)
+      )
+    ).first();
+  const field = (label) =>
+    showing(page.getByLabel(label, { exact: true })).first();
+  const text = (words) =>
+    showing(
+      page
+        .getByText(words, { exact: true })
+        .or(page.getByLabel(words, { exact: true }))
+    );
+
+  async function enter(button, email, password) {
+    const [popup] = await Promise.all([
+      page.waitForEvent('popup'),
+      control(button).click(),
+    ]);
+    await popup.getByLabel('E-mail').fill(email);
+    await popup.getByLabel('Senha').fill(password);
+    await Promise.all([
+      popup.waitForEvent('close'),
+      popup
+        .getByLabel('Senha')
+        .press('Enter')
+        .catch(() => undefined),
+    ]);
+  }
+
+  return {
+    page,
+    problems,
+    tap: (name) => control(name).click(),
+    isDisabled: (name) => control(name).isDisabled(),
+    fill: (label, value) => field(label).fill(value),
+    pick: (label, option) => field(label).selectOption({ label: option }),
+    valueOf: (label) => field(label).inputValue(),
+    see: (words) => text(words).first().waitFor(),
+    seeNo: (words) => text(words).first().waitFor({ state: 'detached' }),
+    seePhoto: () =>
+      page
+        .locator('img[src^="data:image/jpeg"]')
+        .first()
+        .waitFor({ state: 'attached' }),
+    signIn: (email, password = PASSWORD) => enter('Entrar', email, password),
+    signUp: (email) => enter('Criar conta', email, PASSWORD),
+    async choosePhoto(file?) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        control('Galeria').click(),
+      ]);
+      await chooser.setFiles(
+        file ?? {
+          name: 'foto.png',
+          mimeType: 'image/png',
+          buffer: await photo().png().toBuffer(),
+        }
+      );
+    },
+    async reopen(whileClosed?) {
+      await page.goto('about:blank');
+      await whileClosed?.();
+      await page.goto(`${url}/app/`);
+    },
+    async setOnline(value) {
+      online = value;
+      await context.setOffline(!value);
+    },
+    async answerPermission(answer, ask) {
+      await setPermission(answer);
+      await ask();
+    },
+    async allowInSettings() {
+      await setPermission('granted');
+      await eventually(async () =>
+        expect(await page.evaluate('Notification.permission')).toBe('granted')
+      );
+      await page.evaluate(
+        "document.dispatchEvent(new Event('visibilitychange'))"
+      );
+    },
+    badge: async () => Number(/\d+/.exec(await page.title()) ?? 0),
+    /** The app's own storage, apart from what stands for the keychain. */
+    stored: () =>
+      page.evaluate(
+        "Object.keys(localStorage).filter((key) => !key.startsWith('secret:')).map((key) => key + localStorage[key])"
+      ),
+    async shared(share) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        share(),
+      ]);
+      return readFileSync(await download.path(), 'utf8');
+    },
+    async linkOpenedBy(open) {
+      const [popup] = await Promise.all([page.waitForEvent('popup'), open()]);
+      await popup.waitForURL(/^http/);
+      return popup.url();
+    },
+    close: () => context.close(),
+  };
+}

@@ -1,0 +1,5 @@
+import { notificationJourneys } from '../journeys/notifications';
+
+import { journey } from './journey';
+
+notificationJourneys(journey);

@@ -1,0 +1,151 @@
+import { items, ok, register, setPrefs } from '../../server/test/client';
+import { eventually, memberOnPhone, seeAll, tapThrough } from '../stage';
+
+export function notificationJourneys(journey) {
+  journey(
+    'a move shows one banner, whose tap highlights the change and reads it',
+    async (stage) => {
+      const event = await stage.publish();
+      const { app, member } = await memberOnPhone(stage);
+      await ok(register(member, event));
+      await stage.edit(event, { venue: 'Sala 1' });
+      await app.see('Local: Plenário 2 → Sala 1');
+      await stage.edit(event, { venue: 'Auditório Nereu Ramos' });
+      await seeAll(
+        app,
+        'Local: Plenário 2 → Auditório Nereu Ramos',
+        'Avisos, 1 não lido'
+      );
+      await app.tap(/Toque para abrir/);
+      await seeAll(app, 'O que mudou', 'Alterado', 'Auditório Nereu Ramos');
+      await eventually(async () =>
+        expect((await ok(member.get('/notifications'))).unreadCount).toBe(0)
+      );
+      await app.see('O que mudou');
+
+      await tapThrough(app, 'Voltar', /Fórum das Assembleias/);
+      await app.see('Participantes');
+      await app.seeNo('O que mudou');
+      await stage.edit(event, { status: 'cancelled' });
+      await app.see(/^Ele não vai acontecer/);
+    }
+  );
+
+  journey(
+    'after time away, more than three notices are one summary, shown once',
+    async (stage) => {
+      const { app, member } = await memberOnPhone(stage);
+      await app.reopen(async () => {
+        for (const title of ['Um', 'Dois', 'Três', 'Quatro']) {
+          await stage.publish({ title });
+        }
+      });
+      await app.tap(/4 novos avisos/);
+      await seeAll(app, /^Hoje, /, 'Novo evento: Um', 'Novo evento: Quatro');
+      await app.reopen();
+      await app.see('Avisos, 4 não lidos');
+      await app.seeNo('4 novos avisos');
+
+      const [newest] = await items(member, '/notifications');
+      await ok(member.post('/notifications/read', { ids: [newest.id] }));
+      await tapThrough(app, 'Avisos, 3 não lidos', 'Marcar todos como lidos');
+      await app.seeNo('Não lido');
+      await eventually(async () => expect(await app.badge()).toBe(0));
+    }
+  );
+
+  journey(
+    'switches and mutes are stored, follow other devices and stop notices',
+    async (stage) => {
+      const event = await stage.publish();
+      const { app, member } = await memberOnPhone(stage);
+      const prefs = () => ok(member.get('/me/notification-prefs'));
+      await tapThrough(
+        app,
+        'Eventos',
+        /Fórum das Assembleias/,
+        'Silenciar este evento'
+      );
+      await tapThrough(
+        app,
+        'Voltar',
+        'Perfil',
+        'Notificações',
+        'Novos eventos'
+      );
+      await setPrefs(member, { quietHours: true });
+      await app.tap(stage.zoned('Das 22:00 às 07:00'));
+      await app.fill('Hora de término', '06:30');
+      await app.tap('Salvar');
+      await app.see(stage.zoned('Das 22:00 às 06:30'));
+      expect(await prefs()).toMatchObject({
+        newEvents: false,
+        quietEnd: '06:30',
+        mutedEventIds: [event.id],
+      });
+
+      await stage.publish({ title: 'Outro' });
+      await stage.edit(event, { venue: 'Sala 1' });
+      await app.tap('Enviar notificação de teste');
+      await app.see('Notificação de teste');
+      expect(await items(member, '/notifications')).toMatchObject([
+        { type: 'test' },
+      ]);
+    }
+  );
+
+  journey(
+    'permission is explained first; denied, lists still poll; granted later, pushes start',
+    async (stage) => {
+      const { app } = await memberOnPhone(stage, {
+        permission: 'undetermined',
+      });
+      const pushTokens = async () =>
+        (await stage.rows('sessions')).at(-1).pushToken;
+      await app.see('Saiba se um evento mudar');
+      await app.answerPermission('denied', () =>
+        app.tap('Ativar notificações')
+      );
+      await app.tap('Eventos');
+      await app.see('Nenhum evento disponível');
+      await stage.publish();
+      await seeAll(app, '0/100 inscritos', 'Avisos, 1 não lido');
+      await tapThrough(app, 'Perfil', 'Notificações');
+      await app.see('Notificações bloqueadas');
+      expect(await pushTokens()).toBeNull();
+
+      await app.allowInSettings();
+      await app.seeNo('Notificações bloqueadas');
+      await eventually(async () =>
+        expect(await pushTokens()).toMatch(/^local-/)
+      );
+    }
+  );
+
+  journey(
+    'signing out offline leaves nothing for the next account, and is told later',
+    async (stage) => {
+      const { app } = await memberOnPhone(stage, { name: 'Primeira Conta' });
+      await stage.publish();
+      await app.tap(/Toque para abrir/);
+      await stage.publish({ title: 'Outro' });
+      await tapThrough(app, 'Voltar', 'Avisos, 1 não lido', 'Voltar');
+      const sessions = (await stage.rows('sessions')).length;
+      await app.setOnline(false);
+      await tapThrough(app, 'Perfil', 'Sair', 'Sim, sair');
+      await app.see('Criar conta');
+      await eventually(async () =>
+        expect([await app.badge(), await app.stored()]).toEqual([0, []])
+      );
+
+      await app.setOnline(true);
+      await eventually(async () =>
+        expect(await stage.rows('sessions')).toHaveLength(sessions - 1)
+      );
+      await app.signIn((await stage.person({ name: 'Segunda Conta' })).email);
+      await app.see('Olá, Segunda');
+      await app.tap('Avisos');
+      await app.see('Nenhum aviso');
+    }
+  );
+}

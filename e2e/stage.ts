@@ -1,0 +1,102 @@
+// The scene of a journey: a real server, its staff, and the calls they make.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { clientOf, DAY, editEvent, eventAt, ok } from '../server/test/client';
+
+export const HOME_ZONE = 'America/Sao_Paulo';
+const BRASILIA = new Intl.DateTimeFormat('sv', { timeZone: HOME_ZONE });
+
+/** A time as a device in this zone shows it. */
+export const zoneLabeller = (zone) => (time) =>
+  zone === HOME_ZONE ? time : `${time} (horário de Brasília)`;
+
+/** The Brasília day that is `days` from today, as the API and as people write it. */
+export function dayIn(days) {
+  const iso = BRASILIA.format(Date.now() + days * DAY);
+  return { iso, typed: iso.split('-').reverse().join('/') };
+}
+
+export const nineOClockIn = (days) =>
+  Date.parse(`${dayIn(days).iso}T09:00:00-03:00`);
+
+export async function openStage(root) {
+  const server = spawn(
+    process.execPath,
+    ['--import=tsx', 'server/test/remote.ts'],
+    {
+      cwd: root,
+      stdio: ['pipe', 'pipe', 'inherit'],
+      env: { ...process.env, TEST_DATABASE_URL: '' },
+    }
+  );
+  const url = String((await once(server.stdout, 'data'))[0]);
+  const control = (name, body = {}) =>
+    ok(clientOf(url).post(`/test/${name}`, body));
+  async function person(details?) {
+    const { token, email } = await control('person', details);
+    return { ...clientOf(url, token), email };
+  }
+  const staff = await person({ isStaff: true, name: 'Carla Equipe' });
+  return {
+    url,
+    staff,
+    person,
+    publish: (fields?) =>
+      ok(staff.post('/staff/events', eventAt(nineOClockIn(10), fields))),
+    edit: (event, fields) => editEvent(staff, event, fields),
+    advance: (ms) => control('advance', { ms }),
+    mails: () => control('mails'),
+    rows: (table) => control('rows', { table }),
+    fault: (fault) => control('fault', fault),
+    async close() {
+      server.stdin.end();
+      await once(server, 'exit');
+    },
+  };
+}
+
+export async function eventually(check, timeout = 18_000) {
+  for (const deadline = Date.now() + timeout; ;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) {
+        throw error;
+      }
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+  }
+}
+
+export async function tapThrough(app, ...names) {
+  for (const name of names) {
+    await app.tap(name);
+  }
+}
+
+export async function seeAll(app, ...texts) {
+  for (const text of texts) {
+    await app.see(text);
+  }
+}
+
+export async function fillAll(app, fields) {
+  for (const [label, text] of Object.entries(fields)) {
+    await app.fill(label, text);
+  }
+}
+
+/** A new member, signed in on a new phone and looking at Início. */
+export async function memberOnPhone(
+  stage,
+  { permission = 'granted', ...person } = {}
+) {
+  const member = await stage.person(person);
+  const app = await stage.phone({ permission });
+  await app.signIn(member.email);
+  await app.see(/^Olá/);
+  return { member, app };
+}
+
+export const staffOnPhone = (stage) => memberOnPhone(stage, { isStaff: true });

@@ -1,0 +1,202 @@
+// The device, and only the device: what a phone's system would provide. Its
+// state outlives a restart of the app, and test/phone.tsx reaches it.
+import 'react-native-gesture-handler/jestSetup';
+
+import { WebSocket } from 'ws';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- mock factories load lazily */
+
+const mockDevice = () => globalThis.device;
+
+globalThis.WebSocket = class extends WebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => undefined);
+    mockDevice().sockets.push(this);
+  }
+};
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: {
+    get expoConfig() {
+      return { version: '0.1.0', extra: { apiUrl: mockDevice().apiUrl() } };
+    },
+  },
+}));
+
+jest.mock('expo-secure-store', () => ({
+  async getItemAsync(name) {
+    if (mockDevice().keychainLocked) {
+      throw new Error('User interaction is not allowed');
+    }
+    return mockDevice().keychain.get(name) ?? null;
+  },
+  setItemAsync: async (name, value) =>
+    void mockDevice().keychain.set(name, value),
+  deleteItemAsync: async (name) => void mockDevice().keychain.delete(name),
+}));
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  getItem: async (name) => mockDevice().storage.get(name) ?? null,
+  setItem: async (name, value) => void mockDevice().storage.set(name, value),
+  removeItem: async (name) => void mockDevice().storage.delete(name),
+  getAllKeys: async () => [...mockDevice().storage.keys()],
+  multiRemove: async (names) =>
+    names.forEach((name) => mockDevice().storage.delete(name)),
+}));
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: (settings) => (mockDevice().netInfoSettings = settings),
+  addEventListener(listener) {
+    listener({ isConnected: mockDevice().online });
+    return mockDevice().listen('network', listener).remove;
+  },
+}));
+
+// The package's own WebCrypto version, in place of its native one.
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
+  require('expo-crypto/build/aes/ExpoCryptoAES.web')
+);
+jest.mock('expo-crypto/build/ExpoCrypto', () =>
+  require('expo-crypto/build/ExpoCrypto.web')
+);
+
+jest.mock('expo-notifications', () => {
+  const permissions = async () => ({
+    status: mockDevice().permission,
+    granted: mockDevice().permission === 'granted',
+    canAskAgain: mockDevice().permission !== 'denied',
+  });
+  return {
+    AndroidImportance: { LOW: 4, HIGH: 6 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler: (handler) =>
+      (mockDevice().foregroundHandler = handler),
+    setNotificationChannelAsync: async (id, channel) =>
+      mockDevice().channels.set(id, channel),
+    getPermissionsAsync: permissions,
+    async requestPermissionsAsync() {
+      mockDevice().permission = mockDevice().permissionAnswer;
+      return permissions();
+    },
+    async scheduleNotificationAsync(request) {
+      const { scheduled, tray, posted } = mockDevice();
+      if (request.trigger?.date) {
+        scheduled.set(request.identifier, request);
+      } else {
+        tray.set(request.identifier, request);
+        posted.push(request);
+      }
+    },
+    getPresentedNotificationsAsync: async () =>
+      [...mockDevice().tray.values()].map((request) => ({ request })),
+    dismissNotificationAsync: async (id) => void mockDevice().tray.delete(id),
+    dismissAllNotificationsAsync: async () => mockDevice().tray.clear(),
+    cancelAllScheduledNotificationsAsync: async () =>
+      mockDevice().scheduled.clear(),
+    setBadgeCountAsync: async (count) => (mockDevice().badge = count),
+    getLastNotificationResponse: () => mockDevice().lastTap,
+    clearLastNotificationResponse: () => (mockDevice().lastTap = null),
+    addNotificationResponseReceivedListener: (listener) =>
+      mockDevice().listen('tap', listener),
+  };
+});
+
+jest.mock('expo-task-manager', () => ({
+  defineTask: (_name, run) => (mockDevice().backgroundTask = run),
+}));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
+  registerTaskAsync: async (_name, options) =>
+    void (mockDevice().backgroundOptions = options),
+  unregisterTaskAsync: async () =>
+    void (mockDevice().backgroundOptions = undefined),
+}));
+
+jest.mock('expo-web-browser', () => ({
+  maybeCompleteAuthSession: () => undefined,
+  openAuthSessionAsync: (address) => mockDevice().signInSheet(address),
+  openBrowserAsync: async (address) => mockDevice().openedLinks.push(address),
+}));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({
+    assets: [{ uri: 'file:///IMG.heic', width: 4032, height: 3024 }],
+  }),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const image = { saveAsync: async () => ({ uri: 'file:///shrunk.jpg' }) };
+  return {
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: {
+      manipulate: () => ({
+        resize: () => undefined,
+        renderAsync: async () => image,
+      }),
+    },
+  };
+});
+// React Native reads a form part's file from its URI.
+globalThis.FormData = class extends require('form-data') {
+  append(field, { name, type }) {
+    super.append(
+      field,
+      require('node:fs').readFileSync(require.resolve('../assets/icon.png')),
+      { filename: name, contentType: type }
+    );
+  }
+};
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return mockDevice().files.has(this.uri);
+    }
+    write = (text) => mockDevice().files.set(this.uri, text);
+    delete = () => mockDevice().files.delete(this.uri);
+  },
+}));
+jest.mock('expo-sharing', () => ({
+  shareAsync: async (uri) =>
+    (mockDevice().lastShared = mockDevice().files.get(uri)),
+}));
+
+const mockNativeView = (testID) => (props) =>
+  require('react').createElement(require('react-native').View, {
+    ...props,
+    testID,
+  });
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: mockNativeView('map'),
+  Marker: mockNativeView('marker'),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: mockNativeView('moment-picker'),
+  DateTimePickerAndroid: {
+    open: (dialog) => (mockDevice().momentDialog = dialog),
+  },
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout'
+    ),
+    measureParentSize: sized(800),
+    measureFirstChildLayout: sized(800),
+    measureItemLayout: sized(100),
+  };
+});

@@ -1,0 +1,5 @@
+import { eventJourneys } from '../../e2e/journeys/events';
+
+import { journey } from './phone';
+
+eventJourneys(journey);

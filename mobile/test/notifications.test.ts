@@ -1,0 +1,5 @@
+import { notificationJourneys } from '../../e2e/journeys/notifications';
+
+import { journey } from './phone';
+
+notificationJourneys(journey);

@@ -1,0 +1,43 @@
+// A real server for the app's tests, in a process of its own, with a few extra
+// routes that set the scene. It prints its address and ends with its input.
+import { rmSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { install } from './installation';
+
+let fault = {};
+
+function prepare(api, site) {
+  const control = (name, handler) =>
+    api.post(
+      `/test/${name}`,
+      { config: { access: 'public' } },
+      async ({ body }) => (await handler(body)) ?? {}
+    );
+  // The stand-in sign-in: a ready token and profile.
+  control('person', async (person) => (await site.people(1, person))[0]);
+  control('advance', ({ ms }) => site.advance(ms));
+  control('mails', () => site.mails());
+  control('rows', ({ table }) => site.rows(table));
+  control('fault', (next) => void (fault = next));
+
+  api.addHook('onRequest', (request, _reply, done) => {
+    if (!fault.hang || request.url.startsWith('/test')) {
+      done();
+    }
+  });
+  api.addHook('onSend', async (request) => {
+    if (`${request.method} ${request.url}` === fault.loseAnswerTo) {
+      fault = {};
+      request.raw.socket.destroy();
+    }
+  });
+}
+
+const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
+const site = await install({ clock: Date.now, prepare, webRoot });
+process.stdout.write(site.url);
+process.stdin.resume().on('end', () => {
+  rmSync(site.settings.DATA_DIR, { recursive: true, force: true });
+  process.exit();
+});
