@@ -3,6 +3,7 @@
 import { endSessions } from './accounts/sessions';
 import { lapseRegistrations } from './events/registrations';
 import { removeAbandonedFiles } from './files/store';
+import { settleReservations } from './lodging/reservations';
 import { removeExpiredNotices } from './notifications/inbox';
 import { fallbackMail } from './notifications/mailFallback';
 import { deliverMail } from './platform/mail/courier';
@@ -62,6 +63,7 @@ export async function startJobs(service: Service): Promise<Jobs> {
   const settle = serially('timed jobs', () =>
     service.write(async (work) => {
       await lapseRegistrations(work);
+      await settleReservations(work);
       const now = Date.parse(work.now);
       if (now - tidiedAt >= TIDY_EVERY_MS) {
         tidiedAt = now;

@@ -3,9 +3,12 @@ import type { AddressInfo } from 'node:net';
 import { guardRoutes } from './accounts/access';
 import { accountPages, servePages } from './accounts/pages/routes';
 import { accountRoutes } from './accounts/routes';
+import { agendaRoutes } from './agenda/routes';
 import { eventRoutes, staffEventRoutes } from './events/routes';
 import { fileRoutes } from './files/routes';
 import { type Jobs, startJobs } from './jobs';
+import { reservationRoutes, stayRoutes } from './lodging/routes';
+import { newsRoutes } from './news/routes';
 import { type GatewayTiming, openGateway } from './notifications/push/gateway';
 import { notificationRoutes } from './notifications/routes';
 import { type Config, publicUrl } from './platform/config';
@@ -18,7 +21,10 @@ import {
   type Service,
   type ServiceOptions,
 } from './platform/service';
+import { privacyNotice } from './privacy/notice';
+import { privacyRoutes } from './privacy/routes';
 import { queueRoutes } from './queue/routes';
+import { supportRoutes } from './support/routes';
 
 const ROUTES = [
   serviceRoutes,
@@ -28,6 +34,12 @@ const ROUTES = [
   staffEventRoutes,
   notificationRoutes,
   queueRoutes,
+  stayRoutes,
+  reservationRoutes,
+  newsRoutes,
+  agendaRoutes,
+  supportRoutes,
+  privacyRoutes,
 ];
 
 // Room for a whole membership reconnecting at once.
@@ -61,6 +73,7 @@ async function buildApi(
   await api.register(async (pages: Api) => {
     await servePages(pages, service.config);
     accountPages(pages, service);
+    privacyNotice(pages, service);
   });
   const { webRoot } = options;
   if (webRoot) {

@@ -132,3 +132,38 @@ export const register = (member, event) =>
 
 export const setPrefs = (member, prefs) =>
   ok(member.patch('/me/notification-prefs', prefs));
+
+export async function addStay(staff, room = {}, fields = {}) {
+  const stay = await ok(
+    staff.post('/staff/stays', {
+      name: 'Hotel Planalto',
+      city: 'Brasília',
+      address: 'SHN Quadra 3',
+      nightlyPrice: '420.50',
+      ...fields,
+    })
+  );
+  const roomType = await ok(
+    staff.post(`/staff/stays/${stay.id}/room-types`, {
+      label: 'Duplo',
+      maxGuests: 2,
+      totalRooms: 1,
+      ...room,
+    })
+  );
+  return { stay, room: roomType };
+}
+
+export const reserve = (
+  member,
+  room,
+  checkIn,
+  checkOut,
+  fields = {},
+  headers?
+) =>
+  member.post(
+    '/reservations',
+    { roomTypeId: room.id, checkIn, checkOut, guests: 1, ...fields },
+    headers
+  );

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, shift, type StoredFile } from '@agenda/contract';
+import type { SelectQueryBuilder } from 'kysely';
 
+import type { Db } from '../platform/database/engine';
+import type { Tables } from '../platform/database/tables';
 import { found, invalid } from '../platform/errors';
 import type { Viewer } from '../platform/http/api';
 import type { Scope, Work } from '../platform/service';
@@ -34,7 +37,17 @@ export async function readFile(
     .selectFrom('files')
     .select('jpeg')
     .where('id', '=', id)
-    .where((eb) => eb('userId', '=', viewer.userId).or('userId', 'is', null))
+    .where((eb) =>
+      eb('userId', '=', viewer.userId).or(
+        eb.exists(
+          db
+            .selectFrom('attachments')
+            .select('fileId')
+            .where('fileId', '=', id)
+            .$if(!viewer.isStaff, (all) => all.where('visible', '=', 1))
+        )
+      )
+    )
     .executeTakeFirst();
   return cipher.openBytes(found(file, 'Foto não encontrada.').jpeg);
 }
@@ -64,19 +77,20 @@ export async function removeFile(
   await db.deleteFrom('files').where('id', '=', id).execute();
 }
 
-/** Uploads whose form was never saved. */
+export const profilePhotos = (
+  db: Db
+): SelectQueryBuilder<Tables, 'users', { photoFileId: string | null }> =>
+  db
+    .selectFrom('users')
+    .select('photoFileId')
+    .where('photoFileId', 'is not', null);
+
+/** Pictures that nothing shows, once their form has had a day to be saved. */
 export async function removeAbandonedFiles({ db, now }: Work): Promise<void> {
   await db
     .deleteFrom('files')
-    .where('userId', 'is not', null)
     .where('createdAt', '<', shift(now, -DAY_MS))
-    .where(
-      'id',
-      'not in',
-      db
-        .selectFrom('users')
-        .select('photoFileId')
-        .where('photoFileId', 'is not', null)
-    )
+    .where('id', 'not in', profilePhotos(db))
+    .where('id', 'not in', db.selectFrom('attachments').select('fileId'))
     .execute();
 }

@@ -40,6 +40,9 @@ const NOTHING_UNREAD: Unread[] = [];
 
 const attendees = (eventId: string | null): RawBuilder<number> => sql`(
   select "userId" from registrations
+  where "eventId" = ${eventId} and status in (${sql.join(ACTIVE_STATUSES)})
+  union all
+  select "userId" from reservations
   where "eventId" = ${eventId} and status in (${sql.join(ACTIVE_STATUSES)}))`;
 
 /** Members with the same unread notices share the same array. */

@@ -12,16 +12,14 @@ export async function createPrefs({ db }: Work, userId: number): Promise<void> {
   await db.insertInto('prefs').values({ userId }).execute();
 }
 
-export async function readPrefs(
+export async function readSharedPrefs(
   { db }: Scope,
-  { userId, sessionId }: Viewer
-): Promise<NotificationPrefs> {
+  userId: number
+): Promise<Omit<NotificationPrefs, 'pushToken'>> {
   const prefs = await db
     .selectFrom('prefs')
-    .innerJoin('sessions', 'sessions.userId', 'prefs.userId')
-    .selectAll('prefs')
-    .select('pushToken')
-    .where('sessions.id', '=', sessionId)
+    .selectAll()
+    .where('userId', '=', userId)
     .executeTakeFirstOrThrow(signedOut);
   const mutes = await db
     .selectFrom('mutes')
@@ -40,9 +38,20 @@ export async function readPrefs(
     quietHours: prefs.quietHours === 1,
     quietStart: prefs.quietStart,
     quietEnd: prefs.quietEnd,
-    pushToken: prefs.pushToken,
     mutedEventIds: mutes.map(({ eventId }) => eventId),
   };
+}
+
+export async function readPrefs(
+  scope: Scope,
+  viewer: Viewer
+): Promise<NotificationPrefs> {
+  const session = await scope.db
+    .selectFrom('sessions')
+    .select('pushToken')
+    .where('id', '=', viewer.sessionId)
+    .executeTakeFirstOrThrow(signedOut);
+  return { ...(await readSharedPrefs(scope, viewer.userId)), ...session };
 }
 
 /** A token names a device, so it leaves whichever sign-in had it before. */

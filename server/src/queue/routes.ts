@@ -6,6 +6,7 @@ import {
 } from '@agenda/contract';
 
 import { registrationQueue } from '../events/queue';
+import { reservationQueue, serviceQueue } from '../lodging/queue';
 import {
   cutPage,
   decodeCursor,
@@ -13,7 +14,7 @@ import {
 } from '../platform/database/queries';
 import { answers, type Routes } from '../platform/http/api';
 
-const SOURCES = [registrationQueue];
+const SOURCES = [registrationQueue, reservationQueue, serviceQueue];
 
 const sortKey = (item: QueueItem): string => item.createdAt + item.id;
 

@@ -1,14 +1,26 @@
 import type { Generated } from 'kysely';
 
 import type { AccountTables } from '../../accounts/tables';
+import type { AgendaTables } from '../../agenda/tables';
 import type { EventTables } from '../../events/tables';
 import type { FileTables } from '../../files/tables';
+import type { LodgingTables } from '../../lodging/tables';
+import type { NewsTables } from '../../news/tables';
 import type { NotificationTables } from '../../notifications/tables';
+import type { SupportTables } from '../../support/tables';
 import type { Sealed } from '../cipher';
 import type { Mail } from '../mail/transport';
 
 export interface Tables
-  extends AccountTables, EventTables, FileTables, NotificationTables {
+  extends
+    AccountTables,
+    AgendaTables,
+    EventTables,
+    FileTables,
+    LodgingTables,
+    NewsTables,
+    NotificationTables,
+    SupportTables {
   meta: {
     version: number;
     keyCheck: string;

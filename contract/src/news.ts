@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+import { line, paragraphs, recordId } from './fields';
+
+export const newsContent = z.object({
+  title: line(200),
+  category: line(60),
+  coverFileId: recordId.nullable(),
+  /** Markdown. */
+  body: paragraphs(20_000),
+  published: z.boolean(),
+});
+export type NewsContent = z.output<typeof newsContent>;
+
+export const newsInput = newsContent.extend({
+  coverFileId: recordId.nullable().default(null),
+  published: z.boolean().default(false),
+});
+
+export const newsItem = newsContent.extend({
+  id: z.string(),
+  /** The first publication; null until then. */
+  publishedAt: z.string().nullable(),
+});
+export type NewsItem = z.output<typeof newsItem>;
+
+/** The file that an article's image address names, if it is on `origin`. */
+export function ownImageId(
+  address: string,
+  origin: string
+): string | undefined {
+  const path = address.startsWith(`${origin}/`)
+    ? address.slice(origin.length)
+    : address;
+  return /^\/files\/([\w-]{1,64})$/.exec(path)?.[1];
+}

@@ -1,0 +1,35 @@
+import { removeMailFiles } from '../platform/mail/transport';
+import { deleteOwned, type PersonalData } from '../privacy/personalData';
+
+import { forgetAttempts } from './attempts';
+import { presentProfile } from './profile';
+import { endSessions } from './sessions';
+import { loadUser } from './users';
+
+// Links, queued mail and stored replies hold secrets or copies of what is
+// exported elsewhere, so they are only erased.
+export const accountData: PersonalData = {
+  tables: ['users', 'sessions', 'links', 'outbox', 'replies'],
+  export: async (scope, userId) => ({
+    profile: presentProfile(scope, await loadUser(scope, userId)),
+    signIns: await scope.db
+      .selectFrom('sessions')
+      .select(['createdAt', 'expiresAt'])
+      .where('userId', '=', userId)
+      .execute(),
+  }),
+  async erase(work, userId) {
+    const email = work.cipher.open((await loadUser(work, userId)).email);
+    for (const limit of [
+      'guessesPerAccount',
+      'mailsPerRecipient',
+      'emailChangesPerAccount',
+    ] as const) {
+      await forgetAttempts(work, limit, email);
+    }
+    await endSessions(work, 'userId', '=', userId);
+    await deleteOwned(work.db, userId, 'links', 'outbox', 'replies');
+    await work.db.deleteFrom('users').where('id', '=', userId).execute();
+    await removeMailFiles(work.service.config, userId);
+  },
+};

@@ -1,0 +1,165 @@
+// Reservations as members and staff read them.
+import {
+  type EventContent,
+  isActive,
+  type Page,
+  type PageQuery,
+  type Reservation,
+  type ServiceRequest,
+} from '@agenda/contract';
+
+import { groupBy } from '../platform/batch';
+import type { Db } from '../platform/database/engine';
+import { paginate } from '../platform/database/queries';
+import { found } from '../platform/errors';
+import type { Scope } from '../platform/service';
+
+import type { LodgingTables } from './tables';
+
+type Plan = Pick<
+  EventContent,
+  'startAt' | 'endAt' | 'venue' | 'city' | 'state'
+>;
+
+export const planOf = ({ startAt, endAt, venue, city, state }: Plan): string =>
+  JSON.stringify([startAt, endAt, venue, city, state]);
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joined row
+export const reservationRows = (db: Db) =>
+  db
+    .selectFrom('reservations')
+    .innerJoin('roomTypes', 'roomTypes.id', 'reservations.roomTypeId')
+    .innerJoin('stays', 'stays.id', 'roomTypes.stayId')
+    .leftJoin('users', 'users.id', 'reservations.userId')
+    .selectAll('reservations')
+    .select([
+      'label',
+      'stayId',
+      'name',
+      'city',
+      'address',
+      'latitude',
+      'longitude',
+      'subject',
+      'details',
+    ]);
+
+export type ReservationRow = Awaited<
+  ReturnType<ReturnType<typeof reservationRows>['execute']>
+>[number];
+
+export function presentService(
+  { cipher }: Scope,
+  { id, reservationId, type, status, request }: LodgingTables['serviceRequests']
+): ServiceRequest {
+  const asked = request
+    ? cipher.open(request)
+    : { details: '', pickupPlace: null, pickupAt: null };
+  return { id, reservationId, type, status, ...asked };
+}
+
+export async function presentReservations(
+  scope: Scope,
+  rows: ReservationRow[]
+): Promise<Reservation[]> {
+  const { db, cipher } = scope;
+  const { texts } = scope.service.engine;
+  const services = await db
+    .selectFrom('serviceRequests')
+    .selectAll()
+    .where('reservationId', 'in', texts(rows.map(({ id }) => id)))
+    .orderBy('position')
+    .execute();
+  const events = await db
+    .selectFrom('events')
+    .select([
+      'id',
+      'title',
+      'status',
+      'startAt',
+      'endAt',
+      'venue',
+      'city',
+      'state',
+    ])
+    .where('id', 'in', texts(rows.flatMap(({ eventId }) => eventId ?? [])))
+    .execute();
+  const servicesOf = groupBy(services, ({ reservationId }) => reservationId);
+  const eventsById = new Map(events.map((event) => [event.id, event]));
+
+  return rows.map((row) => {
+    const {
+      id,
+      roomTypeId,
+      eventId,
+      checkIn,
+      checkOut,
+      guests,
+      status,
+      createdAt,
+    } = row;
+    const { stayId, name, city, address, latitude, longitude } = row;
+    const event = eventsById.get(eventId ?? '');
+    const moved = event && planOf(event) !== row.eventPlan ? 'moved' : null;
+    const warning = event?.status === 'cancelled' ? 'cancelled' : moved;
+    return {
+      ...{
+        id,
+        roomTypeId,
+        eventId,
+        checkIn,
+        checkOut,
+        guests,
+        status,
+        createdAt,
+      },
+      userId: row.subject,
+      notes: row.notes ? cipher.open(row.notes) : '',
+      services: (servicesOf.get(id) ?? []).map((service) =>
+        presentService(scope, service)
+      ),
+      roomLabel: row.label,
+      stay: { id: stayId, name, city, address, latitude, longitude },
+      eventTitle: event?.title ?? null,
+      eventWarning: isActive(row) ? warning : null,
+    };
+  });
+}
+
+export async function listReservations(
+  scope: Scope,
+  userId: number,
+  query: PageQuery
+): Promise<Page<Reservation>> {
+  const own = reservationRows(scope.db).where('userId', '=', userId);
+  const page = await paginate(own, ['reservations', 'checkIn', 'desc'], query);
+  return { ...page, items: await presentReservations(scope, page.items) };
+}
+
+const NOT_FOUND = 'Reserva não encontrada.';
+
+/** With `ownerId`, another member's reservation is not found. */
+export async function loadReservation(
+  scope: Scope,
+  id: string,
+  ownerId?: number
+): Promise<ReservationRow> {
+  const row = await reservationRows(scope.db)
+    .where('reservations.id', '=', id)
+    .executeTakeFirst();
+  return found(
+    ownerId === undefined || row?.userId === ownerId ? row : undefined,
+    NOT_FOUND
+  );
+}
+
+export async function readReservation(
+  scope: Scope,
+  id: string,
+  ownerId?: number
+): Promise<Reservation> {
+  const [reservation] = await presentReservations(scope, [
+    await loadReservation(scope, id, ownerId),
+  ]);
+  return found(reservation, NOT_FOUND);
+}

@@ -1,0 +1,235 @@
+// Booking, and every change of a reservation's state.
+import { randomUUID } from 'node:crypto';
+
+import {
+  ACTIVE_STATUSES,
+  bookingProblems,
+  canCancelReservation,
+  dayOf,
+  type Decision,
+  formatNights,
+  isActive,
+  NO_VACANCY,
+  type Reservation,
+  type ReservationInput,
+  SERVICE_NAMES,
+  type ServiceRequest,
+} from '@agenda/contract';
+
+import { loadEvent } from '../events/store';
+import { announce } from '../notifications/dispatcher';
+import {
+  alreadyDecided,
+  conflict,
+  found,
+  requireValid,
+} from '../platform/errors';
+import type { Scope, Work } from '../platform/service';
+
+import { withRoomsFree } from './availability';
+import {
+  loadReservation,
+  planOf,
+  presentService,
+  type ReservationRow,
+} from './reading';
+import { loadRoomType } from './stays';
+
+type Outcome = Exclude<Reservation['status'], 'pending'>;
+
+const HEADINGS: Record<Outcome, string> = {
+  confirmed: 'Reserva confirmada',
+  declined: 'Reserva recusada',
+  cancelled: 'Reserva expirada sem resposta',
+  completed: 'Estadia concluída',
+};
+
+export async function book(
+  work: Work,
+  userId: number,
+  input: ReservationInput
+): Promise<string> {
+  const { db, now, cipher } = work;
+  const room = await loadRoomType(work, input.roomTypeId);
+  requireValid(bookingProblems(input, room.maxGuests, now));
+  const event = input.eventId
+    ? await loadEvent(work, input.eventId)
+    : undefined;
+  if (event?.status === 'cancelled') {
+    throw conflict('Este evento foi cancelado.');
+  }
+  const stay = await db
+    .selectFrom('stays')
+    .select('active')
+    .where('id', '=', room.stayId)
+    .executeTakeFirst();
+  const [available] = await withRoomsFree(work, [room], input);
+  if (!stay?.active || !room.active || !available?.roomsFree) {
+    throw conflict(NO_VACANCY);
+  }
+  const { services, notes, ...booking } = input;
+  const id = randomUUID();
+  await db
+    .insertInto('reservations')
+    .values({
+      ...booking,
+      id,
+      userId,
+      notes: cipher.seal(notes),
+      eventPlan: event && planOf(event),
+      status: 'pending',
+      createdAt: now,
+    })
+    .execute();
+  for (const [position, { type, ...request }] of services.entries()) {
+    await db
+      .insertInto('serviceRequests')
+      .values({
+        id: randomUUID(),
+        reservationId: id,
+        position,
+        type,
+        status: 'requested',
+        request: cipher.seal(request),
+        createdAt: now,
+      })
+      .execute();
+  }
+  return id;
+}
+
+export async function setReservationStatus(
+  { db }: Work,
+  id: string,
+  status: Outcome
+): Promise<void> {
+  await db
+    .updateTable('reservations')
+    .set({ status })
+    .where('id', '=', id)
+    .execute();
+  if (status !== 'confirmed') {
+    await db
+      .updateTable('serviceRequests')
+      .set({ status: 'declined' })
+      .where('reservationId', '=', id)
+      .where('status', '=', 'requested')
+      .execute();
+  }
+}
+
+async function tell(
+  work: Work,
+  row: ReservationRow,
+  heading: string,
+  authorId?: number
+): Promise<void> {
+  if (row.userId) {
+    await announce(work, {
+      type: 'reservation_status',
+      subject: { reservationId: row.id },
+      onlyFor: row.userId,
+      authorId,
+      content: {
+        title: heading,
+        body: `${row.name}, ${formatNights(row)}`,
+        important: heading !== HEADINGS.completed,
+      },
+    });
+  }
+}
+
+export async function cancelReservation(
+  work: Work,
+  userId: number,
+  id: string
+): Promise<void> {
+  const row = await loadReservation(work, id, userId);
+  if (canCancelReservation(row, work.now)) {
+    await setReservationStatus(work, id, 'cancelled');
+  } else if (row.status !== 'cancelled') {
+    throw conflict(
+      isActive(row)
+        ? 'O prazo para cancelar terminou no dia do check-in.'
+        : 'Esta reserva já foi encerrada.'
+    );
+  }
+}
+
+function requireUndecided(
+  { now }: Scope,
+  row: ReservationRow,
+  isOpen: boolean
+): void {
+  if (!isOpen) {
+    throw alreadyDecided();
+  }
+  if (row.checkOut < dayOf(now)) {
+    throw conflict('O check-out já passou, e este pedido expirou.');
+  }
+}
+
+export async function decideReservation(
+  work: Work,
+  authorId: number,
+  id: string,
+  decision: Decision
+): Promise<void> {
+  const row = await loadReservation(work, id);
+  requireUndecided(work, row, row.status === 'pending');
+  const status = decision === 'approve' ? 'confirmed' : 'declined';
+  await setReservationStatus(work, id, status);
+  await tell(work, row, HEADINGS[status], authorId);
+}
+
+export async function decideService(
+  work: Work,
+  authorId: number,
+  id: string,
+  decision: Decision
+): Promise<ServiceRequest> {
+  const request = found(
+    await work.db
+      .selectFrom('serviceRequests')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst(),
+    'Pedido de serviço não encontrado.'
+  );
+  const row = await loadReservation(work, request.reservationId);
+  requireUndecided(work, row, request.status === 'requested');
+  const status = decision === 'approve' ? 'approved' : 'declined';
+  await work.db
+    .updateTable('serviceRequests')
+    .set({ status })
+    .where('id', '=', id)
+    .execute();
+  await tell(
+    work,
+    row,
+    `${SERVICE_NAMES[request.type]}: pedido ${status === 'approved' ? 'aprovado' : 'recusado'}`,
+    authorId
+  );
+  return presentService(work, { ...request, status });
+}
+
+export const overdueReservations = ({
+  db,
+  now,
+}: Scope): Promise<{ id: string }[]> =>
+  db
+    .selectFrom('reservations')
+    .select('id')
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where('checkOut', '<', dayOf(now))
+    .execute();
+
+/** After check-out, the confirmed complete and the pending lapse. */
+export async function settleReservations(work: Work): Promise<void> {
+  for (const { id } of await overdueReservations(work)) {
+    const row = await loadReservation(work, id);
+    const status = row.status === 'confirmed' ? 'completed' : 'cancelled';
+    await setReservationStatus(work, id, status);
+    await tell(work, row, HEADINGS[status]);
+  }
+}
