@@ -180,6 +180,7 @@ export async function openTab(
       ]);
       return readFileSync(await download.path(), 'utf8');
     },
+    links: () => showing(page.getByRole('link')).allTextContents(),
     async linkOpenedBy(open) {
       const [popup] = await Promise.all([page.waitForEvent('popup'), open()]);
       await popup.waitForURL(/^http/);

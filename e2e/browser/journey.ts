@@ -19,11 +19,9 @@ export const journeyIn = (timezoneId) => (name, play) =>
       await play({ ...stage, phone, zoned: zoneLabeller(timezoneId) });
       expect(tabs.flatMap(({ problems }) => problems)).toEqual([]);
     } catch (error) {
-      await tabs
-        .at(-1)
-        ?.page.screenshot({
-          path: `.cache/failures/${name.replace(/\W+/g, '-')}.png`,
-        });
+      await tabs.at(-1)?.page.screenshot({
+        path: `.cache/failures/${name.replace(/\W+/g, '-')}.png`,
+      });
       throw error;
     } finally {
       await Promise.all(tabs.map((tab) => tab.close()));

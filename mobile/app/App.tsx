@@ -13,6 +13,7 @@ import { RootStack } from './navigation/RootStack';
 import { navigator } from './navigation/routes';
 import { revokeEndedSessions } from './services/signIn';
 import { watchConnection } from './stores/connection';
+import { followAppointments } from './stores/reminders';
 import { restoreSession, useSession } from './stores/session';
 
 function start(): () => void {
@@ -20,6 +21,7 @@ function start(): () => void {
   void restoreSession().then(revoke);
   const stops = [
     watchConnection(revoke),
+    followAppointments(),
     useSession.subscribe(() => {
       hideToast();
       dismissDialog();

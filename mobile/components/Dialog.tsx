@@ -6,7 +6,7 @@ import { Button } from './Button';
 import { Copy } from './Copy';
 import { Sheet } from './Sheet';
 
-interface Question {
+export interface Question {
   title: string;
   text?: string;
   content?: ReactNode;

@@ -217,6 +217,12 @@ async function openPhone(url, { permission = 'granted' } = {}) {
       );
       return device.lastShared;
     },
+    links: async () =>
+      screen
+        .getAllByRole('link')
+        .map((link) =>
+          library.within(link).getAllByText(/./).at(-1).children.join('')
+        ),
     async linkOpenedBy(open) {
       await open();
       return eventually(() => device.openedLinks.pop().toString());

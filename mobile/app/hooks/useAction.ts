@@ -8,10 +8,17 @@ import { useConnection } from '@app/stores/connection';
 import { syncInbox } from '@app/stores/delivery';
 import { refreshEssentials, refreshVisible } from '@app/stores/freshness';
 import { useSession } from '@app/stores/session';
+import { confirm, type Question } from '@components/Dialog';
 import { showToast } from '@components/Toasts';
 
-/** Thrown by a step that the person backed out of. */
-export class Declined extends Error {}
+class Declined extends Error {}
+
+/** For use inside an action, which ends quietly if the person backs out. */
+export async function confirmOrDecline(question: Question): Promise<void> {
+  if (!(await confirm(question))) {
+    throw new Declined();
+  }
+}
 
 export interface Steps<Result> {
   /** `key` stays the same for a retry, so a create happens once. */

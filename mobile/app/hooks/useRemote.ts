@@ -6,7 +6,7 @@ import { useCallback, useMemo } from 'react';
 import type { Failure, Source } from '@app/services/http';
 import { refresh, useCache } from '@app/stores/cache';
 import { watch } from '@app/stores/freshness';
-import { type CachedPage, nextCursorOf } from '@app/stores/pages';
+import { type CachedPage, itemsOf, nextCursorOf } from '@app/stores/pages';
 
 export interface Remote<Data> {
   /** Undefined until the cache or the server has it. */
@@ -37,9 +37,6 @@ export function useRemote<Data>(source: Source<Data>): Remote<Data> {
     reload: () => refresh(source),
   };
 }
-
-const itemsOf = <Item>(pages?: CachedPage[]): Item[] | undefined =>
-  pages?.flatMap(({ body }) => (body as Page<Item>).items);
 
 export function useCachedItems<Item>({
   path,

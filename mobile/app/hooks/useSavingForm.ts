@@ -1,4 +1,4 @@
-import type { Problems } from '@agenda/contract';
+import { changedFields, type Problems } from '@agenda/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
@@ -12,9 +12,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
+import { goBack } from '@app/navigation/routes';
 import { confirm } from '@components/Dialog';
 
-import { useAction } from './useAction';
+import { toastDone, useAction } from './useAction';
 
 interface FormOptions<Values extends FieldValues, Input, Result> {
   /** Reads what was typed into what the API takes. */
@@ -114,4 +115,48 @@ export function useSavingForm<Values extends FieldValues, Input, Result>(
   }
 
   return { fields, submit, busy: action.busy, message, leave };
+}
+
+export function backWith(done: string): void {
+  toastDone(done);
+  goBack();
+}
+
+interface RecordFormOptions<Values extends FieldValues, Input> extends Omit<
+  FormOptions<Values, Input, unknown>,
+  'save' | 'onSaved'
+> {
+  /** Left out for a new record. */
+  id?: string;
+  save(
+    id: string | undefined,
+    fields: Partial<Input>,
+    key: string
+  ): Promise<unknown>;
+  /** The toast on success. */
+  done: string;
+}
+
+/** An edit sends only what was changed, so it undoes nobody else's change. */
+export function useRecordForm<
+  Values extends FieldValues,
+  Input extends object,
+>({
+  id,
+  save,
+  done,
+  ...options
+}: RecordFormOptions<Values, Input>): SavingForm<Values, Input> {
+  return useSavingForm({
+    ...options,
+    save(input, key) {
+      const original = options.schema.safeParse(options.initial).data;
+      return save(
+        id,
+        id && original ? changedFields<Input>(original, input) : input,
+        key
+      );
+    },
+    onSaved: () => backWith(done),
+  });
 }

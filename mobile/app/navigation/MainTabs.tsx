@@ -5,8 +5,11 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCached } from '@app/hooks/useRemote';
+import { AgendaScreen } from '@app/screens/agenda/AgendaScreen';
 import { EventsScreen } from '@app/screens/events/EventsScreen';
 import { HomeScreen } from '@app/screens/home/HomeScreen';
+import { StaysScreen } from '@app/screens/lodging/StaysScreen';
+import { NewsScreen } from '@app/screens/news/NewsScreen';
 import { StaffScreen } from '@app/screens/staff/StaffScreen';
 import { myProfile } from '@app/services/account';
 import { Copy } from '@components/Copy';
@@ -21,6 +24,9 @@ const BAR_HEIGHT = 60;
 const TABS = [
   ['Home', HomeScreen, 'home'],
   ['Events', EventsScreen, 'people'],
+  ['Stays', StaysScreen, 'bed'],
+  ['News', NewsScreen, 'newspaper'],
+  ['Agenda', AgendaScreen, 'calendar'],
   ['Staff', StaffScreen, 'briefcase'],
 ] as const;
 

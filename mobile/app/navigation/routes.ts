@@ -1,4 +1,12 @@
-import type { EventRecord } from '@agenda/contract';
+import type {
+  Day,
+  EventRecord,
+  NewsItem,
+  Nights,
+  RoomType,
+  Stay,
+  Ticket,
+} from '@agenda/contract';
 import {
   CommonActions,
   createNavigationContainerRef,
@@ -6,7 +14,7 @@ import {
 } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-export type TabName = 'Home' | 'Events' | 'Staff';
+export type TabName = 'Home' | 'Events' | 'Stays' | 'News' | 'Agenda' | 'Staff';
 
 export type Routes = {
   Starting: undefined;
@@ -19,7 +27,27 @@ export type Routes = {
   EditProfile: undefined;
   NotificationSettings: undefined;
   QuietHours: undefined;
-  Queue: { eventId?: string } | undefined;
+  EventStays: { event: EventRecord };
+  Stay: { id: string; nights?: Nights; eventId?: string };
+  Booking: { stay: Stay; nights: Nights; eventId?: string };
+  Reservations: undefined;
+  Reservation: { id: string };
+  Article: { id: string };
+  Appointment: { id?: string; day?: Day };
+  Support: undefined;
+  Ticket: { id: string };
+  Privacy: undefined;
+  ChangeEmail: undefined;
+  DeleteAccount: undefined;
+  Queue: { eventId: string } | { stayId: string } | undefined;
+  StaffStays: undefined;
+  ManageStay: { id: string };
+  StayForm: { stay?: Stay };
+  RoomTypeForm: { stayId: string; room?: RoomType };
+  StaffNews: undefined;
+  NewsForm: { item?: NewsItem };
+  StaffTickets: undefined;
+  AnswerTicket: { ticket: Ticket };
   StaffEvents: undefined;
   ManageEvent: { id: string };
   EventForm: { event?: EventRecord };

@@ -1,8 +1,14 @@
-import type { Acknowledgement, Profile, ProfileInput } from '@agenda/contract';
+import type {
+  Acknowledgement,
+  EmailChangeInput,
+  Profile,
+  ProfileInput,
+} from '@agenda/contract';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { serverUrl } from './device/address';
-import { send, type Source } from './http';
+import { shareJson } from './device/localFiles';
+import { request, send, type Source, TRANSFER_TIMEOUT_MS } from './http';
 
 export const myProfile: Source<Profile> = { path: '/me', kept: true };
 
@@ -14,3 +20,20 @@ export const resendConfirmation = (): Promise<Acknowledgement> =>
 
 export const openPrivacyNotice = (): Promise<unknown> =>
   openBrowserAsync(`${serverUrl()}/privacy`);
+
+export const requestPasswordReset = (email: string): Promise<Acknowledgement> =>
+  send('POST', '/auth/password-reset', { email });
+
+export const requestEmailChange = (
+  input: EmailChangeInput
+): Promise<Acknowledgement> => send('POST', '/auth/email-change', input);
+
+export async function shareMyData(): Promise<void> {
+  const { data } = await request<unknown>({
+    url: '/export',
+    timeout: TRANSFER_TIMEOUT_MS,
+  });
+  await shareJson('meus-dados.json', JSON.stringify(data, null, 2));
+}
+
+export const deleteAccount = (): Promise<void> => send('DELETE', '/account');

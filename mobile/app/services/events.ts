@@ -37,7 +37,9 @@ export const registerFor = (
 export const cancelRegistration = (id: string): Promise<Registration> =>
   send('DELETE', `/registrations/${id}`);
 
-export const staffEvents: Source<Page<EventRecord>> = { path: '/staff/events' };
+export const staffEvents: Source<Page<EventRecord>> = {
+  path: `/staff/events?limit=${MAX_PAGE_SIZE}`,
+};
 
 export const noticeReports = (eventId: string): Source<Page<NoticeReport>> => ({
   path: `/staff/events/${eventId}/notices`,

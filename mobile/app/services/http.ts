@@ -9,6 +9,7 @@ import { t } from 'i18next';
 import { addressIsSafe, serverUrl } from './device/address';
 
 const TIMEOUT_MS = 10_000;
+export const TRANSFER_TIMEOUT_MS = 60_000;
 
 /** Something to tell the member. Status 0 means that no answer came. */
 export class Failure extends Error {

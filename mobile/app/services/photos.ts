@@ -5,10 +5,9 @@ import * as ImagePicker from 'expo-image-picker';
 import { t } from 'i18next';
 
 import { formPart, removeLocalFile } from './device/localFiles';
-import { Failure, request } from './http';
+import { Failure, request, TRANSFER_TIMEOUT_MS } from './http';
 
 const MAX_SIDE = 1600;
-const TRANSFER_TIMEOUT_MS = 60_000;
 
 export type PhotoOrigin = 'camera' | 'gallery';
 

@@ -13,6 +13,7 @@ import { push } from '@app/services/push/localPush';
 
 import { cached, refresh, remember } from './cache';
 import { refreshEssentials, refreshVisible } from './freshness';
+import { syncReminders } from './reminders';
 import { restoreSession, useSession } from './session';
 
 /** Under the 30 seconds that iOS gives a background task. */
@@ -58,6 +59,7 @@ export async function followNotices(notices: Notice[]): Promise<void> {
 /** Makes the server's push token for this sign-in match the permission. */
 async function syncPushToken(sessionToken: string): Promise<string | null> {
   usePermission.setState({ permission: await tray.permission() });
+  void syncReminders();
   const pushToken = await push.register();
   if (
     sessionToken === memberToken() &&
@@ -107,6 +109,7 @@ export async function collectInBackground(): Promise<void> {
   }).finally(() => clearTimeout(timer));
   if (memberToken()) {
     await Promise.all([syncInbox(), refreshEssentials()]);
+    await syncReminders();
   }
   if (AppState.currentState !== 'active') {
     push.hangUp();

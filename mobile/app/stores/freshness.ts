@@ -1,13 +1,22 @@
 // Which sources are refreshed, and when.
 import { myProfile } from '@app/services/account';
+import { myAppointments } from '@app/services/agenda';
 import { eventLists } from '@app/services/events';
 import type { Source } from '@app/services/http';
+import { myReservations } from '@app/services/lodging';
+import { newsFeed } from '@app/services/news';
 import { myPrefs } from '@app/services/notices';
 
 import { cached, refresh } from './cache';
 
 /** Kept current even if their screen is never opened, to be read offline. */
-const ESSENTIALS: Source<unknown>[] = [myPrefs, ...Object.values(eventLists)];
+const ESSENTIALS: Source<unknown>[] = [
+  myPrefs,
+  ...Object.values(eventLists),
+  myReservations,
+  myAppointments,
+  newsFeed,
+];
 
 const visible = new Set<{ source: Source<unknown> }>();
 

@@ -16,6 +16,9 @@ export interface CachedPage<Body = unknown> {
 
 type Listing = Partial<Page<{ id: string }>>;
 
+export const itemsOf = <Item>(pages?: CachedPage[]): Item[] | undefined =>
+  pages?.flatMap(({ body }) => (body as Page<Item>).items);
+
 export const nextCursorOf = (pages?: CachedPage[]): string | undefined =>
   (pages?.at(-1)?.body as Listing | undefined)?.nextCursor ?? undefined;
 

@@ -37,4 +37,26 @@ export const account = {
     signOutNow: 'Sim, sair',
     version: 'Versão {{version}}',
   },
+  privacy: {
+    access: 'Acesso',
+    data: 'Seus dados',
+    password: 'Alterar senha',
+    passwordHint:
+      'A senha é trocada por um link enviado ao seu e-mail. A troca encerra a sessão em todos os aparelhos.',
+    passwordSent: 'Enviamos um link para o seu e-mail',
+    emailIntro:
+      'A troca vale quando você abrir o link enviado ao novo endereço. O endereço atual será avisado.',
+    newEmail: 'Novo e-mail',
+    currentPassword: 'Senha atual',
+    sendLink: 'Enviar link',
+    consent: 'Consentimento registrado em',
+    export: 'Exportar meus dados',
+    deleteText:
+      'O seu perfil, a foto, os compromissos, os chamados e as preferências serão apagados. As inscrições e reservas futuras serão canceladas.',
+    deleteHistory:
+      'As participações passadas ficam apenas como estatística, sem identificar você.',
+    typeWord: 'Digite {{word}} para confirmar',
+    deleteNow: 'Excluir minha conta',
+    deleted: 'Sua conta foi excluída',
+  },
 } as const;

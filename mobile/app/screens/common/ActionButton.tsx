@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Declined, toastDone, useAction } from '@app/hooks/useAction';
+import { confirmOrDecline, toastDone, useAction } from '@app/hooks/useAction';
 import { Button, type ButtonProps } from '@components/Button';
 import { Callout } from '@components/Callout';
-import { confirm } from '@components/Dialog';
+import type { Question } from '@components/Dialog';
 
 interface ActionButtonProps<Result> extends Omit<
   ButtonProps,
@@ -11,7 +11,7 @@ interface ActionButtonProps<Result> extends Omit<
 > {
   perform(key: string): Promise<Result>;
   /** Asked first. */
-  question?: Parameters<typeof confirm>[0];
+  question?: Question;
   /** The toast on success. */
   done?: string | ((result: Result) => string);
   onDone?(): void;
@@ -26,8 +26,8 @@ export function ActionButton<Result>(
   const press = (): Promise<void> =>
     action.run({
       async perform(key) {
-        if (question && !(await confirm(question))) {
-          throw new Declined();
+        if (question) {
+          await confirmOrDecline(question);
         }
         return perform(key);
       },

@@ -23,27 +23,34 @@ import { TextField, type TextFieldProps } from '@components/fields/TextField';
 import { Page } from '@components/Page';
 import { layout } from '@styles/theme';
 
+interface SubmitProps {
+  form: Pick<SavingForm, 'message' | 'busy' | 'submit'>;
+  label?: string;
+}
+
+export function Submit({ form, label }: SubmitProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.message ? <Callout tone='brand' text={form.message} /> : null}
+      <Button
+        label={label ?? t('common.save')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </>
+  );
+}
+
 export function FormPage<Values extends FieldValues, Input>(props: {
   form: SavingForm<Values, Input>;
   submitLabel?: string;
   children: ReactNode;
 }): ReactElement {
-  const { t } = useTranslation();
   const { form } = props;
   return (
     <FormProvider {...form.fields}>
-      <Page
-        footer={
-          <>
-            {form.message ? <Callout tone='brand' text={form.message} /> : null}
-            <Button
-              label={props.submitLabel ?? t('common.save')}
-              busy={form.busy}
-              onPress={form.submit}
-            />
-          </>
-        }
-      >
+      <Page footer={<Submit form={form} label={props.submitLabel} />}>
         {props.children}
       </Page>
     </FormProvider>
@@ -90,12 +97,17 @@ export function FormCheck({
 }
 
 export function FormMoment(
-  props: Bound<FieldProps> & { mode: 'date' | 'time' }
+  props: Bound<FieldProps> & {
+    mode: 'date' | 'time';
+    /** Shown at once, for a field that is never submitted. */
+    problem?: string;
+  }
 ): ReactElement {
-  const { name, ...rest } = props;
+  const { name, problem, ...rest } = props;
+  const [binding] = useBinding(name);
   return (
     <View style={props.mode === 'date' ? styles.day : styles.time}>
-      <MomentField {...rest} {...useBinding(name)[0]} />
+      <MomentField {...rest} {...binding} error={binding.error ?? problem} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { usePhoto } from '@app/hooks/usePhoto';
 import { type PhotoOrigin, pickAndUpload } from '@app/services/photos';
 import { Button } from '@components/Button';
 import { FieldFrame } from '@components/fields/FieldFrame';
+import { Picture } from '@components/PhotoCard';
 import { layout } from '@styles/theme';
 
 import { useBinding } from './Form';
@@ -14,13 +15,13 @@ import { useBinding } from './Form';
 interface PhotoFieldProps {
   name: string;
   label: string;
-  preview(uri: string | undefined): ReactNode;
+  preview?(uri: string | undefined): ReactNode;
 }
 
 export function PhotoField({
   name,
   label,
-  preview,
+  preview = (uri) => uri && <Picture uri={uri} />,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const [{ value, onChange, error }] = useBinding<string | null>(name);

@@ -105,7 +105,9 @@ export function RemoteRows<Item extends { id: string }>(props: {
   const inset = useBottomInset();
   const renderItem = useMemo(() => {
     const StableRow = memo(Row);
-    return ({ item }: { item: Item }) => <StableRow item={item} />;
+    return function drawRow({ item }: { item: Item }) {
+      return <StableRow item={item} />;
+    };
   }, [Row]);
   return (
     <View style={layout.fill}>

@@ -10,9 +10,14 @@ const TONES = {
   declined: 'brand',
   cancelled: 'neutral',
   completed: 'info',
+  requested: 'warning',
+  approved: 'success',
+  open: 'warning',
+  answered: 'success',
+  closed: 'neutral',
 } satisfies Record<string, Tone>;
 
-/** The state of a registration or a reservation. */
+/** The state of a request or a ticket. */
 export function StatusTag({
   status,
 }: {

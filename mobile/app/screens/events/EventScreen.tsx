@@ -6,10 +6,12 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@app/hooks/useNow';
 import { useRemoteRecord } from '@app/hooks/useRemote';
 import { useUnreadAbout } from '@app/hooks/useUnreadAbout';
-import type { ScreenProps } from '@app/navigation/routes';
+import { goTo, type ScreenProps } from '@app/navigation/routes';
 import { eventLists, oneEvent } from '@app/services/events';
+import { Button } from '@components/Button';
 import { Callout } from '@components/Callout';
 import { Copy } from '@components/Copy';
 import { Heading, Section } from '@components/Details';
@@ -26,6 +28,7 @@ import { RegistrationButton } from './RegistrationButton';
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactElement {
   const { t } = useTranslation();
   const { id } = route.params;
+  const now = useNow();
   const remote = useRemoteRecord(id, oneEvent(id), Object.values(eventLists));
   const updates = useUnreadAbout(id).filter(({ changes }) => changes);
   // Newest first, so an earlier change of the same field gives way.
@@ -103,6 +106,14 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactElement {
               <Copy selectable>{event.description}</Copy>
             </Section>
           ) : null}
+          {event.status !== 'cancelled' && event.endAt > now && (
+            <Button
+              kind='outline'
+              icon='bed-outline'
+              label={t('lodging.bookForEvent')}
+              onPress={() => goTo('EventStays', { event })}
+            />
+          )}
           {event.status !== 'cancelled' && <MuteSwitch event={event} />}
         </>
       )}

@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@app/hooks/useNow';
 import { useCached, useRemoteList } from '@app/hooks/useRemote';
-import { goToTab } from '@app/navigation/routes';
+import { goTo, goToTab } from '@app/navigation/routes';
 import { myProfile } from '@app/services/account';
 import { eventLists } from '@app/services/events';
+import { myReservations } from '@app/services/lodging';
+import { newsFeed } from '@app/services/news';
 import { Heading } from '@components/Details';
 
 import { PermissionCard } from '../common/PermissionCard';
 import { RemotePage } from '../common/RemoteViews';
 import { EventRow } from '../events/EventParts';
+import { activeOf, ReservationRow } from '../lodging/ReservationRow';
+import { NewsCard } from '../news/NewsCard';
 
 import { HomeSection } from './HomeSection';
 
@@ -20,6 +24,8 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const events = useRemoteList(eventLists.mine);
+  const reservations = useRemoteList(myReservations);
+  const news = useRemoteList(newsFeed);
   return (
     <RemotePage remote={{ ...events, data: useCached(myProfile) }}>
       {({ name }) => (
@@ -46,6 +52,27 @@ export function HomeScreen(): ReactElement {
               label: t('home.seeEvents'),
               onPress: () => goToTab('Events'),
             }}
+          />
+          <HomeSection
+            icon='bed-outline'
+            title={t('home.reservations')}
+            remote={reservations}
+            pick={activeOf}
+            Row={ReservationRow}
+            empty={t('lodging.views.active.empty')}
+            link={{
+              label: t('screens.Reservations'),
+              onPress: () => goTo('Reservations'),
+            }}
+          />
+          <HomeSection
+            icon='newspaper-outline'
+            title={t('home.news')}
+            remote={news}
+            pick={(all) => all.slice(0, SHOWN)}
+            Row={NewsCard}
+            empty={t('news.empty')}
+            link={{ label: t('home.seeNews'), onPress: () => goToTab('News') }}
           />
         </>
       )}

@@ -17,9 +17,8 @@ import { withZone } from '@localization/phrases';
 
 import { ActionButton } from '../common/ActionButton';
 import { PermissionCard } from '../common/PermissionCard';
-import { RemotePage } from '../common/RemoteViews';
-
 import { PrefSwitch } from '../common/PrefSwitch';
+import { RemotePage } from '../common/RemoteViews';
 
 type Toggle = SwitchName | 'onlyMyEvents' | 'quietHours' | 'emailFallback';
 

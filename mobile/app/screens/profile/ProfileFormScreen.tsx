@@ -4,14 +4,13 @@ import {
   profileInput,
   ROLES,
 } from '@agenda/contract';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { toastDone } from '@app/hooks/useAction';
 import { useCached } from '@app/hooks/useRemote';
-import { useSavingForm } from '@app/hooks/useSavingForm';
+import { backWith, useSavingForm } from '@app/hooks/useSavingForm';
+import { goTo } from '@app/navigation/routes';
 import {
   myProfile,
   openPrivacyNotice,
@@ -36,7 +35,7 @@ const schema = profileInput.extend({
 /** Completes a new profile, with consent, or edits a complete one. */
 export function ProfileFormScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const profile = useCached(myProfile);
   const consented = Boolean(profile?.consentAt);
   const form = useSavingForm({
@@ -54,8 +53,7 @@ export function ProfileFormScreen(): ReactElement {
     onSaved(saved) {
       remember(myProfile, saved);
       if (consented) {
-        toastDone(t('profile.saved'));
-        navigation.goBack();
+        backWith(t('profile.saved'));
       }
     },
   });
@@ -104,6 +102,11 @@ export function ProfileFormScreen(): ReactElement {
             />
           </Panel>
           <Button kind='plain' label={t('profile.signOut')} onPress={signOut} />
+          <Button
+            kind='plain'
+            label={t('screens.DeleteAccount')}
+            onPress={() => goTo('DeleteAccount')}
+          />
         </>
       )}
     </FormPage>

@@ -18,6 +18,14 @@ import { layout } from '@styles/theme';
 
 import { RemotePage } from '../common/RemoteViews';
 
+const LINKS = [
+  ['EditProfile', 'create-outline'],
+  ['Reservations', 'receipt-outline'],
+  ['NotificationSettings', 'notifications-outline'],
+  ['Privacy', 'shield-checkmark-outline'],
+  ['Support', 'help-buoy-outline'],
+] as const;
+
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const remote = useRemote(myProfile);
@@ -52,16 +60,14 @@ export function ProfileScreen(): ReactElement {
             />
           </Panel>
           <Panel>
-            <LinkRow
-              icon='create-outline'
-              label={t('screens.EditProfile')}
-              onPress={() => goTo('EditProfile')}
-            />
-            <LinkRow
-              icon='notifications-outline'
-              label={t('screens.NotificationSettings')}
-              onPress={() => goTo('NotificationSettings')}
-            />
+            {LINKS.map(([screen, icon]) => (
+              <LinkRow
+                key={screen}
+                icon={icon}
+                label={t(`screens.${screen}`)}
+                onPress={() => goTo(screen)}
+              />
+            ))}
           </Panel>
           <Button
             kind='outline'

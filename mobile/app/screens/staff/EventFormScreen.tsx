@@ -11,9 +11,8 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { toastDone } from '@app/hooks/useAction';
-import { useSavingForm } from '@app/hooks/useSavingForm';
-import { goBack, type ScreenProps } from '@app/navigation/routes';
+import { backWith, useSavingForm } from '@app/hooks/useSavingForm';
+import type { ScreenProps } from '@app/navigation/routes';
 import { oneEvent } from '@app/services/events';
 import { asFailure, Failure } from '@app/services/http';
 import { cached, refresh } from '@app/stores/cache';
@@ -96,10 +95,7 @@ export function EventFormScreen({
         (error: unknown) => explainClash(event.id, error)
       );
     },
-    onSaved() {
-      toastDone(t('staff.events.saved'));
-      goBack();
-    },
+    onSaved: () => backWith(t('staff.events.saved')),
   });
   const statuses = (['draft', 'open', 'closed'] as const).slice(
     !event || event.status === 'draft' ? 0 : 1

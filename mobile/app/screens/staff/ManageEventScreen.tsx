@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRemoteList, useRemoteRecord } from '@app/hooks/useRemote';
-import { goBack, goTo, type ScreenProps } from '@app/navigation/routes';
+import { goTo, type ScreenProps } from '@app/navigation/routes';
 import {
   deleteDraft,
   noticeReports,
@@ -26,6 +26,7 @@ import { periodText, withZone } from '@localization/phrases';
 import { layout } from '@styles/theme';
 
 import { ActionButton } from '../common/ActionButton';
+import { DeleteButton } from '../common/DeleteButton';
 import { Awaiting, RemoteRows } from '../common/RemoteViews';
 import { EventTags, seatsText } from '../events/EventParts';
 import { NoticeText } from '../inbox/NoticeText';
@@ -62,17 +63,9 @@ function Removal({
 }): ReactElement {
   const { t } = useTranslation();
   return status === 'draft' ? (
-    <ActionButton
-      kind='outline'
+    <DeleteButton
       label={t('staff.events.deleteDraft')}
-      question={{
-        title: t('staff.events.deleteTitle'),
-        text: t('common.cannotUndo'),
-        confirmLabel: t('common.yesDelete'),
-      }}
-      perform={() => deleteDraft(id)}
-      done={t('staff.events.deleted')}
-      onDone={goBack}
+      remove={() => deleteDraft(id)}
     />
   ) : (
     <>

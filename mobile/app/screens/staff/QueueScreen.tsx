@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
-  Declined,
+  confirmOrDecline,
   toastDone,
   toastRefusal,
   useAction,
@@ -17,13 +17,13 @@ import {
 import { useRemoteList } from '@app/hooks/useRemote';
 import type { ScreenProps } from '@app/navigation/routes';
 import { staffEvents } from '@app/services/events';
+import { staffStays } from '@app/services/lodging';
 import { decide, requestQueue } from '@app/services/queue';
 import { Button } from '@components/Button';
 import { Card } from '@components/Card';
 import { Choices } from '@components/Choices';
 import { Copy } from '@components/Copy';
 import { IconLine } from '@components/Details';
-import { confirm } from '@components/Dialog';
 import { SelectField } from '@components/fields/SelectField';
 import { Tag } from '@components/Tag';
 import { requesterText } from '@localization/phrases';
@@ -43,8 +43,8 @@ function Decisions({ item }: { item: QueueItem }): ReactElement {
   const take = (decision: Decision): Promise<void> =>
     action.run({
       async perform() {
-        if (decision === 'decline' && !(await confirm(question))) {
-          throw new Declined();
+        if (decision === 'decline') {
+          await confirmOrDecline(question);
         }
         await decide(item, decision);
       },
@@ -92,11 +92,14 @@ function RequestRow({ item }: { item: QueueItem }): ReactElement {
 export function QueueScreen({ route }: ScreenProps<'Queue'>): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<QueueStatus>('pending');
-  const [eventId, setEventId] = useState(route.params?.eventId ?? '');
+  const [about, setAbout] = useState(JSON.stringify(route.params) ?? '');
+  const stays = useRemoteList(staffStays).data ?? [];
   const events = useRemoteList(staffEvents).data ?? [];
   return (
     <RemoteRows
-      remote={useRemoteList(requestQueue({ status, eventId }))}
+      remote={useRemoteList(
+        requestQueue({ status, ...(about && JSON.parse(about)) })
+      )}
       Row={RequestRow}
       empty={{
         icon: 'file-tray-outline',
@@ -115,12 +118,18 @@ export function QueueScreen({ route }: ScreenProps<'Queue'>): ReactElement {
           <SelectField
             label={t('staff.queue.about')}
             none={t('staff.queue.everything')}
-            options={events.map(({ id, title }) => ({
-              value: id,
-              label: title,
-            }))}
-            value={eventId}
-            onChange={setEventId}
+            options={[
+              ...stays.map(({ id, name }) => ({
+                value: JSON.stringify({ stayId: id }),
+                label: name,
+              })),
+              ...events.map(({ id, title }) => ({
+                value: JSON.stringify({ eventId: id }),
+                label: title,
+              })),
+            ]}
+            value={about}
+            onChange={setAbout}
           />
         </>
       }

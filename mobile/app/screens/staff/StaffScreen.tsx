@@ -9,6 +9,9 @@ import { LinkRow, Panel } from '@components/Panel';
 const AREAS = [
   ['Queue', 'file-tray-full-outline'],
   ['StaffEvents', 'people-outline'],
+  ['StaffStays', 'bed-outline'],
+  ['StaffNews', 'newspaper-outline'],
+  ['StaffTickets', 'chatbubbles-outline'],
 ] as const;
 
 export function StaffScreen(): ReactElement {

@@ -1,7 +1,7 @@
 import type { EventRecord } from '@agenda/contract';
 import { t } from 'i18next';
 
-import { Declined } from '@app/hooks/useAction';
+import { confirmOrDecline } from '@app/hooks/useAction';
 import {
   type EventSave,
   previewEventNotice,
@@ -9,7 +9,6 @@ import {
 } from '@app/services/events';
 import { Card } from '@components/Card';
 import { Copy } from '@components/Copy';
-import { confirm } from '@components/Dialog';
 import { Icon } from '@components/Icon';
 import { countOf } from '@localization/phrases';
 
@@ -23,7 +22,7 @@ export async function saveWithPreview(
   const { notice, recipients } = await previewEventNotice(save);
   const cancelling = save.data.status === 'cancelled';
   const notifying = notice && recipients > 0;
-  const agreed = await confirm({
+  await confirmOrDecline({
     title: t(cancelling ? 'staff.events.cancelTitle' : 'staff.preview.title'),
     text: cancelling ? t('staff.events.cancelText') : undefined,
     content: notifying ? (
@@ -57,8 +56,6 @@ export async function saveWithPreview(
           : 'staff.preview.saveOnly'
     ),
   });
-  if (!agreed) {
-    throw new Declined();
-  }
+
   return saveEvent(save, key);
 }

@@ -1,0 +1,5 @@
+import { managementJourneys } from '../journeys/management';
+
+import { journey } from './journey';
+
+managementJourneys(journey);

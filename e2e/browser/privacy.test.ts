@@ -1,0 +1,5 @@
+import { privacyJourneys } from '../journeys/privacy';
+
+import { journey } from './journey';
+
+privacyJourneys(journey);
