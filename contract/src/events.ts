@@ -22,11 +22,11 @@ export const SOLD_OUT = 'Esgotado';
 
 /** Everything about an event that staff write and members see. */
 export const eventContent = z.object({
-  title: line(200),
+  title: line(500),
   description: paragraphs(5000, 0),
   startAt: instant,
   endAt: instant,
-  venue: line(300),
+  venue: line(500),
   city: line(100),
   state,
   ...coordinateFields,

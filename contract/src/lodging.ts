@@ -26,6 +26,7 @@ import { typedPrice } from './typed';
 
 export const MAX_NIGHTS = 14;
 export const NO_VACANCY = 'Sem disponibilidade';
+export const PICKUP_PLACE_REQUIRED = 'Informe o local de embarque.';
 const PRESS_NOTE = { min: 10, max: 500 };
 
 export const roomTypeContent = z.object({
@@ -136,7 +137,7 @@ function serviceProblems(service: ServiceInput, nights: Nights): Problems {
     pickupDay <= addDays(nights.checkOut, 1);
   return {
     ...(!service.pickupPlace && {
-      pickupPlace: 'Informe o local de embarque.',
+      pickupPlace: PICKUP_PLACE_REQUIRED,
     }),
     ...(!inRange && {
       pickupAt: pickupDay

@@ -31,7 +31,7 @@ export async function openAgendaAt(app, days) {
   if (dayIn(days).iso.slice(0, 7) !== dayIn(0).iso.slice(0, 7)) {
     await app.tap('Próximo mês');
   }
-  await app.tap(new RegExp(`^${dayIn(days).typed}`));
+  await app.tap(new RegExp(`^${dayIn(days).spoken}`));
 }
 
 export function planningJourneys(journey) {
@@ -48,7 +48,7 @@ export function planningJourneys(journey) {
       await openAgendaAt(app, 10);
       await seeAll(
         app,
-        `${dayIn(10).typed}, Evento`,
+        `${dayIn(10).spoken}, Evento`,
         stage.zoned(`${dayIn(10).typed}, 09:00 às 17:00`)
       );
       await tapThrough(
@@ -60,7 +60,7 @@ export function planningJourneys(journey) {
       await app.see('1/2 inscritos');
       await app.tap('Voltar');
       await app.see('Nada marcado neste dia');
-      await app.seeNo(`${dayIn(10).typed}, Evento`);
+      await app.seeNo(`${dayIn(10).spoken}, Evento`);
     }
   );
 
@@ -92,7 +92,7 @@ export function planningJourneys(journey) {
   );
 
   journey(
-    'checks 6 and 7: transport needs its place; staff approve and the member is told',
+    'check 6, check 7: transport needs its place; staff approve and the member is told',
     async (stage) => {
       await addStay(stage.staff, {}, { city: 'BRASILIA' });
       await addStay(
@@ -112,10 +112,13 @@ export function planningJourneys(journey) {
         'Reservar',
         'Transporte'
       );
-      await app.fill('Hora do embarque', '23:30');
+
       await app.tap('Revisar reserva');
       await app.see('Informe o local de embarque.');
-      await app.fill('Local de embarque', 'Aeroporto');
+      await fillAll(app, {
+        'Local de embarque': 'Aeroporto',
+        'Hora do embarque': '23:30',
+      });
       await app.tap('Revisar reserva');
       await seeAll(
         app,
@@ -123,7 +126,7 @@ export function planningJourneys(journey) {
         `${dayIn(10).typed} a ${dayIn(11).typed} (1 noite)`
       );
       await app.tap('Enviar reserva');
-      await seeAll(app, 'Pendente', 'Solicitado', 'Hotel Planalto');
+      await seeAll(app, 'Pendente', 'Solicitada', 'Hotel Planalto');
       const [booked] = await items(member, '/reservations');
       expect(booked).toMatchObject({
         eventId: event.id,
@@ -138,7 +141,7 @@ export function planningJourneys(journey) {
       await stage.edit(event, { venue: 'Sala 1' });
       await app.see('O evento mudou de data ou local');
       await tapThrough(app, 'Cancelar reserva', 'Sim, cancelar');
-      await seeAll(app, 'Cancelada', 'Recusado');
+      await seeAll(app, 'Cancelada', 'Recusada');
     }
   );
 
@@ -173,7 +176,7 @@ export function planningJourneys(journey) {
         await app.tap(view);
         await seeAll(
           app,
-          `${dayIn(1).typed}, Compromisso`,
+          `${dayIn(1).spoken}, Compromisso`,
           stage.zoned(`${dayIn(1).typed}, 10:00 às 11:00`)
         );
       }

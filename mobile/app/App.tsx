@@ -11,6 +11,7 @@ import { dark } from '@styles/tokens';
 
 import { RootStack } from './navigation/RootStack';
 import { navigator } from './navigation/routes';
+import { discardExport } from './services/device/localFiles';
 import { revokeEndedSessions } from './services/signIn';
 import { watchConnection } from './stores/connection';
 import { followAppointments } from './stores/reminders';
@@ -18,6 +19,7 @@ import { restoreSession, useSession } from './stores/session';
 
 function start(): () => void {
   const revoke = (): void => void revokeEndedSessions().catch(() => undefined);
+  discardExport();
   void restoreSession().then(revoke);
   const stops = [
     watchConnection(revoke),

@@ -39,7 +39,7 @@ export function HeaderBar({
           role='heading'
           kind='section'
           ink={INKS[look]}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={look === 'wordmark' ? 1 : 1.3}
           style={[
             layout.fill,
             layout.centredText,

@@ -12,10 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, themed } from '@styles/theme';
 import { space } from '@styles/tokens';
 
+import { ErrorViews, useErrorReveal } from './fields/errorReveal';
+
 interface PageProps {
   /** Pinned at the foot, above the keyboard. */
   footer?: ReactNode;
   refreshControl?: ReactElement<RefreshControlProps>;
+  /** Each new value scrolls to the first field that shows an error. */
+  revealErrors?: string;
   children: ReactNode;
 }
 
@@ -34,10 +38,12 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
 export function Page({
   footer,
   refreshControl,
+  revealErrors,
   children,
 }: PageProps): ReactElement {
   const styles = useStyles();
   const inset = useBottomInset();
+  const { scroller, content, errors } = useErrorReveal(revealErrors);
   const paddingBottom = space.xl + (footer ? 0 : inset);
   return (
     <KeyboardAvoidingView
@@ -48,10 +54,12 @@ export function Page({
       <ScrollView
         keyboardShouldPersistTaps='handled'
         refreshControl={refreshControl}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
+        ref={scroller}
         tabIndex={0}
       >
-        {children}
+        <View ref={content} style={[styles.content, { paddingBottom }]}>
+          <ErrorViews value={errors}>{children}</ErrorViews>
+        </View>
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}
     </KeyboardAvoidingView>

@@ -49,11 +49,7 @@ export function LinkRow(
   props: RowText & { icon: IconName; onPress(): void }
 ): ReactElement {
   return (
-    <Touch
-      aria-label={props.label}
-      onPress={() => props.onPress()}
-      style={layout.row}
-    >
+    <Touch onPress={() => props.onPress()} style={layout.row}>
       <Icon name={props.icon} />
       <RowLabel {...props} />
       <Icon name='chevron-forward' size={18} ink='hint' />

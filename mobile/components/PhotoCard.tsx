@@ -66,7 +66,7 @@ export function PhotoCard(props: PhotoCardProps): ReactElement {
           locations={[0, 0.35, 1]}
           style={styles.caption}
         >
-          <Copy kind='section' ink='white' numberOfLines={3}>
+          <Copy kind='section' ink='white'>
             {props.title}
           </Copy>
           <Copy kind='meta' ink='white'>

@@ -29,7 +29,7 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View aria-modal style={styles.veil}>
+      <View style={styles.veil}>
         <Pressable
           accessible={false}
           tabIndex={-1}

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCached } from '@app/hooks/useRemote';
@@ -14,6 +15,7 @@ import { StaffScreen } from '@app/screens/staff/StaffScreen';
 import { myProfile } from '@app/services/account';
 import { Copy } from '@components/Copy';
 import { Icon } from '@components/Icon';
+import { layout } from '@styles/theme';
 
 import { WordmarkHeader } from './headers';
 import type { TabName } from './routes';
@@ -30,12 +32,23 @@ const TABS = [
   ['Staff', StaffScreen, 'briefcase'],
 ] as const;
 
+/** On the web, the keyboard would otherwise reach into the hidden tabs. */
+function TabScene({ children }: { children: ReactElement }): ReactElement {
+  const webProps = { inert: !useIsFocused() };
+  return (
+    <View {...webProps} style={layout.fill}>
+      {children}
+    </View>
+  );
+}
+
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const isStaff = useCached(myProfile)?.isStaff;
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         header: () => <WordmarkHeader />,
         tabBarStyle: { height },

@@ -7,7 +7,7 @@ import type {
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { serverUrl } from './device/address';
-import { shareJson } from './device/localFiles';
+import { shareExport } from './device/localFiles';
 import { request, send, type Source, TRANSFER_TIMEOUT_MS } from './http';
 
 export const myProfile: Source<Profile> = { path: '/me', kept: true };
@@ -21,8 +21,8 @@ export const resendConfirmation = (): Promise<Acknowledgement> =>
 export const openPrivacyNotice = (): Promise<unknown> =>
   openBrowserAsync(`${serverUrl()}/privacy`);
 
-export const requestPasswordReset = (email: string): Promise<Acknowledgement> =>
-  send('POST', '/auth/password-reset', { email });
+export const requestPasswordReset = (): Promise<Acknowledgement> =>
+  send('POST', '/auth/password-reset');
 
 export const requestEmailChange = (
   input: EmailChangeInput
@@ -33,7 +33,7 @@ export async function shareMyData(): Promise<void> {
     url: '/export',
     timeout: TRANSFER_TIMEOUT_MS,
   });
-  await shareJson('meus-dados.json', JSON.stringify(data, null, 2));
+  await shareExport(JSON.stringify(data, null, 2));
 }
 
 export const deleteAccount = (): Promise<void> => send('DELETE', '/account');

@@ -9,6 +9,7 @@ import {
   maybeCompleteAuthSession,
   openAuthSessionAsync,
 } from 'expo-web-browser';
+import { Platform } from 'react-native';
 
 import { serverUrl, signInRedirect } from './device/address';
 import { readSecret, writeSecret } from './device/secrets';
@@ -24,8 +25,11 @@ export type SignInPage = 'sign-in' | 'sign-up';
 export async function signInOnPage(
   page: SignInPage
 ): Promise<SessionGrant | undefined> {
-  // Otherwise the sheet would open on the browser's own error page.
-  await request({ url: '/health' });
+  // Otherwise the sheet would open on the browser's own error page. A web
+  // popup cannot wait for this: it has to open straight from the tap.
+  if (Platform.OS !== 'web') {
+    await request({ url: '/health' });
+  }
   const codeVerifier = randomUUID() + randomUUID();
   const digest = await digestStringAsync(
     CryptoDigestAlgorithm.SHA256,

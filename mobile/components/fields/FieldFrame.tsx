@@ -1,4 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 
 import { layout, themed } from '@styles/theme';
@@ -6,6 +12,8 @@ import { CONTROL_HEIGHT, radius, space, typeScale } from '@styles/tokens';
 
 import { Copy } from '../Copy';
 import { Icon } from '../Icon';
+
+import { ErrorViews } from './errorReveal';
 
 export interface FieldProps<Value = string> {
   label: string;
@@ -16,8 +24,17 @@ export interface FieldProps<Value = string> {
 }
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
+  const errors = useContext(ErrorViews);
+  const view = useRef<View>(null);
+  useEffect(() => {
+    const shown = view.current;
+    if (shown) {
+      errors.add(shown);
+      return () => void errors.delete(shown);
+    }
+  }, [error, errors]);
   return error ? (
-    <View role='alert' style={layout.rowTop}>
+    <View ref={view} role='alert' style={layout.rowTop}>
       <Icon name='alert-circle' size={18} ink='brand' />
       <Copy kind='meta' ink='brand' style={layout.fill}>
         {error}

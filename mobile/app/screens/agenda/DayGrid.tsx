@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useNow } from '@app/hooks/useNow';
 import { Copy } from '@components/Copy';
 import { Touch } from '@components/Touch';
-import { layout, themed, usePalette } from '@styles/theme';
+import { layout, themed } from '@styles/theme';
 import { fixed, space } from '@styles/tokens';
 
 import {
@@ -16,12 +16,13 @@ import {
   KIND_TONES,
 } from './calendar';
 
+const DOT = { width: 8, height: 8 };
 const KINDS = Object.keys(KIND_TONES) as ItemKind[];
 
-function Dot({ kind }: { kind: ItemKind }): ReactElement {
-  const backgroundColor = usePalette()[KIND_TONES[kind]];
-  return <View style={[useStyles().dot, { backgroundColor }]} />;
-}
+// Shape as well as colour tells the kinds apart.
+const Dot = ({ kind }: { kind: ItemKind }): ReactElement => (
+  <View style={useStyles()[kind]} />
+);
 
 interface DayGridProps {
   weeks: Day[][];
@@ -50,7 +51,7 @@ export function DayGrid({
       <Touch
         key={day}
         aria-label={[
-          formatDay(day),
+          formatDay(day, 'D [de] MMMM [de] YYYY'),
           ...kinds.map((kind) => t(`screens.${kind}`)),
         ].join(', ')}
         onPress={() => onChoose(day)}
@@ -121,8 +122,15 @@ const useStyles = themed((palette) => ({
   number: { ...layout.centred, width: 36, height: 36, borderRadius: 18 },
   today: { borderWidth: 1, borderColor: palette.accent },
   chosen: { backgroundColor: fixed.crimson },
-  dots: { flexDirection: 'row', gap: 2, height: 7 },
-  dot: { width: 7, height: 7, borderRadius: 4 },
+  dots: { flexDirection: 'row', gap: 2, height: DOT.height },
+  Event: { ...DOT, borderRadius: 4, backgroundColor: palette.accent },
+  Reservation: { ...DOT, backgroundColor: palette.info },
+  Appointment: {
+    ...DOT,
+    borderRadius: 4,
+    borderWidth: 2,
+    borderColor: palette.warning,
+  },
   legend: {
     ...layout.wrap,
     justifyContent: 'center',

@@ -50,7 +50,10 @@ export function FormPage<Values extends FieldValues, Input>(props: {
   const { form } = props;
   return (
     <FormProvider {...form.fields}>
-      <Page footer={<Submit form={form} label={props.submitLabel} />}>
+      <Page
+        revealErrors={form.message && `${form.fields.formState.submitCount}`}
+        footer={<Submit form={form} label={props.submitLabel} />}
+      >
         {props.children}
       </Page>
     </FormProvider>

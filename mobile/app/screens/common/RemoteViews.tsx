@@ -121,6 +121,7 @@ export function RemoteRows<Item extends { id: string }>(props: {
         // A new first row should come into view, not slip in above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps='handled'
+        automaticallyAdjustKeyboardInsets
         tabIndex={0}
         contentContainerStyle={{
           padding: space.lg,

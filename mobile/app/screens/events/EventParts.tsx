@@ -76,7 +76,7 @@ export function EventRow(props: {
         />
       }
     >
-      <Copy kind='section' numberOfLines={3}>
+      <Copy kind='section' numberOfLines={6}>
         {item.title}
       </Copy>
       <IconLine icon='time-outline' text={periodText(item)} />

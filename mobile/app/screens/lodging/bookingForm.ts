@@ -1,5 +1,6 @@
 import {
   instantAt,
+  PICKUP_PLACE_REQUIRED,
   reservationInput,
   type ReservationInput,
   serviceInput,
@@ -26,7 +27,10 @@ const transport = z.discriminatedUnion('transport', [
   z.object({ transport: z.literal(false) }),
   z.object({
     transport: z.literal(true),
-    pickupPlace: serviceInput.shape.pickupPlace,
+    pickupPlace: serviceInput.shape.pickupPlace.refine(
+      Boolean,
+      PICKUP_PLACE_REQUIRED
+    ),
     pickupDay: typedDay,
     pickupTime: typedTime,
   }),

@@ -83,7 +83,11 @@ export function ArticleBody({ markdown }: { markdown: string }): ReactElement {
 }
 
 const useStyles = themed((palette) => {
-  const heading = { ...typeScale.section, marginTop: space.md };
+  const heading = {
+    ...typeScale.section,
+    marginTop: space.md,
+    marginBottom: space.xs,
+  };
   const code = { backgroundColor: palette.panel, borderColor: palette.rule };
   return {
     body: {
@@ -96,6 +100,8 @@ const useStyles = themed((palette) => {
     heading2: { ...heading, fontSize: 20 },
     heading3: heading,
     link: { color: palette.info },
+    bullet_list: { marginBottom: space.md },
+    ordered_list: { marginBottom: space.md },
     blockquote: {
       backgroundColor: palette.panel,
       borderColor: palette.accent,

@@ -37,7 +37,7 @@ export function PrivacyScreen(): ReactElement {
               kind='outline'
               icon='key-outline'
               label={t('privacy.password')}
-              perform={() => requestPasswordReset(email)}
+              perform={requestPasswordReset}
               done={t('privacy.passwordSent')}
             />
           </Panel>

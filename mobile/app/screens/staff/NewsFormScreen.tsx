@@ -39,6 +39,7 @@ export function NewsFormScreen({
         label={t('staff.news.body')}
         hint={t('staff.news.bodyHint')}
         multiline
+        numberOfLines={14}
       />
       <FormCheck name='published' label={t('staff.news.published')} />
       {id ? (

@@ -12,16 +12,16 @@ export function removeLocalFile(uri: string): void {
 export const formPart = async (uri: string): Promise<Blob> =>
   ({ uri, name: 'foto.jpg', type: 'image/jpeg' }) as unknown as Blob;
 
-/** Hands the text to the share sheet as a file, which is then deleted. */
-export async function shareJson(name: string, text: string): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.write(text);
-  try {
-    await shareAsync(file.uri, {
-      mimeType: 'application/json',
-      UTI: 'public.json',
-    });
-  } finally {
-    removeLocalFile(file.uri);
-  }
+const exportFile = (): File => new File(Paths.cache, 'meus-dados.json');
+
+/** Also run at start, in case the app was killed with the share sheet open. */
+export const discardExport = (): void => removeLocalFile(exportFile().uri);
+
+export async function shareExport(json: string): Promise<void> {
+  const file = exportFile();
+  file.write(json);
+  await shareAsync(file.uri, {
+    mimeType: 'application/json',
+    UTI: 'public.json',
+  }).finally(discardExport);
 }

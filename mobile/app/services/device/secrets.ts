@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
-export type SecretName = 'session' | 'endedSessions' | 'pushToken' | 'cacheKey';
+export type SecretName =
+  'session' | 'endedSessions' | 'pushToken' | 'cacheKey' | 'permissionAsked';
 
 // Readable while the phone is locked, as the background task needs.
 const OPTIONS = {

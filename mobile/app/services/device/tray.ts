@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 
+import { readSecret, writeSecret } from './secrets';
 import type { Destination, Tray, TrayEntry } from './trayTypes';
 
 // A channel's importance can never change, so each loudness has its own.
@@ -66,12 +67,14 @@ export const tray: Tray = {
     }
     // Android 13 reports "denied" until it has asked.
     const unasked =
-      Platform.OS === 'android' ? canAskAgain : status === 'undetermined';
+      status === 'undetermined' ||
+      (canAskAgain && !(await readSecret('permissionAsked')));
     return unasked ? 'undetermined' : 'denied';
   },
   async askPermission() {
     await createChannels();
     await Notifications.requestPermissionsAsync();
+    await writeSecret('permissionAsked', 'yes');
   },
   openSettings: () => Linking.openSettings(),
   show: (entry) => post(entry),

@@ -3,7 +3,10 @@ import fc from 'fast-check';
 import { admit, EMPTY_LEDGER } from './ledger';
 import { retryDelay } from './PushLink';
 
+const MONDAY = '2027-05-03T15:00:00.000Z';
+
 const update = (id) => ({
+  createdAt: MONDAY,
   id: String(id),
   type: 'event_updated',
   eventId: `event-${id % 2}`,
@@ -42,11 +45,25 @@ test('however notices are repeated, grouped and reordered, none shows twice or a
 
 test('a notice that arrives after the one that replaced it is not shown', () => {
   const { ledger } = admit(EMPTY_LEDGER, [
-    { id: '9', type: 'event_cancelled', eventId: 'e', replaces: ['3'] },
+    {
+      id: '9',
+      createdAt: MONDAY,
+      type: 'event_cancelled',
+      eventId: 'e',
+      replaces: ['3'],
+    },
   ]);
   expect(
-    admit(ledger, [{ id: '3', type: 'event_created', eventId: 'e' }]).fresh
+    admit(ledger, [
+      { id: '3', createdAt: MONDAY, type: 'event_created', eventId: 'e' },
+    ]).fresh
   ).toEqual([]);
+});
+
+test('ids given out again after a restore are still shown', () => {
+  const { ledger } = admit(EMPTY_LEDGER, [update(2), update(4)]);
+  const reused = { ...update(2), createdAt: '2027-05-04T15:00:00.000Z' };
+  expect(admit(ledger, [reused]).fresh).toEqual([reused]);
 });
 
 test('reconnection backs off to half a minute, and phones do not return together', () => {

@@ -1,13 +1,20 @@
 // What this device has shown, so that nothing is shown twice or out of order.
-import { isImportant, kindOf, type Notice } from '@agenda/contract';
+import {
+  type Instant,
+  isImportant,
+  kindOf,
+  type Notice,
+} from '@agenda/contract';
 
-const REMEMBERED = 2000;
+const REMEMBERED = { notices: 2000, events: 200 };
 
+// Ids are judged with their times, because a server restored from a backup
+// gives the same ids to new notices.
 export interface Ledger {
-  /** Ids that were shown or replaced. */
-  settled: string[];
-  /** The newest update or cancellation of each event, and what was urgent in it. */
-  latest: { eventId: string; id: string; urgent: string }[];
+  /** Each id shown or replaced, with the time of the notice that settled it. */
+  settled: [string, Instant][];
+  /** By event: its newest update or cancellation, and what was urgent in it. */
+  latest: [string, { id: string; at: Instant; urgent: string }][];
 }
 
 export const EMPTY_LEDGER: Ledger = { settled: [], latest: [] };
@@ -17,29 +24,30 @@ export function admit(
   ledger: Ledger,
   incoming: Notice[]
 ): { ledger: Ledger; fresh: Notice[] } {
-  const settled = new Set([
-    ...ledger.settled,
-    ...incoming.flatMap(({ replaces }) => replaces ?? []),
-  ]);
-  const latest = new Map(ledger.latest.map((entry) => [entry.eventId, entry]));
+  const settled = new Map(ledger.settled);
+  const latest = new Map(ledger.latest);
   const fresh: Notice[] = [];
+  for (const { replaces = [], createdAt } of incoming) {
+    replaces.forEach((id) => settled.set(id, createdAt));
+  }
   for (const notice of [...incoming].sort(
     (a, b) => Number(a.id) - Number(b.id)
   )) {
-    const { id, eventId = '', replaces = [] } = notice;
-    const previous = kindOf(notice.type)?.followsEvent
-      ? latest.get(eventId)
-      : undefined;
-    if (settled.has(id) || Number(previous?.id) > Number(id)) {
+    const { id, createdAt: at, eventId = '', replaces = [] } = notice;
+    const followsEvent = kindOf(notice.type)?.followsEvent;
+    const previous = followsEvent && latest.get(eventId);
+    const isLate =
+      previous && Number(previous.id) > Number(id) && previous.at >= at;
+    if ((settled.get(id) ?? '') >= at || isLate) {
       continue;
     }
-    settled.add(id);
+    settled.set(id, at);
     const urgent = JSON.stringify(
       notice.changes?.filter(isImportant) ?? notice.type
     );
-    if (kindOf(notice.type)?.followsEvent) {
+    if (followsEvent) {
       latest.delete(eventId);
-      latest.set(eventId, { eventId, id, urgent });
+      latest.set(eventId, { id, at, urgent });
     }
     // A minor edit that merged into a move does not ring for the move again.
     const rangAlready =
@@ -49,8 +57,8 @@ export function admit(
   return {
     fresh,
     ledger: {
-      settled: [...settled].slice(-REMEMBERED),
-      latest: [...latest.values()].slice(-REMEMBERED / 10),
+      settled: [...settled].slice(-REMEMBERED.notices),
+      latest: [...latest].slice(-REMEMBERED.events),
     },
   };
 }
