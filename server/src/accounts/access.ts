@@ -16,7 +16,7 @@ const findSession = prepared((db, by: { tokenHash: string; now: string }) =>
     .where('expiresAt', '>', by.now)
 );
 
-async function admit(
+export async function admit(
   service: Service,
   request: FastifyRequest
 ): Promise<Viewer> {

@@ -7,7 +7,13 @@ import { spendAttempt } from './attempts';
 import { dropLinks, EMAIL_LINKS, redeemLink } from './links';
 import { mailEmailChanged, mailLink } from './mails';
 import { withPassword } from './passwords';
-import { emailColumns, findUserByEmail, loadUser, updateUser } from './users';
+import {
+  emailColumns,
+  emailOf,
+  findUserByEmail,
+  loadUser,
+  updateUser,
+} from './users';
 
 /** Answers alike whether or not the new address already has an account. */
 export async function requestEmailChange(
@@ -16,8 +22,7 @@ export async function requestEmailChange(
   { email, password }: EmailChangeInput,
   address: string
 ): Promise<void> {
-  const scope = service.read();
-  const current = scope.cipher.open((await loadUser(scope, userId)).email);
+  const current = await emailOf(service.read(), userId);
   if (email === current) {
     throw invalid({ email: 'Este já é o e-mail da sua conta.' });
   }
@@ -57,7 +62,7 @@ export async function confirmEmail(work: Work, secret: string): Promise<void> {
     if (await findUserByEmail(work, email)) {
       throw conflict('Este e-mail já pertence a outra conta.');
     }
-    const previous = work.cipher.open((await loadUser(work, userId)).email);
+    const previous = await emailOf(work, userId);
     await dropLinks(work, userId);
     await mailEmailChanged(work, userId, previous, email);
   }

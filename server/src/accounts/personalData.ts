@@ -4,7 +4,7 @@ import { deleteOwned, type PersonalData } from '../privacy/personalData';
 import { forgetAttempts } from './attempts';
 import { presentProfile } from './profile';
 import { endSessions } from './sessions';
-import { loadUser } from './users';
+import { emailOf, loadUser } from './users';
 
 // Links, queued mail and stored replies hold secrets or copies of what is
 // exported elsewhere, so they are only erased.
@@ -19,7 +19,7 @@ export const accountData: PersonalData = {
       .execute(),
   }),
   async erase(work, userId) {
-    const email = work.cipher.open((await loadUser(work, userId)).email);
+    const email = await emailOf(work, userId);
     for (const limit of [
       'guessesPerAccount',
       'mailsPerRecipient',

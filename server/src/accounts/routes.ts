@@ -11,12 +11,13 @@ import * as z from 'zod';
 
 import { answers, noContent, type Routes, writeAs } from '../platform/http/api';
 
+import { admit } from './access';
 import { requestEmailChange, resendConfirmation } from './loginEmail';
 import { requestPasswordReset, RESET_SENT } from './passwords';
 import { presentProfile, saveProfile } from './profile';
 import { endSessions, prolongSession } from './sessions';
 import { exchangeCode } from './signIn';
-import { loadUser } from './users';
+import { emailOf, loadUser } from './users';
 
 export const accountRoutes: Routes = (api, service) => {
   const open = { access: 'public' } as const;
@@ -47,10 +48,17 @@ export const accountRoutes: Routes = (api, service) => {
     '/auth/password-reset',
     {
       config: open,
-      schema: { body: z.object({ email }), response: answers(acknowledgement) },
+      schema: {
+        body: z.object({ email: email.optional() }).nullish(),
+        response: answers(acknowledgement),
+      },
     },
-    async ({ body, ip }) => {
-      await requestPasswordReset(service, body.email, ip);
+    async (request) => {
+      // With no address given, it is for whoever is signed in.
+      const address =
+        request.body?.email ??
+        (await emailOf(service.read(), (await admit(service, request)).userId));
+      await requestPasswordReset(service, address, request.ip);
       return { message: RESET_SENT };
     }
   );

@@ -37,6 +37,9 @@ export const loadUser = async ({ db }: Scope, id: number): Promise<User> =>
     'Conta não encontrada.'
   );
 
+export const emailOf = async (scope: Scope, id: number): Promise<string> =>
+  scope.cipher.open((await loadUser(scope, id)).email);
+
 export const createUser = (
   work: Work,
   email: string,

@@ -121,12 +121,18 @@ test('signing out closes that socket at once, and the other device carries on', 
   expect([phone.notices.length, (await tablet.flush()).length]).toEqual([0, 1]);
 });
 
-test('a push token moves with the phone to its next account', async () => {
+test('giving up the push token closes the socket, and nobody else’s', async () => {
   const world = await startWorld();
-  await setPrefs(world.member, { pushToken: 'shared-phone' });
-  const device = await world.connect();
-  await setPrefs(world.staff, { pushToken: 'shared-phone' });
+  await setPrefs(world.member, { pushToken: 'same-token' });
+  await setPrefs(world.staff, { pushToken: 'same-token' });
+  const [device, other] = [
+    await world.connect(),
+    await world.connect(world.staff),
+  ];
+  await setPrefs(world.member, { pushToken: null });
   expect(await device.closed).toBe(4403);
+  await ok(world.staff.post('/notifications/test'));
+  expect(await other.flush()).toHaveLength(1);
 });
 
 test('a link that stops answering pings is dropped, and a live one is kept', async () => {

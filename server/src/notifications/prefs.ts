@@ -54,30 +54,6 @@ export async function readPrefs(
   return { ...(await readSharedPrefs(scope, viewer.userId)), ...session };
 }
 
-/** A token names a device, so it leaves whichever sign-in had it before. */
-async function assignPushToken(
-  work: Work,
-  sessionId: number,
-  pushToken: string | null
-): Promise<void> {
-  const previous = await work.db
-    .updateTable('sessions')
-    .set({ pushToken: null })
-    .where('pushToken', '=', pushToken)
-    .where('id', '!=', sessionId)
-    .returning('userId')
-    .execute();
-  await signalMembers(
-    work,
-    previous.map(({ userId }) => userId)
-  );
-  await work.db
-    .updateTable('sessions')
-    .set({ pushToken })
-    .where('id', '=', sessionId)
-    .execute();
-}
-
 /** Writes only the fields given, so devices never undo each other. */
 export async function patchPrefs(
   work: Work,
@@ -85,7 +61,11 @@ export async function patchPrefs(
   { pushToken, ...shared }: PrefsPatch
 ): Promise<NotificationPrefs> {
   if (pushToken !== undefined) {
-    await assignPushToken(work, viewer.sessionId, pushToken);
+    await work.db
+      .updateTable('sessions')
+      .set({ pushToken })
+      .where('id', '=', viewer.sessionId)
+      .execute();
   }
   const columns = Object.entries(shared).map(([name, value]) => [
     name,

@@ -5,7 +5,7 @@ export const STYLESHEET = `
   :root { --card: #0f2423; --text: #f4f6f5; --soft: #c2cccb; --link: #ff8fab; --field: #001514; --alert: #4a1322 }
 }
 * { box-sizing: border-box }
-body { margin: 0; min-height: 100vh; padding: 40px 20px; display: grid; place-content: center; grid-template-columns: minmax(0, 420px); gap: 20px; font: 16px/1.5 system-ui, sans-serif; color: var(--text); background: #a60d3a linear-gradient(150deg, #001514, #3d0a1c 55%, #a60d3a) }
+body { margin: 0; min-height: 100vh; padding: 40px 20px; display: grid; place-content: center; grid-template-columns: minmax(0, 420px); gap: 20px; font: 16px/1.5 -apple-system, 'Segoe UI', Roboto, sans-serif; color: var(--text); background: #a60d3a linear-gradient(150deg, #001514, #3d0a1c 55%, #a60d3a) }
 body.wide { grid-template-columns: minmax(0, 720px) }
 header, nav { color: #fff; text-align: center }
 header strong { display: block; font-size: 32px; line-height: 1.2; letter-spacing: 1px }

@@ -19,7 +19,7 @@ export const accounts: Migration = ({ serial, bytes }) => `
     id ${serial},
     "userId" integer not null references users (id),
     "tokenHash" text not null unique,
-    "pushToken" text unique,
+    "pushToken" text,
     "createdAt" text not null,
     "expiresAt" text not null
   );
