@@ -13,6 +13,11 @@ const commaList = z
   .transform((text) => text.split(',').map((item) => item.trim()))
   .default([]);
 
+const isAddressOrRange = (text: string): boolean =>
+  isIP(text) > 0 ||
+  (z.union([z.cidrv4(), z.cidrv6()]).safeParse(text).success &&
+    !text.endsWith('/0'));
+
 const PORT_RANGE = 'must be a number from 0 to 65535';
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
 
@@ -42,7 +47,7 @@ const settings = z.object({
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXY: commaList.refine(
-    (list) => list.every((item) => isIP(item.replace(/\/[1-9]\d*$/, ''))),
+    (list) => list.every(isAddressOrRange),
     'must list IP addresses or ranges, separated by commas'
   ),
   APP_REDIRECT_URLS: commaList.refine(

@@ -13,6 +13,7 @@ import { type RawData, WebSocketServer } from 'ws';
 
 import { Batch } from '../../platform/batch';
 import { sha256 } from '../../platform/cipher';
+import { plainTextDetector } from '../../platform/http/transport';
 import type { Service } from '../../platform/service';
 import { noticeNumber } from '../present';
 import type { Signal } from '../signals';
@@ -35,6 +36,7 @@ const MAX_FRAMES_PER_HEARTBEAT = 5000;
 const TASKS_PER_WRITE = 500;
 /** Sockets are pinged in turns, never all in one go. */
 const HEARTBEAT_TURNS = 30;
+const FORBIDDEN = 403;
 const GOING_AWAY = 1001;
 const TRY_AGAIN_LATER = 1013;
 const PONG = encodeFrame({ type: 'pong' });
@@ -54,11 +56,13 @@ export async function openGateway(
   timing = DEFAULT_TIMING
 ): Promise<() => Promise<void>> {
   const listeners = listenersOf(service);
+  const isPlainText = plainTextDetector(service.config);
   const sockets = new WebSocketServer({
     noServer: true,
     path: PUSH_PATH,
     maxPayload: MAX_FRAME_BYTES,
     WebSocket: Connection,
+    verifyClient: ({ req }, admit) => admit(!isPlainText(req), FORBIDDEN),
   });
 
   const tasks = new Batch<SocketTask>(
@@ -73,10 +77,8 @@ export async function openGateway(
   );
 
   function onSignal({ userIds, sinceId }: Signal): void {
-    for (const userId of userIds ?? listeners.members()) {
-      for (const connection of listeners.of(userId)) {
-        tasks.add({ kind: 'resync', connection, sinceId });
-      }
+    for (const connection of listeners.ofAll(userIds)) {
+      tasks.add({ kind: 'resync', connection, sinceId });
     }
   }
 

@@ -20,8 +20,13 @@ export class Listeners extends EventEmitter<{ signal: [Signal] }> {
     return this.#byMember.get(userId) ?? NONE;
   }
 
-  members(): Iterable<number> {
-    return this.#byMember.keys();
+  /** Everyone's, if no members are named. */
+  ofAll(userIds: Iterable<number> = this.#byMember.keys()): Connection[] {
+    const connections: Connection[] = [];
+    for (const userId of userIds) {
+      connections.push(...this.of(userId));
+    }
+    return connections;
   }
 
   add(connection: Connection): void {

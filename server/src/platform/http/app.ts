@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { createSecureContext } from 'node:tls';
-
 import { problemsOf } from '@agenda/contract';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
@@ -12,30 +9,19 @@ import type { ZodType } from 'zod';
 
 import { version } from '../../../../package.json';
 import { type Config, publicUrl } from '../config';
-import { invalid, OperatorError, Refusal } from '../errors';
+import { invalid, Refusal } from '../errors';
 import type { Service } from '../service';
 
 import type { Api } from './api';
 import { genericRefusal, sendRefusal } from './refusals';
+import {
+  drainConnections,
+  plainTextDetector,
+  readCertificate,
+} from './transport';
 
 const MAX_BODY_BYTES = 256 * 1024;
 const WRITES_PER_MINUTE = { member: 600, staff: 20_000 };
-
-function readCertificate(config: Config): object | undefined {
-  if (!config.TLS_CERT_FILE || !config.TLS_KEY_FILE) {
-    return undefined;
-  }
-  try {
-    const cert = readFileSync(config.TLS_CERT_FILE);
-    const key = readFileSync(config.TLS_KEY_FILE);
-    createSecureContext({ cert, key });
-    return { https: { cert, key } };
-  } catch (error) {
-    throw new OperatorError(
-      `cannot use TLS_CERT_FILE and TLS_KEY_FILE: ${(error as Error).message}`
-    );
-  }
-}
 
 function acceptEmptyJson(api: Api): void {
   const parse = api.getDefaultJsonParser('error', 'error');
@@ -48,7 +34,7 @@ function acceptEmptyJson(api: Api): void {
 }
 
 function protectTransport(api: Api, config: Config): void {
-  const proxied = config.TRUSTED_PROXY.length > 0;
+  const isPlainText = plainTextDetector(config);
   const headers = {
     // Keeps private answers out of the phone's and the browser's HTTP caches.
     'cache-control': 'no-store',
@@ -59,8 +45,7 @@ function protectTransport(api: Api, config: Config): void {
   };
   api.addHook('onRequest', (request, reply, done) => {
     reply.headers(headers);
-    const plain =
-      proxied && request.protocol !== 'https' && request.url !== '/health';
+    const plain = isPlainText(request.raw) && request.url !== '/health';
     done(plain ? new Refusal(403, 'Use uma conexão HTTPS.') : undefined);
   });
 }
@@ -112,6 +97,7 @@ export async function createApi(service: Service): Promise<Api> {
   api.removeContentTypeParser('text/plain');
   acceptEmptyJson(api);
   protectTransport(api, config);
+  api.addHook('preClose', async () => drainConnections(api.server));
   await limitWrites(api);
   await api.register(etag);
   await api.register(swagger, {
