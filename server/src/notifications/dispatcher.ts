@@ -25,7 +25,7 @@ import {
 } from './audience';
 import type { Edit } from './edits';
 import { type NoticeRow, presentNotice } from './present';
-import { encodeFrame } from './push/connection';
+import { sendNotice } from './push/connection';
 import { listenersOf } from './push/listeners';
 import { signalMembers, signalNotices } from './signals';
 
@@ -136,14 +136,12 @@ async function address(
       work.db
     );
   }
-  work.afterCommit(() => {
-    const frame = encodeFrame(presentNotice(notice, cohort, work.now));
-    for (const userId of byPresence.get(true) ?? []) {
-      for (const connection of listeners.of(userId)) {
-        connection.sendNotice(notice.id, frame);
-      }
-    }
-  });
+  work.afterCommit(() =>
+    sendNotice(
+      listeners.ofAll(byPresence.get(true) ?? []),
+      presentNotice(notice, cohort, work.now)
+    )
+  );
 }
 
 /** Retires the outdated notices, and tells those who may still show one. */

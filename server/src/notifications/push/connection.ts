@@ -1,7 +1,9 @@
 import type { Duplex } from 'node:stream';
 
-import type { ServerFrame } from '@agenda/contract';
+import type { Notice, ServerFrame } from '@agenda/contract';
 import { Sender, WebSocket } from 'ws';
+
+import { writeToAll } from './parallelWrite';
 
 const TEXT_OPCODE = 1;
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -35,19 +37,26 @@ export class Connection extends WebSocket {
   }
 
   /** A device that stopped reading is dropped; it resyncs when it returns. */
-  sendFrame(frame: Buffer): void {
+  #hasRoom(): boolean {
     if (this.stream.writableLength > MAX_UNSENT_BYTES) {
       this.terminate();
-    } else if (this.isOpen) {
+    }
+    return this.isOpen;
+  }
+
+  sendFrame(frame: Buffer): void {
+    if (this.#hasRoom()) {
       this.stream.write(frame);
     }
   }
 
-  sendNotice(id: number, frame: Buffer): void {
-    if (this.ready && !this.#inFlight?.has(id)) {
+  /** True if the notice is to be sent here, which it is only once. */
+  accept(id: number): boolean {
+    const isNew = this.ready && !this.#inFlight?.has(id) && this.#hasRoom();
+    if (isNew) {
       (this.#inFlight ??= new Map()).set(id, false);
-      this.sendFrame(frame);
     }
+    return isNew;
   }
 
   /** True the first time that the device acknowledges what it was sent. */
@@ -65,4 +74,12 @@ export class Connection extends WebSocket {
       this.#inFlight = undefined;
     }
   }
+}
+
+export function sendNotice(connections: Connection[], notice: Notice): void {
+  const id = Number(notice.id);
+  writeToAll(
+    connections.filter((one) => one.accept(id)).map(({ stream }) => stream),
+    encodeFrame(notice)
+  );
 }

@@ -10,7 +10,7 @@ import { presentNotice } from '../present';
 import { markExposed, markReceived, noticesOfMembers } from '../recipients';
 import { asFlag, isQuietAt, isUnread, stillWanted } from '../rules';
 
-import { type Connection, encodeFrame } from './connection';
+import { type Connection, encodeFrame, sendNotice } from './connection';
 import { listenersOf } from './listeners';
 
 interface Greeting {
@@ -141,10 +141,9 @@ async function sendBacklog(
         targets.map(({ userId }) => userId)
       );
     }
-    work.afterCommit(() => {
-      const frame = encodeFrame(presentNotice(group, group, work.now));
-      targets.forEach((connection) => connection.sendNotice(group.id, frame));
-    });
+    work.afterCommit(() =>
+      sendNotice(targets, presentNotice(group, group, work.now))
+    );
   }
 }
 

@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { until } from '../../../test/device';
+
+import { MIN_SHARED_WRITES, writeToAll } from './parallelWrite';
+
+async function socketPairs(count) {
+  const streams = [];
+  const server = createServer((stream) =>
+    streams.push(stream.on('error', () => undefined))
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  const clients = [];
+  while (clients.length < count) {
+    clients.push(connect(server.address().port, '127.0.0.1'));
+    await until(() => expect(streams).toHaveLength(clients.length));
+  }
+  return { streams, clients };
+}
+
+test('every socket gets every frame whole and in order, beside a full and a closed one', async () => {
+  const { streams, clients } = await socketPairs(MIN_SHARED_WRITES + 2);
+  const [closed, full] = streams;
+  closed.destroy();
+  // More than the system buffers, so that the rest waits in the stream.
+  const backlog = randomBytes(16 * 1024 * 1024);
+  full.write(backlog);
+
+  const frames = Array.from({ length: 20 }, (_, index) =>
+    randomBytes(1 + 500 * index)
+  );
+  frames.forEach((frame) => writeToAll(streams, frame));
+  streams.forEach((stream) => stream.end());
+
+  const [nothing, delayed, ...others] = await Promise.all(clients.map(buffer));
+  expect(nothing).toHaveLength(0);
+  expect(delayed.equals(Buffer.concat([backlog, ...frames]))).toBe(true);
+  expect(others.every((bytes) => bytes.equals(Buffer.concat(frames)))).toBe(
+    true
+  );
+});
+
+test('a frame that only partly fits is finished by the stream', async () => {
+  const { streams, clients } = await socketPairs(1);
+  const sinks = Array.from(
+    { length: MIN_SHARED_WRITES },
+    () => new Writable({ write: (_chunk, _encoding, done) => done() })
+  );
+
+  const frame = randomBytes(16 * 1024 * 1024);
+  writeToAll([...streams, ...sinks], frame);
+  streams[0].end();
+  expect((await buffer(clients[0])).equals(frame)).toBe(true);
+});
