@@ -58,6 +58,24 @@ staff
     say(`${address} is no longer staff.`);
   });
 
+// Loaded on demand, to keep SQLite out of a PostgreSQL service's memory.
+program
+  .command('backup <file>')
+  .description('copy the embedded database to a new file, even while serving')
+  .action(async (file: string) => {
+    const { backUp } = await import('./operations/backup');
+    say(backUp(readConfig(process.env), file));
+  });
+
+program
+  .command('restore <file>')
+  .description('make a backup the embedded database; stop the service first')
+  .option('--replace', 'overwrite the database that is there')
+  .action(async (file: string, { replace }: { replace?: boolean }) => {
+    const { restore } = await import('./operations/backup');
+    say(restore(readConfig(process.env), file, replace));
+  });
+
 // Data, keys and backups are for the service's user alone.
 process.umask(0o077);
 await program.parseAsync().catch(exitOnError);

@@ -9,13 +9,16 @@ import { OperatorError } from './errors';
 export const keyFile = (config: Config): string =>
   join(config.DATA_DIR, 'data.key');
 
+export const hasKey = (config: Config): boolean =>
+  Boolean(config.DATA_KEY) || existsSync(keyFile(config));
+
 export const keyCheckOf = (cipher: Cipher): string =>
   cipher.fingerprint('key check');
 
 /** `keyCheck` is what existing data recorded of its key; none for new data. */
 export function loadCipher(config: Config, keyCheck?: string): Cipher {
   const file = keyFile(config);
-  if (!config.DATA_KEY && !existsSync(file)) {
+  if (!hasKey(config)) {
     if (keyCheck) {
       throw new OperatorError(
         `the data is encrypted and its key is missing: set DATA_KEY or put back ${file}`
