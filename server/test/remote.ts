@@ -22,7 +22,7 @@ function prepare(api, site) {
   control('fault', (next) => void (fault = next));
 
   api.addHook('onRequest', (request, _reply, done) => {
-    if (!fault.hang || request.url.startsWith('/test')) {
+    if (!fault.hang || /^\/(test|app)\//.test(request.url)) {
       done();
     }
   });

@@ -17,7 +17,6 @@ import { Copy } from '@components/Copy';
 import { Icon } from '@components/Icon';
 import { layout } from '@styles/theme';
 
-import { WordmarkHeader } from './headers';
 import type { TabName } from './routes';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
@@ -50,7 +49,7 @@ export function MainTabs(): ReactElement {
     <Tabs.Navigator
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
-        header: () => <WordmarkHeader />,
+        headerShown: false,
         tabBarStyle: { height },
         tabBarLabelPosition: 'below-icon',
       }}

@@ -11,7 +11,7 @@ import { useSession } from '@app/stores/session';
 import { layout } from '@styles/theme';
 
 import { openDestination } from './destinations';
-import { StackHeader } from './headers';
+import { StackHeader, WordmarkHeader } from './headers';
 import { MainTabs } from './MainTabs';
 import type { Routes, ScreenProps } from './routes';
 import {
@@ -75,7 +75,11 @@ export function RootStack(): ReactElement {
     }
     return (
       <>
-        <Stack.Screen name='Tabs' component={MainTabs} options={BARE} />
+        <Stack.Screen
+          name='Tabs'
+          component={MainTabs}
+          options={{ header: () => <WordmarkHeader /> }}
+        />
         {group(MEMBER_SCREENS)}
         {group(SETTINGS_SCREENS, true)}
         {profile.isStaff && group(STAFF_SCREENS)}

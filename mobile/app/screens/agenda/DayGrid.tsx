@@ -118,8 +118,8 @@ export function DayGrid({
 const useStyles = themed((palette) => ({
   grid: { gap: 2, marginHorizontal: -space.md },
   week: { flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center', gap: 2 },
-  number: { ...layout.centred, width: 36, height: 36, borderRadius: 18 },
+  cell: { flex: 1, alignItems: 'center', gap: 1, paddingBottom: space.xs },
+  number: { ...layout.centred, width: 30, height: 30, borderRadius: 15 },
   today: { borderWidth: 1, borderColor: palette.accent },
   chosen: { backgroundColor: fixed.crimson },
   dots: { flexDirection: 'row', gap: 2, height: DOT.height },
