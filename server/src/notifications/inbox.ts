@@ -61,8 +61,9 @@ const selectUnexposedUpdates = prepared((db, by: { userId: number }) =>
   db
     .selectFrom('notices')
     .crossJoin('recipients')
-    .innerJoin('prefs', 'prefs.userId', 'recipients.userId')
+    .crossJoin('prefs')
     .select('notices.id')
+    .whereRef('prefs.userId', '=', 'recipients.userId')
     .where(sql<boolean>`notices.edits is not null and notices.superseded = 0`)
     .whereRef('recipients.noticeId', '=', 'notices.id')
     .where('recipients.userId', '=', by.userId)

@@ -1,8 +1,8 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
   createHmac,
+  hash,
   hkdfSync,
   randomBytes,
 } from 'node:crypto';
@@ -69,4 +69,4 @@ export class Cipher {
 export const newSecret = (): string => randomBytes(32).toString('base64url');
 
 export const sha256 = (text: string): string =>
-  createHash('sha256').update(text).digest('base64url');
+  hash('sha256', text, 'base64url');

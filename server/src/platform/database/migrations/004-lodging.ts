@@ -37,7 +37,7 @@ export const lodging: Migration = ({ bytes }) => `
     notes ${bytes}
   );
   create index reservations_room
-    on reservations ("roomTypeId", "checkOut", "checkIn", status);
+    on reservations ("roomTypeId", status, "checkOut", "checkIn");
   create index reservations_user on reservations ("userId", "checkIn", id);
   create index reservations_event on reservations ("eventId", status);
   create index reservations_queue on reservations (status, "createdAt", id);
