@@ -4,7 +4,6 @@ import {
   closeSync,
   existsSync,
   fsyncSync,
-  mkdirSync,
   openSync,
   renameSync,
   rmSync,
@@ -15,6 +14,7 @@ import Sqlite from 'better-sqlite3';
 
 import type { Config } from '../platform/config';
 import { requireKnownVersion } from '../platform/database/migrate';
+import { makeDataDir } from '../platform/database/open';
 import { databaseFile, lockDataDir } from '../platform/database/sqlite';
 import { hasKey, keyFile, loadCipher } from '../platform/dataKey';
 import { OperatorError } from '../platform/errors';
@@ -112,7 +112,7 @@ export function restore(config: Config, file: string, replace = false): string {
   const database = embeddedDatabase(config);
   const { version, keyCheck } = inspectBackup(file);
   requireKnownVersion(version);
-  mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
+  makeDataDir(config);
   const lock = lockDataDir(config.DATA_DIR);
   try {
     if (existsSync(database) && !replace) {

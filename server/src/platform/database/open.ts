@@ -8,10 +8,18 @@ import type { Logger } from '../log';
 
 import type { Engine } from './engine';
 
+export function makeDataDir({ DATA_DIR }: Config): void {
+  try {
+    mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
+  } catch (error) {
+    throw new OperatorError(`cannot use DATA_DIR: ${(error as Error).message}`);
+  }
+}
+
 // Each driver is loaded only when used, to keep the other out of memory.
 export async function openEngine(config: Config, log: Logger): Promise<Engine> {
+  makeDataDir(config);
   try {
-    mkdirSync(config.DATA_DIR, { recursive: true, mode: 0o700 });
     const engine = config.DATABASE_URL
       ? (await import('./postgres')).openPostgres(config.DATABASE_URL, log)
       : (await import('./sqlite')).openSqlite(config.DATA_DIR);
