@@ -29,7 +29,8 @@ const config: ExpoConfig = {
     ),
   },
   web: { lang: 'pt-BR', favicon: './assets/icon.png', output: 'single' },
-  experiments: { baseUrl: '/app' },
+  // Set only for the web build, as it would move a phone build's assets too.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: {
     apiUrl: process.env.API_URL ?? 'http://127.0.0.1:3000',
     hasAndroidMapsKey: Boolean(MAPS_KEY),

@@ -35,7 +35,12 @@ function buildWeb() {
   execSync('npx expo export --platform web --output-dir ../dist/web', {
     cwd: 'mobile',
     stdio: ['ignore', 2, 2],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      WEB_BASE_URL: '/app',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   });
   for (const name of readdirSync('dist/web', { recursive: true })) {
     if (/\.(js|ttf)$/.test(name)) {

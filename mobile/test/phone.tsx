@@ -78,9 +78,19 @@ async function openPhone(url, { permission = 'granted' } = {}) {
     device.events.emit('app-change', state);
   }
 
-  const exact = (name) => ({ name });
+  function notShown(words) {
+    const shown = screen
+      .queryAllByText(/\w/)
+      .map(({ children }) => children.join(''));
+    throw new Error(`${words} is not among: ${shown.join(' | ')}`);
+  }
   const control = (name) =>
-    screen.getAllByRole(/^(button|tab|link|checkbox|switch)$/, exact(name))[0];
+    screen.queryAllByRole(/^(button|tab|link|checkbox|switch)$/, { name })[0] ??
+    // The testing library gives Android's switch no role.
+    screen
+      .queryAllByLabelText(name)
+      .find(({ type }) => type === 'AndroidSwitch') ??
+    notShown(name);
   const matches = (words) => [
     ...screen.queryAllByText(words),
     ...screen.queryAllByLabelText(words),
@@ -151,7 +161,7 @@ async function openPhone(url, { permission = 'granted' } = {}) {
         const { value } = props.children.find(
           (item) => item.props.label === option
         ).props;
-        library.act(() => props.onValueChange(value));
+        library.act(() => void props.onValueChange(value));
       });
       await (inSheet && tap('Concluir'));
     },
@@ -159,15 +169,7 @@ async function openPhone(url, { permission = 'granted' } = {}) {
       const { props } = await field(label);
       return props.value ?? props.accessibilityValue.text;
     },
-    see: (words) =>
-      eventually(() => expect(matches(words).length).toBeGreaterThan(0)).catch(
-        () => {
-          const shown = screen
-            .queryAllByText(/\w/)
-            .map(({ children }) => children.join(''));
-          throw new Error(`${words} is not among: ${shown.join(' | ')}`);
-        }
-      ),
+    see: (words) => eventually(() => matches(words).length || notShown(words)),
     seeNo: (words) => eventually(() => expect(matches(words).length).toBe(0)),
     seePhoto: () =>
       eventually(() =>

@@ -40,6 +40,20 @@ journey(
     ]);
     await eventually(() => expect(app.device.badge).toBe(1));
     await app.seeNo(/Toque para abrir/);
+    const channels = app.device.posted.map(
+      ({ trigger }) => app.device.channels.get(trigger?.channelId)?.name
+    );
+    expect(channels).toEqual(
+      process.env.EXPO_OS === 'ios'
+        ? [undefined, undefined, undefined]
+        : ['Avisos importantes', 'Avisos silenciosos', 'Avisos importantes']
+    );
+    // In the foreground the system adds no banner to the app's own.
+    expect(
+      await app.device.foregroundHandler.handleNotification({
+        request: app.device.posted[0],
+      })
+    ).toMatchObject({ shouldShowBanner: false, shouldShowList: true });
 
     await ok(member.post('/notifications/read', { through: '99' }));
     await expectTray(app, []);

@@ -85,9 +85,15 @@ export async function connectPush(onCaughtUp?: () => void): Promise<boolean> {
     push.hangUp();
     return false;
   }
+  const onInboxChanged = (): void =>
+    void Promise.all([syncInbox(), refresh(myPrefs)]);
   push.listen(token, {
-    onCaughtUp: () => onCaughtUp?.(),
-    onInboxChanged: () => void Promise.all([syncInbox(), refresh(myPrefs)]),
+    onInboxChanged,
+    onCaughtUp() {
+      // What another device did while the link was opening was not signalled.
+      onInboxChanged();
+      onCaughtUp?.();
+    },
     // The HTTP answer decides: a 401 signs out, a lost token is sent again.
     onRefused: () => void syncPushToken(token),
   });
