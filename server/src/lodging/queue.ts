@@ -1,9 +1,11 @@
 import {
   formatNights,
   formatService,
+  type QueueQuery,
   type QueueStatus,
   SERVICE_NAMES,
 } from '@agenda/contract';
+import { type RawBuilder, sql } from 'kysely';
 
 import { presentRequester } from '../accounts/profile';
 import { seek } from '../platform/database/queries';
@@ -28,9 +30,21 @@ const SERVICE_STATUSES = {
   declined: 'declined',
 } as const satisfies Partial<Record<QueueStatus, string>>;
 
+type Narrowing = Pick<QueueQuery, 'eventId' | 'stayId'>;
+
+/** In a narrowed queue, keeps SQLite from walking all requests of the status. */
+function hasStatus(
+  table: 'reservations' | 'serviceRequests',
+  status: string,
+  { eventId, stayId }: Narrowing
+): RawBuilder<boolean> {
+  const unindexed = eventId || stayId ? sql`|| ''` : sql``;
+  return sql`${sql.ref(`${table}.status`)} ${unindexed} = ${status}`;
+}
+
 const about = (
   { db }: Scope,
-  { eventId, stayId }: { eventId?: string; stayId?: string }
+  { eventId, stayId }: Narrowing
 ): ReturnType<typeof reservationRows> =>
   reservationRows(db)
     .$if(eventId !== undefined, (all) =>
@@ -42,7 +56,7 @@ export const reservationQueue: QueueSource = async (scope, query) => {
   const { status, order, position, limit } = query;
   const page = (stored: QueueStatus | 'completed'): Promise<ReservationRow[]> =>
     seek(
-      about(scope, query).where('status', '=', stored),
+      about(scope, query).where(hasStatus('reservations', stored, query)),
       ['reservations', 'createdAt', order],
       position
     )
@@ -89,7 +103,7 @@ export const serviceQueue: QueueSource = async (scope, query) => {
       'details',
       'reservations.status as stayStatus',
     ])
-    .where('serviceRequests.status', '=', SERVICE_STATUSES[status]);
+    .where(hasStatus('serviceRequests', SERVICE_STATUSES[status], query));
   const rows = await seek(
     requests,
     ['serviceRequests', 'createdAt', order],
