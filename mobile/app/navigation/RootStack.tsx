@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useLiveUpdates } from '@app/hooks/useLiveUpdates';
 import { useCached } from '@app/hooks/useRemote';
@@ -92,6 +93,8 @@ export function RootStack(): ReactElement {
     <>
       <Stack.Navigator
         key={status}
+        // A detached page has no size, so a list on it would draw all its rows.
+        detachInactiveScreens={Platform.OS !== 'web'}
         screenOptions={{ headerMode: 'screen', cardStyle: layout.fill }}
       >
         {reachable()}
