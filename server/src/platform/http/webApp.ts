@@ -27,6 +27,8 @@ export async function serveWebApp(api: Api, root: string): Promise<void> {
     prefix: '/app',
     redirect: true,
     preCompressed: true,
+    // The tests build the server alone.
+    suppressWarning: true,
   });
   api.get('/', (_request, reply) => reply.redirect('/app/'));
 }
