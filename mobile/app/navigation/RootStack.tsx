@@ -1,7 +1,10 @@
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createStackNavigator,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 
 import { useLiveUpdates } from '@app/hooks/useLiveUpdates';
 import { useCached } from '@app/hooks/useRemote';
@@ -27,6 +30,15 @@ const BARE = { headerShown: false };
 
 type Titled = Exclude<keyof Routes, 'Starting' | 'Welcome' | 'Tabs'>;
 type Screens = { [Name in Titled]?: ComponentType<ScreenProps<Name>> };
+
+/** A detached page has no size, so a list on it would draw all its rows. */
+const keepingItsSize = (focused: boolean): StackNavigationOptions => ({
+  detachPreviousScreen: false,
+  cardStyle: [
+    layout.fill,
+    { visibility: focused ? 'visible' : 'hidden' } as ViewStyle,
+  ],
+});
 
 /** Mounted after the navigator, so that the tap of a cold start finds it ready. */
 function LiveUpdates(): null {
@@ -93,9 +105,11 @@ export function RootStack(): ReactElement {
     <>
       <Stack.Navigator
         key={status}
-        // A detached page has no size, so a list on it would draw all its rows.
-        detachInactiveScreens={Platform.OS !== 'web'}
-        screenOptions={{ headerMode: 'screen', cardStyle: layout.fill }}
+        screenOptions={({ navigation }) => ({
+          headerMode: 'screen',
+          cardStyle: layout.fill,
+          ...(Platform.OS === 'web' && keepingItsSize(navigation.isFocused())),
+        })}
       >
         {reachable()}
       </Stack.Navigator>
