@@ -23,7 +23,9 @@ export function notificationJourneys(journey) {
       );
       await app.see('O que mudou');
 
-      await tapThrough(app, 'Voltar', /Fórum das Assembleias/);
+      await app.tap('Voltar');
+      await app.see('Avisos');
+      await app.tap(/Fórum das Assembleias/);
       await app.see('Participantes');
       await app.seeNo('O que mudou');
       await stage.edit(event, { status: 'cancelled' });
@@ -125,9 +127,14 @@ export function notificationJourneys(journey) {
   journey(
     'signing out offline leaves nothing for the next account, and is told later',
     async (stage) => {
-      const { app } = await memberOnPhone(stage, { name: 'Primeira Conta' });
+      const { app, member } = await memberOnPhone(stage, {
+        name: 'Primeira Conta',
+      });
       await stage.publish();
       await app.tap(/Toque para abrir/);
+      await eventually(async () =>
+        expect((await ok(member.get('/notifications'))).unreadCount).toBe(0)
+      );
       await stage.publish({ title: 'Outro' });
       await tapThrough(app, 'Voltar', 'Avisos, 1 não lido', 'Voltar');
       const sessions = (await stage.rows('sessions')).length;

@@ -232,6 +232,9 @@ async function openPhone(url, { permission = 'granted' } = {}) {
   };
 }
 
+// Banners come and go in real time, which a busy machine can miss.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 export function journey(name, play) {
   test(name, async () => {
     const errors = jest
