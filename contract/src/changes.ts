@@ -1,8 +1,19 @@
 // What a change to an event means, and how it reads.
-import { dayOf, formatInstant, timeOf, ZONE_LABEL } from './dates';
-import type { EventField } from './events';
+import {
+  dayOf,
+  formatInstant,
+  formatPeriod,
+  timeOf,
+  ZONE_LABEL,
+} from './dates';
+import {
+  type EventContent,
+  type EventField,
+  type EventRecord,
+  formatPlace,
+} from './events';
 import { formatCount } from './fields';
-import type { FieldChange, FieldValue } from './notices';
+import type { FieldChange, FieldValue, Notice } from './notices';
 
 const isTime = (field: EventField): boolean =>
   field === 'startAt' || field === 'endAt';
@@ -67,4 +78,43 @@ export function describeChanges(changes: FieldChange[]): string {
     changes.filter((change) => change.field === field).map(word)
   );
   return [...new Set(lines)].join('\n');
+}
+
+export const whenAndWhere = (event: EventContent): string =>
+  `${formatPeriod(event.startAt, event.endAt)} (${ZONE_LABEL})\n${formatPlace(event)}`;
+
+/** The text of an event's publication, which follows its edits. */
+export const describePublication = (
+  event: EventContent
+): Pick<Notice, 'title' | 'body'> => ({
+  title: `Novo evento: ${event.title}`,
+  body:
+    event.status === 'cancelled'
+      ? 'Este evento foi cancelado.'
+      : whenAndWhere(event),
+});
+
+/**
+ * A stored copy of an event, brought up to date by an update about it.
+ * `complete` is false if the notice cannot tell all that changed; the copy
+ * then keeps its version, and the rest has to be fetched.
+ */
+export function applyUpdate(
+  event: EventRecord,
+  { version, changes = [], createdAt }: Notice
+): { event: EventRecord; complete: boolean } {
+  if (version === undefined || version < event.version) {
+    return { event, complete: version !== undefined };
+  }
+  const quoted = changes.filter(({ field }) => field !== 'description');
+  const changed: EventRecord = {
+    ...event,
+    ...Object.fromEntries(quoted.map(({ field, to }) => [field, to])),
+  };
+  if (version === event.version) {
+    return { event: changed, complete: true };
+  }
+  return version === event.version + 1 && quoted.length === changes.length
+    ? { event: { ...changed, version, updatedAt: createdAt }, complete: true }
+    : { event: changed, complete: false };
 }

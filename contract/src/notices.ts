@@ -84,6 +84,8 @@ export const notice = noticeSubject.extend({
   createdAt: z.string(),
   readAt: z.string().optional(),
   changes: z.array(fieldChange).optional(),
+  /** The event's version once these changes are made. */
+  version: z.int().optional(),
   replaces: z.array(z.string()).optional(),
 });
 export type Notice = z.output<typeof notice>;
@@ -110,6 +112,9 @@ export const readInput = z
     error: 'Informe as notificações lidas.',
   });
 export type ReadInput = z.output<typeof readInput>;
+
+/** Notices that a device has shown without getting them by push. */
+export const receivedInput = z.object({ ids: noticeIds });
 
 export const unreadSummary = inboxPage.pick({ unreadCount: true });
 
@@ -141,11 +146,23 @@ export const prefsPatch = storedPrefs
   .partial();
 export type PrefsPatch = z.output<typeof prefsPatch>;
 
+/** What those get instead who have an earlier update unread. */
+const combinedNotices = z.object({
+  /** They are among the notice's recipients. */
+  recipients: z.int(),
+  /** The commonest texts first; there may be others. */
+  texts: z.array(
+    notice.pick({ body: true, important: true }).extend({ recipients: z.int() })
+  ),
+});
+export type CombinedNotices = z.output<typeof combinedNotices>;
+
 export const noticePreview = z.object({
   notice: notice
     .pick({ type: true, title: true, body: true, important: true })
     .nullable(),
   recipients: z.int(),
+  combined: combinedNotices.optional(),
 });
 export type NoticePreview = z.output<typeof noticePreview>;
 
@@ -156,5 +173,6 @@ export const noticeReport = notice
     received: z.int(),
     read: z.int(),
     emailed: z.int(),
+    combined: combinedNotices.optional(),
   });
 export type NoticeReport = z.output<typeof noticeReport>;

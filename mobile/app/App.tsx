@@ -9,13 +9,15 @@ import { hideToast, ToastHost } from '@components/Toasts';
 import { layout, usePalette } from '@styles/theme';
 import { dark } from '@styles/tokens';
 
-import { RootStack } from './navigation/RootStack';
+import { type Polling, RootStack } from './navigation/RootStack';
 import { navigator } from './navigation/routes';
 import { discardExport } from './services/device/localFiles';
 import { revokeEndedSessions } from './services/signIn';
 import { watchConnection } from './stores/connection';
 import { followAppointments } from './stores/reminders';
 import { restoreSession, useSession } from './stores/session';
+
+const POLL_MS = 15_000;
 
 function start(): () => void {
   const revoke = (): void => void revokeEndedSessions().catch(() => undefined);
@@ -32,7 +34,7 @@ function start(): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-export function App(): ReactElement {
+export function App({ pollMs = POLL_MS }: Partial<Polling>): ReactElement {
   const palette = usePalette();
   useEffect(() => start(), []);
   const theme = useMemo(
@@ -59,7 +61,7 @@ export function App(): ReactElement {
           theme={theme}
           documentTitle={{ enabled: false }}
         >
-          <RootStack />
+          <RootStack pollMs={pollMs} />
         </NavigationContainer>
         <DialogHost />
         <ToastHost />

@@ -12,8 +12,6 @@ import { connectPush, followNotices, syncInbox } from '@app/stores/delivery';
 import { refreshEssentials, refreshVisible } from '@app/stores/freshness';
 import { showToast } from '@components/Toasts';
 
-const POLL_MS = 15_000;
-
 const isActive = (): boolean => AppState.currentState === 'active';
 
 const refreshEverything = (): Promise<unknown> =>
@@ -30,7 +28,10 @@ async function resync(): Promise<void> {
 }
 
 /** Runs while a member is signed in: pushes, polling, banners and taps. */
-export function useLiveUpdates(open: (destination: Destination) => void): void {
+export function useLiveUpdates(
+  open: (destination: Destination) => void,
+  pollMs: number | null
+): void {
   const { t } = useTranslation();
 
   useEffect(() => {
@@ -48,11 +49,14 @@ export function useLiveUpdates(open: (destination: Destination) => void): void {
       }
     }
 
-    const poll = setInterval(() => {
-      if (isActive()) {
-        void refreshVisible().then(syncInbox);
-      }
-    }, POLL_MS);
+    const poll =
+      pollMs === null
+        ? undefined
+        : setInterval(() => {
+            if (isActive()) {
+              void refreshVisible().then(syncInbox);
+            }
+          }, pollMs);
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') {
         void resync();
@@ -79,5 +83,5 @@ export function useLiveUpdates(open: (destination: Destination) => void): void {
       stops.forEach((stop) => stop());
       push.hangUp();
     };
-  }, [open, t]);
+  }, [open, pollMs, t]);
 }

@@ -40,13 +40,18 @@ const keepingItsSize = (focused: boolean): StackNavigationOptions => ({
   ],
 });
 
+export interface Polling {
+  /** How often an open app asks the server again; null for never. */
+  pollMs: number | null;
+}
+
 /** Mounted after the navigator, so that the tap of a cold start finds it ready. */
-function LiveUpdates(): null {
-  useLiveUpdates(openDestination);
+function LiveUpdates({ pollMs }: Polling): null {
+  useLiveUpdates(openDestination, pollMs);
   return null;
 }
 
-export function RootStack(): ReactElement {
+export function RootStack({ pollMs }: Polling): ReactElement {
   const { t } = useTranslation();
   const { status } = useSession();
   const profile = useCached(myProfile);
@@ -113,7 +118,9 @@ export function RootStack(): ReactElement {
       >
         {reachable()}
       </Stack.Navigator>
-      {status === 'signedIn' && profile?.consentAt ? <LiveUpdates /> : null}
+      {status === 'signedIn' && profile?.consentAt ? (
+        <LiveUpdates pollMs={pollMs} />
+      ) : null}
     </>
   );
 }

@@ -2,14 +2,13 @@
 import {
   DAY_MS,
   describeChanges,
+  describePublication,
   type EventContent,
-  formatPeriod,
-  formatPlace,
   type Instant,
   isImportant,
   movesEvent,
   shift,
-  ZONE_LABEL,
+  whenAndWhere,
 } from '@agenda/contract';
 
 import {
@@ -30,13 +29,10 @@ type Event = EventContent & { id: string };
 
 export interface EventChange {
   /** Left out for a new event. */
-  before?: Event;
+  before?: Event & { version: number };
   after: Event;
   authorId: number;
 }
-
-const whenAndWhere = (event: Event): string =>
-  `${formatPeriod(event.startAt, event.endAt)} (${ZONE_LABEL})\n${formatPlace(event)}`;
 
 /** A day before the earliest start that a member may be planning for. */
 const dayBefore = (...starts: Instant[]): Instant =>
@@ -46,11 +42,7 @@ const dayBefore = (...starts: Instant[]): Instant =>
   );
 
 const publication = (event: Event): Content => ({
-  title: `Novo evento: ${event.title}`,
-  body:
-    event.status === 'cancelled'
-      ? 'Este evento foi cancelado.'
-      : whenAndWhere(event),
+  ...describePublication(event),
   important: event.status === 'open',
 });
 
@@ -106,6 +98,7 @@ export function announcementFor(
   return {
     ...about,
     type: 'event_updated',
+    version: before.version + 1,
     outdates: ['event_updated'],
     content,
     merge: (unread) =>

@@ -11,7 +11,6 @@ import {
   pageQuery,
   registration,
 } from '@agenda/contract';
-import type { FastifyReply } from 'fastify';
 
 import { previewAnnouncement } from '../notifications/dispatcher';
 import { noteEventsShown } from '../notifications/inbox';
@@ -25,10 +24,9 @@ import {
   type Routes,
   writeAs,
 } from '../platform/http/api';
-import type { Service } from '../platform/service';
 
 import { deleteDraft, planCreation, planEdit, saveEvent } from './editing';
-import { EventListing, type ListQuery } from './listing';
+import { listSender } from './listSender';
 import { announcementFor } from './notices';
 import {
   cancelRegistration,
@@ -38,23 +36,6 @@ import {
 import { loadEvent, readEvent } from './store';
 
 const eventPage = answers(pageOf(eventRecord));
-
-function listSender(
-  service: Service
-): (reply: FastifyReply, query: ListQuery) => Promise<never> {
-  const listing = new EventListing();
-  return async (reply, query) => {
-    const { viewer, headers } = reply.request;
-    const list = await listing.open(service.read(), viewer, query);
-    reply.header('etag', list.etag);
-    if (headers['if-none-match'] === list.etag) {
-      return reply.code(304).send() as never;
-    }
-    const body = await list.body();
-    await noteEventsShown(service, viewer.userId);
-    return reply.type('application/json; charset=utf-8').send(body) as never;
-  };
-}
 
 export const eventRoutes: Routes = (api, service) => {
   const sendList = listSender(service);

@@ -44,6 +44,7 @@ export interface Content {
 export interface Announcement extends Omit<Addressing, 'subjectId'> {
   subject: NoticeSubject;
   content: Content;
+  version?: number;
   /** The content for members with an outdated notice unread; null for none. */
   merge?(unread: Unread): Content | null;
 }
@@ -217,7 +218,7 @@ export async function announce(
         subjectId,
         dispatchId,
         userId: headCount(variant) === 1 ? userIds[0] : null,
-        subject: JSON.stringify(subject),
+        subject: JSON.stringify({ ...subject, version: announcement.version }),
         title: content.title,
         body: content.body,
         important: flag(content.important),

@@ -15,10 +15,16 @@ import {
   prepared,
   rowCount,
 } from '../platform/database/queries';
+import type { Viewer } from '../platform/http/api';
 import type { Scope, Service, Work } from '../platform/service';
 
 import { idBefore, noticeNumber, presentNotice } from './present';
-import { markExposed, markRead, noticesOfMembers } from './recipients';
+import {
+  markExposed,
+  markRead,
+  markReceived,
+  noticesOfMembers,
+} from './recipients';
 import { asFlag, isInInbox, isQuietAt, isUnread, stillWanted } from './rules';
 import { signalMembers } from './signals';
 
@@ -130,6 +136,16 @@ export async function noteEventsShown(
         [userId]
       );
     });
+  }
+}
+
+export async function receiveNotices(
+  work: Work,
+  { userId }: Viewer,
+  ids: string[]
+): Promise<void> {
+  for (const id of ids) {
+    await markReceived(work, noticeNumber(id), [userId]);
   }
 }
 

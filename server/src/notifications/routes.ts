@@ -4,13 +4,14 @@ import {
   notificationPrefs,
   prefsPatch,
   readInput,
+  receivedInput,
   unreadSummary,
 } from '@agenda/contract';
 
 import { answers, noContent, type Routes, writeAs } from '../platform/http/api';
 
 import { announce } from './dispatcher';
-import { fetchInbox, readNotices } from './inbox';
+import { fetchInbox, readNotices, receiveNotices } from './inbox';
 import { patchPrefs, readPrefs } from './prefs';
 
 const TEST_NOTICES_PER_MINUTE = 10;
@@ -29,6 +30,17 @@ export const notificationRoutes: Routes = (api, service) => {
       writeAs(service, request, (work) =>
         readNotices(work, request.viewer.userId, request.body)
       )
+  );
+
+  api.post(
+    '/notifications/received',
+    { schema: { body: receivedInput } },
+    async (request, reply) => {
+      await writeAs(service, request, (work) =>
+        receiveNotices(work, request.viewer, request.body.ids)
+      );
+      return noContent(reply);
+    }
   );
 
   api.post(

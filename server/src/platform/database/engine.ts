@@ -19,6 +19,8 @@ export interface Engine {
   /** A subquery of one column, `value`, from a list of any length. */
   integers(values: number[]): RawBuilder<number>;
   texts(values: string[]): RawBuilder<string>;
+  /** The same, with an integer column `key` beside the text `value`. */
+  pairs(values: Record<number, string>): RawBuilder<unknown>;
   /** Reaches the other instances if and when the transaction commits. */
   tellPeers(db: Db, message: string): Promise<void>;
   /** Takes this process's place as a serving instance. */

@@ -91,6 +91,8 @@ export function openPostgres(connectionString: string, log: Logger): Engine {
     beginWrite: `begin isolation level read committed; select pg_advisory_xact_lock(${WRITE_LOCK})`,
     integers: (values) => sql`(select unnest(${values}::integer[]) as value)`,
     texts: (values) => sql`(select unnest(${values}::text[]) as value)`,
+    pairs: (values) =>
+      sql`(select key::integer, value from json_each_text(${JSON.stringify(values)}))`,
     async tellPeers(transaction, message) {
       await sql`select pg_notify(${CHANNEL}, ${sender + message})`.execute(
         transaction

@@ -56,6 +56,8 @@ export function openSqlite(dataDir: string): Engine {
     beginWrite: 'begin immediate',
     integers: listOf,
     texts: listOf,
+    pairs: (values) =>
+      sql`(select cast(key as integer) as key, value from json_each(${JSON.stringify(values)}))`,
     tellPeers: async () => undefined,
     async join() {
       lock = lockDataDir(dataDir);
