@@ -22,7 +22,7 @@ export type ControlFrame =
   | { type: 'pong' }
   /** Everything missed while away has been sent. */
   | { type: 'caught_up' }
-  /** Notices were read or withdrawn, or preferences changed. */
-  | { type: 'inbox_changed' };
+  /** Notices were read, reworded or withdrawn; with `prefs`, those may differ too. */
+  | { type: 'inbox_changed'; prefs?: true };
 
 export type ServerFrame = ControlFrame | Notice;
