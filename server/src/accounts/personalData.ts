@@ -1,5 +1,5 @@
 import { removeMailFiles } from '../platform/mail/transport';
-import { deleteOwned, type PersonalData } from '../privacy/personalData';
+import { deleteOwned, type PersonalData } from '../platform/personalData';
 
 import { forgetAttempts } from './attempts';
 import { presentProfile } from './profile';

@@ -2,7 +2,7 @@ import {
   deleteOwned,
   EVERYTHING,
   type PersonalData,
-} from '../privacy/personalData';
+} from '../platform/personalData';
 
 import { listAppointments } from './appointments';
 

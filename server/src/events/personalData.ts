@@ -1,6 +1,6 @@
 import { ACTIVE_STATUSES } from '@agenda/contract';
 
-import type { PersonalData } from '../privacy/personalData';
+import type { PersonalData } from '../platform/personalData';
 
 import { recountSeats } from './registrations';
 

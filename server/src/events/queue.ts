@@ -2,7 +2,7 @@ import { formatCount, formatPeriod, ZONE_LABEL } from '@agenda/contract';
 
 import { presentRequester } from '../accounts/profile';
 import { seek } from '../platform/database/queries';
-import type { QueueSource } from '../queue/source';
+import type { QueueSource } from '../platform/queueSource';
 
 export const registrationQueue: QueueSource = async (scope, query) => {
   const { status, eventId, stayId, order, position, limit } = query;

@@ -1,6 +1,6 @@
 import { canCancelReservation } from '@agenda/contract';
 
-import { EVERYTHING, type PersonalData } from '../privacy/personalData';
+import { EVERYTHING, type PersonalData } from '../platform/personalData';
 
 import { listReservations } from './reading';
 import { setReservationStatus } from './reservations';

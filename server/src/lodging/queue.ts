@@ -9,8 +9,8 @@ import { type RawBuilder, sql } from 'kysely';
 
 import { presentRequester } from '../accounts/profile';
 import { seek } from '../platform/database/queries';
+import type { QueueSource } from '../platform/queueSource';
 import type { Scope } from '../platform/service';
-import type { QueueSource } from '../queue/source';
 
 import {
   presentReservations,

@@ -1,4 +1,4 @@
-import { deleteOwned, type PersonalData } from '../privacy/personalData';
+import { deleteOwned, type PersonalData } from '../platform/personalData';
 
 import { readSharedPrefs } from './prefs';
 import { noticesOfMembers } from './recipients';

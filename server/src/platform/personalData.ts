@@ -1,6 +1,6 @@
-import type { Db } from '../platform/database/engine';
-import type { Tables } from '../platform/database/tables';
-import type { Scope, Work } from '../platform/service';
+import type { Db } from './database/engine';
+import type { Tables } from './database/tables';
+import type { Scope, Work } from './service';
 
 /** What a domain holds about a member: how it is handed over and erased. */
 export interface PersonalData {

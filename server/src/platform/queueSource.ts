@@ -1,7 +1,7 @@
 import type { QueueItem, QueueQuery } from '@agenda/contract';
 
-import type { Position } from '../platform/database/queries';
-import type { Scope } from '../platform/service';
+import type { Position } from './database/queries';
+import type { Scope } from './service';
 
 /** One kind of request, ordered by creation time and id. */
 export type QueueSource = (
