@@ -10,5 +10,7 @@ export * from './news';
 export * from './notices';
 export * from './push';
 export * from './queue';
+export type { InputOf, Parsed, ResponseOf, Route } from './routes/route';
+export * as routes from './routes/table';
 export * from './support';
 export * from './typed';

@@ -27,13 +27,19 @@ function holdToContract(api) {
     if (schema && reply.statusCode < 300) {
       const sent = JSON.parse(JSON.stringify(payload));
       deepStrictEqual(JSON.parse(JSON.stringify(schema.parse(sent))), sent);
+      deepStrictEqual(JSON.parse(reply.serialize(payload)), sent);
     }
     return payload;
   });
 }
 
 /** A real server on empty storage, with a clock that the test moves. */
-export async function install({ env = {}, clock, ...options } = {}) {
+export async function install({
+  env = {},
+  clock,
+  exactAnswers = true,
+  ...options
+} = {}) {
   const storage = await emptyStorage();
   const settings = { PORT: '0', LOG_LEVEL: 'debug', ...storage.env, ...env };
   let elapsed = 0;
@@ -77,7 +83,9 @@ export async function install({ env = {}, clock, ...options } = {}) {
         log: createLogger(config, { write: (line) => site.logs.push(line) }),
         prepare(api) {
           api.addHook('onRoute', (route) => void site.routes.push(route));
-          holdToContract(api);
+          if (exactAnswers) {
+            holdToContract(api);
+          }
           options.prepare?.(api, site);
         },
       });

@@ -26,9 +26,9 @@ export const useCached = <Data>({ path }: Source<Data>): Data | undefined =>
   useCache((state) => state.pages[path]?.[0]?.body as Data | undefined);
 
 export function useRemote<Data>(source: Source<Data>): Remote<Data> {
-  const { path, kept, whole } = source;
+  const { path, kept, allPages } = source;
   useFocusEffect(
-    useCallback(() => watch({ path, kept, whole }), [path, kept, whole])
+    useCallback(() => watch({ path, kept, allPages }), [path, kept, allPages])
   );
   return {
     path,

@@ -1,39 +1,41 @@
-import type {
-  Acknowledgement,
-  EmailChangeInput,
-  Profile,
-  ProfileInput,
+import {
+  type Acknowledgement,
+  type EmailChangeInput,
+  type Profile,
+  type ProfileInput,
+  routes,
 } from '@agenda/contract';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { serverUrl } from './device/address';
 import { shareExport } from './device/localFiles';
-import { request, send, type Source, TRANSFER_TIMEOUT_MS } from './http';
+import { call, source, TRANSFER_TIMEOUT_MS } from './http';
 
-export const myProfile: Source<Profile> = { path: '/me', kept: true };
+const { account, auth } = routes;
+
+export const myProfile = source(account.read, { kept: true });
 
 export const saveProfile = (input: ProfileInput): Promise<Profile> =>
-  send('PUT', '/me', input);
+  call(account.save, { body: input });
 
 export const resendConfirmation = (): Promise<Acknowledgement> =>
-  send('POST', '/auth/email-confirmation');
+  call(auth.resendConfirmation);
 
 export const openPrivacyNotice = (): Promise<unknown> =>
   openBrowserAsync(`${serverUrl()}/privacy`);
 
 export const requestPasswordReset = (): Promise<Acknowledgement> =>
-  send('POST', '/auth/password-reset');
+  call(auth.resetPassword);
 
 export const requestEmailChange = (
   input: EmailChangeInput
-): Promise<Acknowledgement> => send('POST', '/auth/email-change', input);
+): Promise<Acknowledgement> => call(auth.changeEmail, { body: input });
 
 export async function shareMyData(): Promise<void> {
-  const { data } = await request<unknown>({
-    url: '/export',
-    timeout: TRANSFER_TIMEOUT_MS,
+  const data = await call(account.export, {
+    config: { timeout: TRANSFER_TIMEOUT_MS },
   });
   await shareExport(JSON.stringify(data, null, 2));
 }
 
-export const deleteAccount = (): Promise<void> => send('DELETE', '/account');
+export const deleteAccount = (): Promise<void> => call(account.remove);

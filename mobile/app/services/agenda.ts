@@ -2,22 +2,24 @@ import {
   type Appointment,
   type AppointmentContent,
   MAX_PAGE_SIZE,
-  type Page,
+  routes,
 } from '@agenda/contract';
 
-import { saveRecord, send, type Source } from './http';
+import { call, saveRecord, source } from './http';
 
-export const myAppointments: Source<Page<Appointment>> = {
-  path: `/appointments?limit=${MAX_PAGE_SIZE}`,
+const { appointments } = routes;
+
+export const myAppointments = source(appointments.list, {
+  query: { limit: MAX_PAGE_SIZE },
   kept: true,
-  whole: true,
-};
+  allPages: true,
+});
 
 export const saveAppointment = (
   id: string | undefined,
-  data: Partial<AppointmentContent>,
+  body: Partial<AppointmentContent>,
   key: string
-): Promise<Appointment> => saveRecord('/appointments', id, data, key);
+): Promise<Appointment> => saveRecord(appointments, { id, body, key });
 
 export const deleteAppointment = (id: string): Promise<void> =>
-  send('DELETE', `/appointments/${id}`);
+  call(appointments.remove, { params: { id } });

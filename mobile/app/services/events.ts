@@ -8,15 +8,19 @@ import {
   type NoticeReport,
   type Page,
   type Registration,
+  routes,
 } from '@agenda/contract';
 
-import { saveRecord, send, type Source } from './http';
+import { call, source, type Source } from './http';
 
-const listOf = (filter: EventFilter): Source<Page<EventRecord>> => ({
-  path: `/events?filter=${filter}&limit=${MAX_PAGE_SIZE}`,
-  kept: true,
-  whole: filter === 'mine',
-});
+const { events, registrations } = routes;
+
+const listOf = (filter: EventFilter): Source<Page<EventRecord>> =>
+  source(events.list, {
+    query: { filter, limit: MAX_PAGE_SIZE },
+    kept: true,
+    allPages: filter === 'mine',
+  });
 
 export const eventLists = {
   all: listOf('all'),
@@ -24,26 +28,24 @@ export const eventLists = {
   mine: listOf('mine'),
 };
 
-export const oneEvent = (id: string): Source<EventRecord> => ({
-  path: `/events/${id}`,
-});
+export const oneEvent = (id: string): Source<EventRecord> =>
+  source(events.read, { params: { id } });
 
 export const registerFor = (
   eventId: string,
   key: string
 ): Promise<Registration> =>
-  send('POST', `/events/${eventId}/registrations`, undefined, key);
+  call(registrations.create, { params: { id: eventId }, key });
 
 export const cancelRegistration = (id: string): Promise<Registration> =>
-  send('DELETE', `/registrations/${id}`);
+  call(registrations.cancel, { params: { id } });
 
-export const staffEvents: Source<Page<EventRecord>> = {
-  path: `/staff/events?limit=${MAX_PAGE_SIZE}`,
-};
-
-export const noticeReports = (eventId: string): Source<Page<NoticeReport>> => ({
-  path: `/staff/events/${eventId}/notices`,
+export const staffEvents = source(events.listForStaff, {
+  query: { limit: MAX_PAGE_SIZE },
 });
+
+export const noticeReports = (eventId: string): Source<Page<NoticeReport>> =>
+  source(events.listNotices, { params: { id: eventId } });
 
 /** A whole new event, or a patch to the one with this id. */
 export type EventSave =
@@ -53,16 +55,17 @@ export const previewEventNotice = ({
   id,
   data,
 }: EventSave): Promise<NoticePreview> =>
-  send(
-    'POST',
-    id ? `/staff/events/${id}/preview` : '/staff/events/preview',
-    data
-  );
+  id === undefined
+    ? call(events.previewCreation, { body: data })
+    : call(events.previewEdit, { params: { id }, body: data });
 
 export const saveEvent = (
   { id, data }: EventSave,
   key: string
-): Promise<EventRecord> => saveRecord('/staff/events', id, data, key);
+): Promise<EventRecord> =>
+  id === undefined
+    ? call(events.create, { body: data, key })
+    : call(events.edit, { params: { id }, body: data });
 
 export const deleteDraft = (id: string): Promise<void> =>
-  send('DELETE', `/staff/events/${id}`);
+  call(events.remove, { params: { id } });

@@ -1,4 +1,10 @@
-import type { Problems, RefusalBody } from '@agenda/contract';
+import type {
+  InputOf,
+  Problems,
+  RefusalBody,
+  ResponseOf,
+  Route,
+} from '@agenda/contract';
 import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
@@ -38,14 +44,13 @@ export interface Source<Data> {
   /** Stored on the device, to be read offline. */
   kept?: boolean;
   /** A list of which every page is needed. */
-  whole?: boolean;
+  allPages?: boolean;
   readonly data?: Data;
 }
 
-export function withQuery(
-  path: string,
-  query: Record<string, string | undefined>
-): string {
+type Query = Record<string, string | number | undefined>;
+
+export function withQuery(path: string, query: Query): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value ? `${name}=${encodeURIComponent(value)}` : []
   );
@@ -53,6 +58,31 @@ export function withQuery(
     ? `${path}${path.includes('?') ? '&' : '?'}${pairs.join('&')}`
     : path;
 }
+
+interface Parts {
+  params?: { id: string };
+  query?: Query;
+  body?: unknown;
+}
+
+const addressOf = ({ path }: Route, { params, query = {} }: Parts): string =>
+  withQuery(path.replace(':id', encodeURIComponent(params?.id ?? '')), query);
+
+/** May be left out when nothing in it is required. */
+type Argument<Input> = object extends Input ? [input?: Input] : [input: Input];
+
+type Keeping = Pick<Source<unknown>, 'kept' | 'allPages'>;
+
+const locate = <Data>(
+  route: Route,
+  { kept, allPages, ...parts }: Parts & Keeping = {}
+): Source<Data> => ({ path: addressOf(route, parts), kept, allPages });
+
+/** The path is the cache's key on the device, so the query's order matters. */
+export const source: <R extends Route & { method: 'GET' }>(
+  route: R,
+  ...input: Argument<InputOf<R> & Keeping>
+) => Source<ResponseOf<R>> = locate;
 
 let credentials: { token: string; onRejected(): void } | undefined;
 
@@ -97,25 +127,56 @@ export async function request<Body>(
   }
 }
 
-/** `key` makes a repeated create return the first answer. */
-export const send = async <Body = void>(
-  method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-  url: string,
-  data?: unknown,
-  key?: string
-): Promise<Body> => {
-  const headers = {
-    'Idempotency-Key': key,
-    ...(data === undefined && { 'Content-Type': false }),
-  };
-  return (await request<Body>({ method, url, data, headers })).data;
-};
+interface Sending {
+  /** Makes a repeated create return the first answer. */
+  key?: string;
+  config?: Pick<
+    AxiosRequestConfig,
+    'data' | 'headers' | 'responseType' | 'timeout'
+  >;
+}
 
-/** Creates under `path`, or changes the record with this id. */
-export const saveRecord = <Body>(
-  path: string,
-  id: string | undefined,
-  data: unknown,
-  key: string
-): Promise<Body> =>
-  id ? send('PATCH', `${path}/${id}`, data) : send('POST', path, data, key);
+async function send<Body>(
+  route: Route,
+  { key, config, ...parts }: Parts & Sending = {}
+): Promise<Body> {
+  const { data } = await request<Body>({
+    method: route.method,
+    url: addressOf(route, parts),
+    data: parts.body,
+    ...config,
+    headers: {
+      'Idempotency-Key': key,
+      ...(parts.body === undefined && { 'Content-Type': false }),
+      ...config?.headers,
+    },
+  });
+  return data;
+}
+
+export const call: <R extends Route>(
+  route: R,
+  ...input: Argument<InputOf<R> & Sending>
+) => Promise<ResponseOf<R>> = send;
+
+/**
+ * For forms, which give every field of a new record and only the changed ones
+ * of an existing one. `parentId` is the `:id` that a record is created under.
+ */
+export const saveRecord = <Edit extends Route>(
+  { create, edit }: { create: Route; edit: Edit },
+  {
+    id,
+    parentId = '',
+    body,
+    key,
+  }: {
+    id: string | undefined;
+    parentId?: string;
+    body: InputOf<Edit>['body'];
+    key: string;
+  }
+): Promise<ResponseOf<Edit>> =>
+  id
+    ? send(edit, { params: { id }, body })
+    : send(create, { params: { id: parentId }, body, key });

@@ -6,74 +6,73 @@ import {
   type ReservationInput,
   type RoomType,
   type RoomTypeContent,
+  routes,
   type Stay,
   type StayContent,
 } from '@agenda/contract';
 
-import { saveRecord, send, type Source, withQuery } from './http';
+import { call, saveRecord, source, type Source } from './http';
 
-export const staysFor = (nights?: Nights): Source<Page<Stay>> => ({
-  path: withQuery(`/stays?limit=${MAX_PAGE_SIZE}`, {
-    from: nights?.checkIn,
-    to: nights?.checkOut,
-  }),
-  whole: true,
-});
+const { reservations, roomTypes, stays } = routes;
 
-export const oneStay = (id: string, nights?: Nights): Source<Stay> => ({
-  path: withQuery(`/stays/${id}`, {
-    from: nights?.checkIn,
-    to: nights?.checkOut,
-  }),
-});
+export const staysFor = (nights?: Nights): Source<Page<Stay>> =>
+  source(stays.list, {
+    query: {
+      limit: MAX_PAGE_SIZE,
+      from: nights?.checkIn,
+      to: nights?.checkOut,
+    },
+    allPages: true,
+  });
 
-export const myReservations: Source<Page<Reservation>> = {
-  path: `/reservations?limit=${MAX_PAGE_SIZE}`,
+export const oneStay = (id: string, nights?: Nights): Source<Stay> =>
+  source(stays.read, {
+    params: { id },
+    query: { from: nights?.checkIn, to: nights?.checkOut },
+  });
+
+export const myReservations = source(reservations.list, {
+  query: { limit: MAX_PAGE_SIZE },
   kept: true,
-  whole: true,
-};
-
-export const oneReservation = (id: string): Source<Reservation> => ({
-  path: `/reservations/${id}`,
+  allPages: true,
 });
+
+export const oneReservation = (id: string): Source<Reservation> =>
+  source(reservations.read, { params: { id } });
 
 export const book = (
-  input: ReservationInput,
+  body: ReservationInput,
   key: string
-): Promise<Reservation> => send('POST', '/reservations', input, key);
+): Promise<Reservation> => call(reservations.create, { body, key });
 
 export const cancelReservation = (id: string): Promise<Reservation> =>
-  send('POST', `/reservations/${id}/cancel`);
+  call(reservations.cancel, { params: { id } });
 
-export const staffStays: Source<Page<Stay>> = {
-  path: `/staff/stays?limit=${MAX_PAGE_SIZE}`,
-};
-
-export const staffStay = (id: string): Source<Stay> => ({
-  path: `/staff/stays/${id}`,
+export const staffStays = source(stays.listForStaff, {
+  query: { limit: MAX_PAGE_SIZE },
 });
+
+export const staffStay = (id: string): Source<Stay> =>
+  source(stays.readForStaff, { params: { id } });
 
 export const saveStay = (
   id: string | undefined,
-  data: Partial<StayContent>,
+  body: Partial<StayContent>,
   key: string
-): Promise<Stay> => saveRecord('/staff/stays', id, data, key);
+): Promise<Stay> => saveRecord(stays, { id, body, key });
 
 export const saveRoomType = (
   stayId: string,
   id: string | undefined,
-  data: Partial<RoomTypeContent>,
+  body: Partial<RoomTypeContent>,
   key: string
 ): Promise<RoomType> =>
-  saveRecord(
-    id ? '/staff/room-types' : `/staff/stays/${stayId}/room-types`,
-    id,
-    data,
-    key
-  );
+  saveRecord(roomTypes, { id, parentId: stayId, body, key });
+
+const STOCK = { stays, 'room-types': roomTypes };
 
 /** Resolves to whether it is gone; what was ever booked is only deactivated. */
 export const removeStock = async (
-  kind: 'stays' | 'room-types',
+  kind: keyof typeof STOCK,
   id: string
-): Promise<boolean> => !(await send<unknown>('DELETE', `/staff/${kind}/${id}`));
+): Promise<boolean> => !(await call(STOCK[kind].remove, { params: { id } }));

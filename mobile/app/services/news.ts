@@ -1,20 +1,21 @@
-import type { NewsContent, NewsItem, Page } from '@agenda/contract';
+import { type NewsContent, type NewsItem, routes } from '@agenda/contract';
 
-import { saveRecord, send, type Source } from './http';
+import { call, saveRecord, source, type Source } from './http';
 
-export const newsFeed: Source<Page<NewsItem>> = { path: '/news', kept: true };
+const { news } = routes;
 
-export const oneArticle = (id: string): Source<NewsItem> => ({
-  path: `/news/${id}`,
-});
+export const newsFeed = source(news.list, { kept: true });
 
-export const staffNews: Source<Page<NewsItem>> = { path: '/staff/news' };
+export const oneArticle = (id: string): Source<NewsItem> =>
+  source(news.read, { params: { id } });
+
+export const staffNews = source(news.listForStaff);
 
 export const saveNews = (
   id: string | undefined,
-  data: Partial<NewsContent>,
+  body: Partial<NewsContent>,
   key: string
-): Promise<NewsItem> => saveRecord('/staff/news', id, data, key);
+): Promise<NewsItem> => saveRecord(news, { id, body, key });
 
 export const deleteNews = (id: string): Promise<void> =>
-  send('DELETE', `/staff/news/${id}`);
+  call(news.remove, { params: { id } });

@@ -1,34 +1,38 @@
-import type {
-  InboxPage,
-  NotificationPrefs,
-  PrefsPatch,
-  ReadInput,
+import {
+  type InboxPage,
+  type NotificationPrefs,
+  type PrefsPatch,
+  type ReadInput,
+  routes,
 } from '@agenda/contract';
 
-import { send, type Source } from './http';
+import { call, source, type Source } from './http';
 
-export const inbox: Source<InboxPage> = { path: '/notifications', kept: true };
+const { events, notices, prefs } = routes;
 
-export const noticesAbout = (id: string): Source<InboxPage> => ({
-  path: `/notifications?about=${id}`,
-});
+export const inbox = source(notices.list, { kept: true });
 
-export const myPrefs: Source<NotificationPrefs> = {
-  path: '/me/notification-prefs',
-  kept: true,
-};
+export const noticesAbout = (id: string): Source<InboxPage> =>
+  source(notices.list, { query: { about: id } });
+
+export const myPrefs = source(prefs.read, { kept: true });
 
 export const patchPrefs = (patch: PrefsPatch): Promise<NotificationPrefs> =>
-  send('PATCH', myPrefs.path, patch);
+  call(prefs.edit, { body: patch });
 
 export const muteEvent = (
   id: string,
   muted: boolean
 ): Promise<NotificationPrefs> =>
-  send(muted ? 'PUT' : 'DELETE', `/events/${id}/mute`);
+  call(muted ? events.mute : events.unmute, { params: { id } });
 
-export const markRead = (input: ReadInput): Promise<void> =>
-  send('POST', '/notifications/read', input);
+export const markRead = (
+  input: ReadInput
+): Promise<Pick<InboxPage, 'unreadCount'>> =>
+  call(notices.markRead, { body: input });
 
-export const sendTestNotice = (): Promise<void> =>
-  send('POST', '/notifications/test');
+/** For notices that were shown without having come by push. */
+export const confirmReceived = (ids: string[]): Promise<void> =>
+  call(notices.confirmReceived, { body: { ids } });
+
+export const sendTestNotice = (): Promise<void> => call(notices.sendTest);

@@ -1,11 +1,11 @@
-import type { StoredFile } from '@agenda/contract';
+import { routes, type StoredFile } from '@agenda/contract';
 import { fromByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { t } from 'i18next';
 
 import { formPart, removeLocalFile } from './device/localFiles';
-import { Failure, request, TRANSFER_TIMEOUT_MS } from './http';
+import { call, Failure, TRANSFER_TIMEOUT_MS } from './http';
 
 const MAX_SIDE = 1600;
 
@@ -58,14 +58,9 @@ export async function pickAndUpload(
     const data = new FormData();
     data.append('file', await formPart(uri));
     const headers = { 'Content-Type': 'multipart/form-data' };
-    const upload = {
-      method: 'POST',
-      url: '/files',
-      data,
-      headers,
-      timeout: TRANSFER_TIMEOUT_MS,
-    };
-    return (await request<StoredFile>(upload)).data;
+    return await call(routes.files.upload, {
+      config: { data, headers, timeout: TRANSFER_TIMEOUT_MS },
+    });
   } finally {
     removeLocalFile(uri);
   }
@@ -73,10 +68,9 @@ export async function pickAndUpload(
 
 /** As a data URI, so that no image loader caches a private photo on disk. */
 export async function downloadPhoto(id: string): Promise<string> {
-  const { data } = await request<ArrayBuffer>({
-    url: `/files/${id}`,
-    responseType: 'arraybuffer',
-    timeout: TRANSFER_TIMEOUT_MS,
+  const data = await call(routes.files.download, {
+    params: { id },
+    config: { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS },
   });
   return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(data))}`;
 }

@@ -1,14 +1,27 @@
-import type { Decision, Page, QueueItem, QueueQuery } from '@agenda/contract';
+import {
+  type Decision,
+  type Page,
+  type QueueItem,
+  type QueueQuery,
+  routes,
+} from '@agenda/contract';
 
-import { send, type Source, withQuery } from './http';
+import { call, source, type Source } from './http';
 
 export type QueueFilter = Pick<QueueQuery, 'status' | 'eventId' | 'stayId'>;
 
-export const requestQueue = (filter: QueueFilter): Source<Page<QueueItem>> => ({
-  path: withQuery('/staff/queue', filter),
-});
+export const requestQueue = (filter: QueueFilter): Source<Page<QueueItem>> =>
+  source(routes.queue.list, { query: filter });
 
-export const decide = (
+const REQUESTS = {
+  registrations: routes.registrations,
+  reservations: routes.reservations,
+  'service-requests': routes.serviceRequests,
+};
+
+export async function decide(
   { kind, id }: QueueItem,
   decision: Decision
-): Promise<void> => send('POST', `/staff/${kind}/${id}/${decision}`);
+): Promise<void> {
+  await call(REQUESTS[kind][decision], { params: { id } });
+}

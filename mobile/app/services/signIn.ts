@@ -1,4 +1,4 @@
-import type { SessionGrant } from '@agenda/contract';
+import { routes, type SessionGrant } from '@agenda/contract';
 import {
   CryptoDigestAlgorithm,
   CryptoEncoding,
@@ -13,7 +13,7 @@ import { Platform } from 'react-native';
 
 import { serverUrl, signInRedirect } from './device/address';
 import { readSecret, writeSecret } from './device/secrets';
-import { asFailure, request, send, withQuery } from './http';
+import { asFailure, call, withQuery } from './http';
 import { inTurn } from './inTurn';
 
 // On the web the sign-in popup ends on this app, and hands its address back.
@@ -28,7 +28,7 @@ export async function signInOnPage(
   // Otherwise the sheet would open on the browser's own error page. A web
   // popup cannot wait for this: it has to open straight from the tap.
   if (Platform.OS !== 'web') {
-    await request({ url: '/health' });
+    await call(routes.service.health);
   }
   const codeVerifier = randomUUID() + randomUUID();
   const digest = await digestStringAsync(
@@ -51,8 +51,8 @@ export async function signInOnPage(
   if (result.type !== 'success') {
     return undefined;
   }
-  const code = new URL(result.url).searchParams.get('code');
-  return send<SessionGrant>('POST', '/auth/token', { code, codeVerifier });
+  const code = new URL(result.url).searchParams.get('code') ?? '';
+  return call(routes.auth.exchangeCode, { body: { code, codeVerifier } });
 }
 
 const MAX_ENDED_SESSIONS = 20;
@@ -73,12 +73,8 @@ export const rememberEnded = (token: string): Promise<void> =>
 
 export async function revokeEndedSessions(): Promise<void> {
   for (const token of await next(endedSessions)) {
-    const headers = { Authorization: `Bearer ${token}`, 'Content-Type': false };
-    const told = await request({
-      method: 'POST',
-      url: '/auth/sign-out',
-      headers,
-    }).then(
+    const headers = { Authorization: `Bearer ${token}` };
+    const told = await call(routes.auth.signOut, { config: { headers } }).then(
       () => true,
       (error: unknown) => asFailure(error).status === 401
     );

@@ -1,22 +1,28 @@
-import type { Page, Ticket, TicketInput, TicketStatus } from '@agenda/contract';
+import {
+  type Page,
+  routes,
+  type Ticket,
+  type TicketInput,
+  type TicketStatus,
+} from '@agenda/contract';
 
-import { send, type Source } from './http';
+import { call, source, type Source } from './http';
 
-export const myTickets: Source<Page<Ticket>> = { path: '/tickets' };
+const { tickets } = routes;
 
-export const oneTicket = (id: string): Source<Ticket> => ({
-  path: `/tickets/${id}`,
-});
+export const myTickets = source(tickets.list);
 
-export const openTicket = (input: TicketInput, key: string): Promise<Ticket> =>
-  send('POST', '/tickets', input, key);
+export const oneTicket = (id: string): Source<Ticket> =>
+  source(tickets.read, { params: { id } });
 
-export const staffTickets = (status: TicketStatus): Source<Page<Ticket>> => ({
-  path: `/staff/tickets?status=${status}`,
-});
+export const openTicket = (body: TicketInput, key: string): Promise<Ticket> =>
+  call(tickets.create, { body, key });
+
+export const staffTickets = (status: TicketStatus): Source<Page<Ticket>> =>
+  source(tickets.listForStaff, { query: { status } });
 
 export const replyToTicket = (id: string, reply: string): Promise<Ticket> =>
-  send('POST', `/staff/tickets/${id}/reply`, { reply });
+  call(tickets.reply, { params: { id }, body: { reply } });
 
 export const closeTicket = (id: string): Promise<Ticket> =>
-  send('POST', `/staff/tickets/${id}/close`);
+  call(tickets.close, { params: { id } });

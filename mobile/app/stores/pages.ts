@@ -56,7 +56,7 @@ async function fetchPage(url: string, old?: CachedPage): Promise<CachedPage> {
 
 /** Gives back `old` itself when nothing changed. */
 export async function fetchPages(
-  { path, whole }: Source<unknown>,
+  { path, allPages }: Source<unknown>,
   old: CachedPage[],
   extra: number
 ): Promise<CachedPage[]> {
@@ -65,7 +65,7 @@ export async function fetchPages(
   do {
     pages.push(await fetchPage(withQuery(path, { cursor }), old[pages.length]));
     cursor = nextCursorOf(pages);
-  } while (cursor && (whole || pages.length < old.length + extra));
+  } while (cursor && (allPages || pages.length < old.length + extra));
   const same =
     pages.length === old.length &&
     pages.every((page, index) => page === old[index]);

@@ -16,7 +16,7 @@ const findSession = prepared((db, by: { tokenHash: string; now: string }) =>
     .where('expiresAt', '>', by.now)
 );
 
-export async function admit(
+export async function authenticate(
   service: Service,
   request: FastifyRequest
 ): Promise<Viewer> {
@@ -49,7 +49,7 @@ export function guardRoutes(api: Api, service: Service): void {
   api.decorateRequest('viewer');
   api.addHook('onRequest', async (request) => {
     if (!request.is404 && request.routeOptions.config.access !== 'public') {
-      request.viewer = await admit(service, request);
+      request.viewer = await authenticate(service, request);
     }
   });
 }

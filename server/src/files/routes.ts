@@ -2,13 +2,13 @@ import {
   HOUR_MS,
   MAX_PHOTO_BYTES,
   PHOTO_TOO_LARGE,
-  storedFile,
+  routes,
 } from '@agenda/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 
 import { errorCode, invalid, Refusal } from '../platform/errors';
-import { answers, byId, createOnce, type Routes } from '../platform/http/api';
+import { createOnce, handle, type Routes } from '../platform/http/api';
 
 import { normalizePhoto } from './photos';
 import { readFile, storeFile } from './store';
@@ -45,19 +45,9 @@ export const fileRoutes: Routes = (api, service) => {
     limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 5, fieldSize: 1024 },
   });
 
-  api.post(
-    '/files',
-    {
-      config: {
-        access: 'signedIn',
-        rateLimit: {
-          timeWindow: HOUR_MS,
-          max: ({ viewer }: FastifyRequest) =>
-            UPLOADS_PER_HOUR[viewer.isStaff ? 'staff' : 'member'],
-        },
-      },
-      schema: { response: answers(storedFile) },
-    },
+  handle(
+    api,
+    routes.files.upload,
     async (request, reply) => {
       const jpeg = await normalizePhoto(await receiveUpload(request));
       return createOnce(
@@ -66,15 +56,19 @@ export const fileRoutes: Routes = (api, service) => {
         (work) => storeFile(work, request.viewer.userId, jpeg),
         jpeg.toString('base64')
       );
+    },
+    {
+      rateLimit: {
+        timeWindow: HOUR_MS,
+        max: ({ viewer }: FastifyRequest) =>
+          UPLOADS_PER_HOUR[viewer.isStaff ? 'staff' : 'member'],
+      },
     }
   );
 
-  api.get(
-    '/files/:id',
-    { config: { access: 'signedIn' }, schema: { params: byId } },
-    async ({ viewer, params }, reply) => {
-      const jpeg = await readFile(service.read(), viewer, params.id);
-      return reply.type('image/jpeg').send(jpeg);
-    }
-  );
+  handle(api, routes.files.download, async ({ viewer, params }, reply) => {
+    const jpeg = await readFile(service.read(), viewer, params.id);
+    reply.type('image/jpeg');
+    return jpeg;
+  });
 };

@@ -2,31 +2,13 @@ import {
   addDays,
   dayOf,
   DECISIONS,
-  nightsQuery,
-  pageOf,
-  pageQuery,
-  reservation,
-  reservationInput,
-  roomType,
-  roomTypeContent,
-  roomTypeInput,
-  serviceRequest,
-  stay,
-  stayContent,
-  stayInput,
-  stayQuery,
+  type nightsQuery,
+  routes,
 } from '@agenda/contract';
 import type * as z from 'zod';
 
 import { invalid } from '../platform/errors';
-import {
-  answers,
-  byId,
-  createOnce,
-  noContent,
-  type Routes,
-  writeAs,
-} from '../platform/http/api';
+import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
 import type { Scope } from '../platform/service';
 
 import { listReservations, readReservation } from './reading';
@@ -51,6 +33,8 @@ import {
   type StayView,
 } from './stays';
 
+const { reservations, roomTypes, serviceRequests, stays } = routes;
+
 function viewOf(
   { now }: Scope,
   forStaff: boolean,
@@ -64,126 +48,73 @@ function viewOf(
 }
 
 export const stayRoutes: Routes = (api, service) => {
-  for (const prefix of ['', '/staff']) {
-    api.get(
-      `${prefix}/stays`,
-      { schema: { querystring: stayQuery, response: answers(pageOf(stay)) } },
+  for (const forStaff of [false, true]) {
+    handle(
+      api,
+      forStaff ? stays.listForStaff : stays.list,
       async ({ query }) => {
         const scope = service.read();
-        return listStays(scope, query, viewOf(scope, prefix !== '', query));
+        return listStays(scope, query, viewOf(scope, forStaff, query));
       }
     );
-    api.get(
-      `${prefix}/stays/:id`,
-      {
-        schema: {
-          params: byId,
-          querystring: nightsQuery,
-          response: answers(stay),
-        },
-      },
+    handle(
+      api,
+      forStaff ? stays.readForStaff : stays.read,
       async ({ params, query }) => {
         const scope = service.read();
-        return readStay(scope, params.id, viewOf(scope, prefix !== '', query));
+        return readStay(scope, params.id, viewOf(scope, forStaff, query));
       }
     );
   }
 
-  api.post(
-    '/staff/stays',
-    { schema: { body: stayInput, response: answers(stay) } },
-    ({ viewer, body }, reply) =>
-      createOnce(service, reply, async (work) =>
-        readStay(
-          work,
-          await createStay(work, viewer.userId, body),
-          viewOf(work, true)
-        )
+  handle(api, stays.create, ({ viewer, body }, reply) =>
+    createOnce(service, reply, async (work) =>
+      readStay(
+        work,
+        await createStay(work, viewer.userId, body),
+        viewOf(work, true)
       )
+    )
   );
 
-  api.patch(
-    '/staff/stays/:id',
-    {
-      schema: {
-        params: byId,
-        body: stayContent.partial(),
-        response: answers(stay),
-      },
-    },
-    (request) =>
-      writeAs(service, request, async (work) => {
-        await editStay(
-          work,
-          request.viewer.userId,
-          request.params.id,
-          request.body
-        );
-        return readStay(work, request.params.id, viewOf(work, true));
-      })
+  handle(api, stays.edit, (request) =>
+    writeAs(service, request, async (work) => {
+      const { viewer, params, body } = request;
+      await editStay(work, viewer.userId, params.id, body);
+      return readStay(work, params.id, viewOf(work, true));
+    })
   );
 
-  // Both answer with the record if it was only deactivated.
-  api.delete(
-    '/staff/stays/:id',
-    { schema: { params: byId } },
-    async (request, reply) => {
+  handle(api, stays.remove, (request) =>
+    writeAs(service, request, async (work) => {
       const { viewer, params } = request;
-      const kept = await writeAs(service, request, async (work) =>
-        (await removeStay(work, viewer.userId, params.id))
-          ? undefined
-          : readStay(work, params.id, viewOf(work, true))
-      );
-      return kept ?? noContent(reply);
-    }
+      return (await removeStay(work, viewer.userId, params.id))
+        ? undefined
+        : readStay(work, params.id, viewOf(work, true));
+    })
   );
 
-  api.delete(
-    '/staff/room-types/:id',
-    { schema: { params: byId } },
-    async (request, reply) => {
+  handle(api, roomTypes.remove, (request) =>
+    writeAs(service, request, async (work) => {
       const { id } = request.params;
-      const kept = await writeAs(service, request, async (work) =>
-        (await removeRoomType(work, id)) ? undefined : loadRoomType(work, id)
-      );
-      return kept ?? noContent(reply);
-    }
+      return (await removeRoomType(work, id))
+        ? undefined
+        : loadRoomType(work, id);
+    })
   );
 
-  api.post(
-    '/staff/stays/:id/room-types',
-    {
-      schema: {
-        params: byId,
-        body: roomTypeInput,
-        response: answers(roomType),
-      },
-    },
-    ({ params, body }, reply) =>
-      createOnce(service, reply, (work) =>
-        createRoomType(work, params.id, body)
-      )
+  handle(api, roomTypes.create, ({ params, body }, reply) =>
+    createOnce(service, reply, (work) => createRoomType(work, params.id, body))
   );
 
-  api.patch(
-    '/staff/room-types/:id',
-    {
-      schema: {
-        params: byId,
-        body: roomTypeContent.partial(),
-        response: answers(roomType),
-      },
-    },
-    (request) =>
-      writeAs(service, request, (work) =>
-        editRoomType(work, request.params.id, request.body)
-      )
+  handle(api, roomTypes.edit, (request) =>
+    writeAs(service, request, (work) =>
+      editRoomType(work, request.params.id, request.body)
+    )
   );
 };
 
 export const reservationRoutes: Routes = (api, service) => {
-  const one = { schema: { params: byId, response: answers(reservation) } };
-
   /** So that a stay is complete from midnight, not from the next timed run. */
   async function settled(): Promise<Scope> {
     if ((await overdueReservations(service.read())).length) {
@@ -192,32 +123,21 @@ export const reservationRoutes: Routes = (api, service) => {
     return service.read();
   }
 
-  api.get(
-    '/reservations',
-    {
-      schema: {
-        querystring: pageQuery,
-        response: answers(pageOf(reservation)),
-      },
-    },
-    async ({ viewer, query }) =>
-      listReservations(await settled(), viewer.userId, query)
+  handle(api, reservations.list, async ({ viewer, query }) =>
+    listReservations(await settled(), viewer.userId, query)
   );
 
-  api.get('/reservations/:id', one, async ({ viewer, params }) =>
+  handle(api, reservations.read, async ({ viewer, params }) =>
     readReservation(await settled(), params.id, viewer.userId)
   );
 
-  api.post(
-    '/reservations',
-    { schema: { body: reservationInput, response: answers(reservation) } },
-    ({ viewer, body }, reply) =>
-      createOnce(service, reply, async (work) =>
-        readReservation(work, await book(work, viewer.userId, body))
-      )
+  handle(api, reservations.create, ({ viewer, body }, reply) =>
+    createOnce(service, reply, async (work) =>
+      readReservation(work, await book(work, viewer.userId, body))
+    )
   );
 
-  api.post('/reservations/:id/cancel', one, (request) =>
+  handle(api, reservations.cancel, (request) =>
     writeAs(service, request, async (work) => {
       await cancelReservation(work, request.viewer.userId, request.params.id);
       return readReservation(work, request.params.id);
@@ -225,29 +145,17 @@ export const reservationRoutes: Routes = (api, service) => {
   );
 
   for (const decision of DECISIONS) {
-    api.post(`/staff/reservations/:id/${decision}`, one, (request) =>
+    handle(api, reservations[decision], (request) =>
       writeAs(service, request, async (work) => {
-        await decideReservation(
-          work,
-          request.viewer.userId,
-          request.params.id,
-          decision
-        );
-        return readReservation(work, request.params.id);
+        const { viewer, params } = request;
+        await decideReservation(work, viewer.userId, params.id, decision);
+        return readReservation(work, params.id);
       })
     );
-    api.post(
-      `/staff/service-requests/:id/${decision}`,
-      { schema: { params: byId, response: answers(serviceRequest) } },
-      (request) =>
-        writeAs(service, request, (work) =>
-          decideService(
-            work,
-            request.viewer.userId,
-            request.params.id,
-            decision
-          )
-        )
+    handle(api, serviceRequests[decision], (request) =>
+      writeAs(service, request, (work) =>
+        decideService(work, request.viewer.userId, request.params.id, decision)
+      )
     );
   }
 };

@@ -1,19 +1,6 @@
-import {
-  newsContent,
-  newsInput,
-  newsItem,
-  pageOf,
-  pageQuery,
-} from '@agenda/contract';
+import { routes } from '@agenda/contract';
 
-import {
-  answers,
-  byId,
-  createOnce,
-  noContent,
-  type Routes,
-  writeAs,
-} from '../platform/http/api';
+import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
 
 import {
   createNews,
@@ -24,50 +11,29 @@ import {
 } from './articles';
 
 export const newsRoutes: Routes = (api, service) => {
-  const response = answers(newsItem);
+  const { news } = routes;
 
-  for (const prefix of ['', '/staff']) {
-    api.get(
-      `${prefix}/news`,
-      {
-        schema: { querystring: pageQuery, response: answers(pageOf(newsItem)) },
-      },
-      ({ query }) => listNews(service.read(), query, prefix !== '')
-    );
-  }
+  handle(api, news.list, ({ query }) => listNews(service.read(), query, false));
 
-  api.get(
-    '/news/:id',
-    { schema: { params: byId, response } },
-    ({ viewer, params }) => readNews(service.read(), params.id, viewer.isStaff)
+  handle(api, news.listForStaff, ({ query }) =>
+    listNews(service.read(), query, true)
   );
 
-  api.post(
-    '/staff/news',
-    { schema: { body: newsInput, response } },
-    ({ viewer, body }, reply) =>
-      createOnce(service, reply, (work) =>
-        createNews(work, viewer.userId, body)
-      )
+  handle(api, news.read, ({ viewer, params }) =>
+    readNews(service.read(), params.id, viewer.isStaff)
   );
 
-  api.patch(
-    '/staff/news/:id',
-    { schema: { params: byId, body: newsContent.partial(), response } },
-    (request) =>
-      writeAs(service, request, (work) =>
-        editNews(work, request.viewer.userId, request.params.id, request.body)
-      )
+  handle(api, news.create, ({ viewer, body }, reply) =>
+    createOnce(service, reply, (work) => createNews(work, viewer.userId, body))
   );
 
-  api.delete(
-    '/staff/news/:id',
-    { schema: { params: byId } },
-    async (request, reply) => {
-      await writeAs(service, request, (work) =>
-        deleteNews(work, request.params.id)
-      );
-      return noContent(reply);
-    }
+  handle(api, news.edit, (request) =>
+    writeAs(service, request, (work) =>
+      editNews(work, request.viewer.userId, request.params.id, request.body)
+    )
+  );
+
+  handle(api, news.remove, (request) =>
+    writeAs(service, request, (work) => deleteNews(work, request.params.id))
   );
 };

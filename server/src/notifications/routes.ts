@@ -1,14 +1,6 @@
-import {
-  inboxPage,
-  inboxQuery,
-  notificationPrefs,
-  prefsPatch,
-  readInput,
-  receivedInput,
-  unreadSummary,
-} from '@agenda/contract';
+import { routes } from '@agenda/contract';
 
-import { answers, noContent, type Routes, writeAs } from '../platform/http/api';
+import { handle, type Routes, writeAs } from '../platform/http/api';
 
 import { announce } from './dispatcher';
 import { fetchInbox, readNotices, receiveNotices } from './inbox';
@@ -17,37 +9,29 @@ import { patchPrefs, readPrefs } from './prefs';
 const TEST_NOTICES_PER_MINUTE = 10;
 
 export const notificationRoutes: Routes = (api, service) => {
-  api.get(
-    '/notifications',
-    { schema: { querystring: inboxQuery, response: answers(inboxPage) } },
-    ({ viewer, query }) => fetchInbox(service, viewer.userId, query)
+  const { notices, prefs } = routes;
+
+  handle(api, notices.list, ({ viewer, query }) =>
+    fetchInbox(service, viewer.userId, query)
   );
 
-  api.post(
-    '/notifications/read',
-    { schema: { body: readInput, response: answers(unreadSummary) } },
+  handle(api, notices.markRead, (request) =>
+    writeAs(service, request, (work) =>
+      readNotices(work, request.viewer.userId, request.body)
+    )
+  );
+
+  handle(api, notices.confirmReceived, (request) =>
+    writeAs(service, request, (work) =>
+      receiveNotices(work, request.viewer, request.body.ids)
+    )
+  );
+
+  handle(
+    api,
+    notices.sendTest,
     (request) =>
       writeAs(service, request, (work) =>
-        readNotices(work, request.viewer.userId, request.body)
-      )
-  );
-
-  api.post(
-    '/notifications/received',
-    { schema: { body: receivedInput } },
-    async (request, reply) => {
-      await writeAs(service, request, (work) =>
-        receiveNotices(work, request.viewer, request.body.ids)
-      );
-      return noContent(reply);
-    }
-  );
-
-  api.post(
-    '/notifications/test',
-    { config: { rateLimit: { max: TEST_NOTICES_PER_MINUTE } } },
-    async (request, reply) => {
-      await writeAs(service, request, (work) =>
         announce(work, {
           type: 'test',
           subject: {},
@@ -58,23 +42,15 @@ export const notificationRoutes: Routes = (api, service) => {
             important: true,
           },
         })
-      );
-      return noContent(reply);
-    }
+      ),
+    { rateLimit: { max: TEST_NOTICES_PER_MINUTE } }
   );
 
-  api.get(
-    '/me/notification-prefs',
-    { schema: { response: answers(notificationPrefs) } },
-    ({ viewer }) => readPrefs(service.read(), viewer)
-  );
+  handle(api, prefs.read, ({ viewer }) => readPrefs(service.read(), viewer));
 
-  api.patch(
-    '/me/notification-prefs',
-    { schema: { body: prefsPatch, response: answers(notificationPrefs) } },
-    (request) =>
-      writeAs(service, request, (work) =>
-        patchPrefs(work, request.viewer, request.body)
-      )
+  handle(api, prefs.edit, (request) =>
+    writeAs(service, request, (work) =>
+      patchPrefs(work, request.viewer, request.body)
+    )
   );
 };

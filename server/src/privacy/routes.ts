@@ -1,3 +1,5 @@
+import { routes } from '@agenda/contract';
+
 import { accountData } from '../accounts/personalData';
 import { agendaData } from '../agenda/personalData';
 import { registrationData } from '../events/personalData';
@@ -5,7 +7,7 @@ import { fileData } from '../files/personalData';
 import { lodgingData } from '../lodging/personalData';
 import { noteEventsShown } from '../notifications/inbox';
 import { notificationData } from '../notifications/personalData';
-import { noContent, type Routes, writeAs } from '../platform/http/api';
+import { handle, type Routes, writeAs } from '../platform/http/api';
 import { supportData } from '../support/personalData';
 
 /** The account is first in an export, and the last to be erased. */
@@ -20,26 +22,21 @@ export const PERSONAL_DATA = [
 ];
 
 export const privacyRoutes: Routes = (api, service) => {
-  api.get('/export', async ({ viewer }) => {
+  handle(api, routes.account.export, async ({ viewer }) => {
     const scope = service.read();
     const sections = await Promise.all(
       PERSONAL_DATA.map((data) => data.export(scope, viewer.userId))
     );
     await noteEventsShown(service, viewer.userId);
-    return Object.assign({ exportedAt: scope.now }, ...sections) as object;
+    return Object.assign({ exportedAt: scope.now }, ...sections);
   });
 
-  api.delete(
-    '/account',
-    { config: { access: 'signedIn' } },
-    async (request, reply) => {
-      await writeAs(service, request, async (work) => {
-        for (const data of PERSONAL_DATA.toReversed()) {
-          await data.erase(work, request.viewer.userId);
-        }
-        work.afterCommit(service.engine.scrub);
-      });
-      return noContent(reply);
-    }
+  handle(api, routes.account.remove, (request) =>
+    writeAs(service, request, async (work) => {
+      for (const data of PERSONAL_DATA.toReversed()) {
+        await data.erase(work, request.viewer.userId);
+      }
+      work.afterCommit(service.engine.scrub);
+    })
   );
 };

@@ -1,19 +1,6 @@
-import {
-  pageOf,
-  pageQuery,
-  replyInput,
-  ticket,
-  ticketInput,
-  ticketQuery,
-} from '@agenda/contract';
+import { routes } from '@agenda/contract';
 
-import {
-  answers,
-  byId,
-  createOnce,
-  type Routes,
-  writeAs,
-} from '../platform/http/api';
+import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
 
 import {
   closeTicket,
@@ -24,55 +11,36 @@ import {
 } from './tickets';
 
 export const supportRoutes: Routes = (api, service) => {
-  const response = answers(ticket);
-  const list = answers(pageOf(ticket));
+  const { tickets } = routes;
 
-  api.get(
-    '/tickets',
-    { schema: { querystring: pageQuery, response: list } },
-    ({ viewer, query }) =>
-      listTickets(service.read(), { ...query, userId: viewer.userId })
+  handle(api, tickets.list, ({ viewer, query }) =>
+    listTickets(service.read(), { ...query, userId: viewer.userId })
   );
 
-  api.get(
-    '/tickets/:id',
-    { schema: { params: byId, response } },
-    ({ viewer, params }) => readTicket(service.read(), params.id, viewer.userId)
+  handle(api, tickets.read, ({ viewer, params }) =>
+    readTicket(service.read(), params.id, viewer.userId)
   );
 
-  api.post(
-    '/tickets',
-    { schema: { body: ticketInput, response } },
-    ({ viewer, body }, reply) =>
-      createOnce(service, reply, (work) =>
-        openTicket(work, viewer.userId, body)
+  handle(api, tickets.create, ({ viewer, body }, reply) =>
+    createOnce(service, reply, (work) => openTicket(work, viewer.userId, body))
+  );
+
+  handle(api, tickets.listForStaff, ({ query }) =>
+    listTickets(service.read(), query)
+  );
+
+  handle(api, tickets.reply, (request) =>
+    writeAs(service, request, (work) =>
+      replyToTicket(
+        work,
+        request.viewer.userId,
+        request.params.id,
+        request.body.reply
       )
+    )
   );
 
-  api.get(
-    '/staff/tickets',
-    { schema: { querystring: ticketQuery, response: list } },
-    ({ query }) => listTickets(service.read(), query)
-  );
-
-  api.post(
-    '/staff/tickets/:id/reply',
-    { schema: { params: byId, body: replyInput, response } },
-    (request) =>
-      writeAs(service, request, (work) =>
-        replyToTicket(
-          work,
-          request.viewer.userId,
-          request.params.id,
-          request.body.reply
-        )
-      )
-  );
-
-  api.post(
-    '/staff/tickets/:id/close',
-    { schema: { params: byId, response } },
-    (request) =>
-      writeAs(service, request, (work) => closeTicket(work, request.params.id))
+  handle(api, tickets.close, (request) =>
+    writeAs(service, request, (work) => closeTicket(work, request.params.id))
   );
 };

@@ -35,7 +35,7 @@ const OPEN_APP = { label: 'Abrir no navegador', href: '/app/' };
 interface HostedForm<Query, Input> {
   page: forms.FormPage;
   /** Refuses an address that this page should not be shown at. */
-  admit(query: unknown): Promise<Query>;
+  checkQuery(query: unknown): Promise<Query>;
   input: z.ZodType<Input>;
   /** Resolves to the next page, or to where the browser is sent. */
   submit(
@@ -67,13 +67,13 @@ function hostForm<Query extends Record<string, string>, Input>(
     );
 
   api.get(path, PUBLIC_PAGE, async (request, reply) =>
-    show(reply, await form.admit(request.query))
+    show(reply, await form.checkQuery(request.query))
   );
   api.post(
     path,
     { ...PUBLIC_PAGE, preHandler: api.csrfProtection },
     async (request, reply) => {
-      const query = await form.admit(request.query);
+      const query = await form.checkQuery(request.query);
       try {
         const input = form.input.safeParse(request.body);
         if (!input.success) {
@@ -154,7 +154,7 @@ export function accountPages(api: Api, service: Service): void {
   ] as const) {
     hostForm(api, config, path, {
       page,
-      admit: fromApp,
+      checkQuery: fromApp,
       input: z.object({ email, password: rule }),
       async submit(input, query, address) {
         const challenge = query.code_challenge;
@@ -168,7 +168,7 @@ export function accountPages(api: Api, service: Service): void {
 
   hostForm(api, config, '/auth/forgot', {
     page: forms.forgotPage,
-    admit: fromApp,
+    checkQuery: fromApp,
     input: z.object({ email }),
     async submit(input, query, address) {
       await requestPasswordReset(service, input.email, address);
@@ -179,7 +179,7 @@ export function accountPages(api: Api, service: Service): void {
 
   hostForm(api, config, '/auth/password', {
     page: forms.passwordPage,
-    admit: fromLink(PASSWORD_LINKS),
+    checkQuery: fromLink(PASSWORD_LINKS),
     input: z.object({ password: newPassword }),
     async submit(input, { token }) {
       await setPassword(service, token, input.password);
@@ -191,7 +191,7 @@ export function accountPages(api: Api, service: Service): void {
   // Opening the link only shows a button, since mail scanners open links too.
   hostForm(api, config, '/auth/confirm', {
     page: forms.confirmPage,
-    admit: fromLink(EMAIL_LINKS),
+    checkQuery: fromLink(EMAIL_LINKS),
     input: z.object({}),
     async submit(_input, { token }) {
       await service.write((work) => confirmEmail(work, token));

@@ -1,7 +1,15 @@
 // What every domain's routes share.
-import { DAY_MS, recordId, refusalBody, shift } from '@agenda/contract';
+import {
+  DAY_MS,
+  type Parsed,
+  refusalBody,
+  type ResponseOf,
+  type Route,
+  shift,
+} from '@agenda/contract';
 import type {
   FastifyBaseLogger,
+  FastifyContextConfig,
   FastifyInstance,
   FastifyReply,
   FastifyRequest,
@@ -39,8 +47,8 @@ declare module 'fastify' {
     viewer: Viewer;
   }
   interface FastifyContextConfig {
-    /** Unset, a route needs a complete profile, and under /staff the flag. */
-    access?: 'public' | 'signedIn';
+    access?: Route['access'];
+    opaque?: Route['opaque'];
   }
 }
 
@@ -50,17 +58,42 @@ export const PUBLIC_PAGE = {
   schema: { hide: true },
 } as const;
 
-export const byId = z.object({ id: recordId });
+type RequestTo<R> = FastifyRequest<{
+  Params: Parsed<R, 'params'>;
+  Querystring: Parsed<R, 'query'>;
+  Body: Parsed<R, 'body'>;
+}>;
 
-export const answers = <Body extends z.ZodType>(
-  body: Body
-): { '2xx': Body; '4xx': typeof refusalBody } => ({
-  '2xx': body,
-  '4xx': refusalBody,
-});
-
-export const noContent = (reply: FastifyReply): FastifyReply =>
-  reply.code(204).send();
+/** Serves one entry of the route table. */
+export function handle<R extends Route>(
+  api: Api,
+  route: R,
+  handler: (
+    request: RequestTo<R>,
+    reply: FastifyReply
+  ) => Promise<ResponseOf<R>>,
+  config?: Pick<FastifyContextConfig, 'rateLimit'>
+): void {
+  const { method, path, access, opaque, params, query, body, response } = route;
+  const mayBeEmpty = !response || response instanceof z.ZodOptional;
+  api.route({
+    method,
+    url: path,
+    config: { ...config, access, opaque },
+    schema: {
+      ...(params && { params }),
+      ...(query && { querystring: query }),
+      ...(body && { body }),
+      ...(response && { response: { '2xx': response, '4xx': refusalBody } }),
+    },
+    async handler(request, reply) {
+      const result = await handler(request as RequestTo<R>, reply);
+      return mayBeEmpty && !(response && result)
+        ? reply.code(204).send()
+        : result;
+    },
+  });
+}
 
 export const signedOut = (): Refusal =>
   new Refusal(401, 'Sua sessão expirou. Entre novamente.');

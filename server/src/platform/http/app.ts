@@ -1,4 +1,4 @@
-import { problemsOf } from '@agenda/contract';
+import { problemsOf, routes } from '@agenda/contract';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -12,8 +12,9 @@ import { type Config, publicUrl } from '../config';
 import { invalid, Refusal } from '../errors';
 import type { Service } from '../service';
 
-import type { Api } from './api';
+import { type Api, handle } from './api';
 import { genericRefusal, sendRefusal } from './refusals';
+import { serializerFor } from './serializer';
 import {
   drainConnections,
   plainTextDetector,
@@ -91,7 +92,7 @@ export async function createApi(service: Service): Promise<Api> {
       ? { value: parsed.data }
       : { error: invalid(problemsOf(parsed.error)) };
   });
-  api.setSerializerCompiler(() => (body) => JSON.stringify(body));
+  api.setSerializerCompiler<ZodType>(({ schema }) => serializerFor(schema));
   api.setErrorHandler(sendRefusal);
   api.setNotFoundHandler(() => Promise.reject(genericRefusal(404)));
   api.removeContentTypeParser('text/plain');
@@ -101,7 +102,15 @@ export async function createApi(service: Service): Promise<Api> {
   await limitWrites(api);
   await api.register(etag);
   await api.register(swagger, {
-    transform: jsonSchemaTransform,
+    transform: (described) =>
+      jsonSchemaTransform(
+        described.route.config?.opaque
+          ? {
+              ...described,
+              schema: { ...described.schema, response: undefined },
+            }
+          : described
+      ),
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Agenda Legislativa', version },
@@ -115,9 +124,8 @@ export async function createApi(service: Service): Promise<Api> {
 }
 
 export function serviceRoutes(api: Api, service: Service): void {
-  const config = { access: 'public' } as const;
-  api.get('/openapi.json', { config }, async () => api.swagger());
-  api.get('/health', { config }, async () => {
+  handle(api, routes.service.openApi, async () => api.swagger());
+  handle(api, routes.service.health, async () => {
     await sql`select version from meta`.execute(service.read().db);
     return { status: 'ok' };
   });

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+
+import { storedFile } from '../http';
+
+import { route } from './route';
+
+export const service = {
+  openApi: route('GET', '/openapi.json', {
+    access: 'public',
+    response: z.unknown(),
+    opaque: true,
+  }),
+  health: route('GET', '/health', {
+    access: 'public',
+    response: z.object({ status: z.string() }),
+    opaque: true,
+  }),
+};
+
+export const files = {
+  /** Takes a multipart form, with the photo as `file`. */
+  upload: route('POST', '/files', { access: 'signedIn', response: storedFile }),
+  download: route('GET', '/files/:id', {
+    access: 'signedIn',
+    response: z.custom<ArrayBuffer | Uint8Array>(),
+    opaque: true,
+  }),
+};
