@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './agenda';
 export * from './changes';
 export * from './dates';
+export * from './deltas';
 export * from './events';
 export * from './fields';
 export * from './http';

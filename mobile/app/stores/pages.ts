@@ -1,5 +1,11 @@
 // Fetching a source, page by page, without replacing what has not changed.
-import type { Page } from '@agenda/contract';
+import {
+  ACCEPT_DELTA,
+  applyDelta,
+  DELTA_STATUS,
+  type Page,
+  type PageDelta,
+} from '@agenda/contract';
 
 import {
   noConnection,
@@ -34,24 +40,30 @@ function keepUnchangedItems(body: Listing, old?: Listing): Listing {
   };
 }
 
+/**
+ * An ETag names content, so `old` serves even if its cursor has since moved.
+ * A delta counts on `old` having its items in the order they were served.
+ */
 async function fetchPage(url: string, old?: CachedPage): Promise<CachedPage> {
-  const known = old?.url === url ? old : undefined;
-  const { status, headers, data } = await request<Listing>({
+  const { status, headers, data } = await request<unknown>({
     url,
-    headers: { 'If-None-Match': known?.etag },
+    headers: old?.etag ? { 'If-None-Match': old.etag, ...ACCEPT_DELTA } : {},
   });
-  if (status === 304 && known) {
-    return known;
+  if (status === 304 && old) {
+    return old.url === url ? old : { ...old, url };
   }
   // A captive portal answers 200 with a page of its own.
   if (typeof data !== 'object' || data === null) {
     throw noConnection();
   }
-  return {
-    url,
-    etag: headers.etag as string | undefined,
-    body: keepUnchangedItems(data, old?.body as Listing),
-  };
+  const held = old?.body as Listing | undefined;
+  const body =
+    status === DELTA_STATUS && held?.items
+      ? applyDelta(held.items, data as PageDelta<{ id: string }>)
+      : keepUnchangedItems(data, held);
+  return body
+    ? { url, etag: headers.etag as string | undefined, body }
+    : fetchPage(url);
 }
 
 /** Gives back `old` itself when nothing changed. */

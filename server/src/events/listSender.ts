@@ -1,9 +1,20 @@
+// Answers a list request with the least that will do: a 304, a delta from the
+// page that the client holds, or the whole page.
+import { DELTA_FORMAT, DELTA_STATUS } from '@agenda/contract';
+import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
 import { noteEventsShown } from '../notifications/inbox';
+import { chooseGzip } from '../platform/http/compression';
 import type { Service } from '../platform/service';
 
-import { EventListing, type ListQuery } from './listing';
+import { gzippedPage, plainPage } from './listBody';
+import { pageDelta } from './listDelta';
+import { EventListing } from './listing';
+import type { ListQuery } from './listQuery';
+
+/** The page's digest, then the reader's. A proxy may have put `W/` before it. */
+const ETAG = /"([\w-]+)\.([\w-]+)"/;
 
 export function listSender(
   service: Service
@@ -12,12 +23,35 @@ export function listSender(
   return async (reply, query) => {
     const { viewer, headers } = reply.request;
     const list = await listing.open(service.read(), viewer, query);
-    reply.header('etag', list.etag);
-    if (headers['if-none-match'] === list.etag) {
-      return reply.code(304).send() as never;
+    const { page } = list;
+    const [heldTag, heldPage = '', heldOwn] =
+      ETAG.exec(headers['if-none-match'] ?? '') ?? [];
+    reply.type('application/json; charset=utf-8');
+    if (heldPage === page.digest && heldOwn === list.ownDigest) {
+      return reply.code(304).header('etag', heldTag).send() as never;
     }
-    const body = await list.body();
+    const own = await list.loadOwn();
+    const etag = `"${page.digest}.${own.digest}"`;
+    if (etag === heldTag) {
+      return reply.code(304).header('etag', etag).send() as never;
+    }
     await noteEventsShown(service, viewer.userId);
-    return reply.type('application/json; charset=utf-8').send(body) as never;
+    reply.header('etag', etag);
+
+    const wantsDelta = negotiate(String(headers['a-im'] ?? ''), [DELTA_FORMAT]);
+    const shown = wantsDelta && list.recall(heldPage);
+    if (shown) {
+      const base = { shown, sameRegistrations: heldOwn === own.digest };
+      return reply
+        .code(DELTA_STATUS)
+        .headers({ im: DELTA_FORMAT, 'delta-base': heldTag })
+        .send(pageDelta(base, page, own.byEvent)) as never;
+    }
+    const bytes = page.fragments.reduce(
+      (sum, { json }) => sum + json.length,
+      0
+    );
+    const write = chooseGzip(reply, bytes) ? gzippedPage : plainPage;
+    return reply.send(write(page, own.byEvent)) as never;
   };
 }

@@ -1,170 +1,150 @@
 // The event lists. Everyone polls them, so a page is built once per revision
-// of the events and only the reader's own registrations are added to it.
-import {
-  ACTIVE_STATUSES,
-  type EventFilter,
-  type Page,
-  type PageQuery,
-} from '@agenda/contract';
+// of the events, and recent pages are remembered as bases for deltas.
 import { LRUCache } from 'lru-cache';
 
 import { sha256 } from '../platform/cipher';
-import {
-  cutPage,
-  decodeCursor,
-  encodeCursor,
-  mapPage,
-  seek,
-} from '../platform/database/queries';
 import type { Viewer } from '../platform/http/api';
 import type { Scope } from '../platform/service';
 
-import { type EventRow, registrationsOf, toEvent } from './store';
+import { type Fragment, FragmentCache, type Stamp } from './fragments';
+import { type ListQuery, nextBoundary, selectPage } from './listQuery';
+import { type MyRegistrations, registrationsOf } from './store';
 
-export interface ListQuery extends PageQuery {
-  /** `staff` also lists drafts. */
-  filter: EventFilter | 'staff';
+/** A page as every reader sees it. */
+export interface SharedPage {
+  /** Of its content, so the same on every instance and after a restart. */
+  digest: string;
+  shown: readonly Stamp[];
+  fragments: readonly Fragment[];
+  nextCursor: string | null;
 }
 
-/** An event's JSON, cut off where the reader's registration goes. */
-interface Fragment {
-  id: string;
-  json: Buffer;
+export interface OwnRegistrations {
+  digest: string;
+  byEvent: MyRegistrations;
 }
 
-const CACHE_BYTES = 8 * 1024 * 1024;
-const PAST = 'past:';
-const END_OF_TIME = '9999';
-const LIST_START = Buffer.from('{"items":[');
-const COMMA = Buffer.from(',');
-const NOT_REGISTERED = Buffer.from('null}');
-
-/** Coming events, soonest first, then finished ones, latest first. */
-async function selectPage(
-  { db, now }: Scope,
-  userId: number,
-  { filter, cursor = '', limit }: ListQuery
-): Promise<Page<EventRow>> {
-  const events = db
-    .selectFrom('events')
-    .selectAll()
-    .$if(filter !== 'staff', (all) => all.where('status', '!=', 'draft'))
-    .$if(filter === 'open', (all) =>
-      all.where('status', '=', 'open').where('startAt', '>', now)
-    )
-    .$if(filter === 'mine', (all) =>
-      all.where(
-        'id',
-        'in',
-        db
-          .selectFrom('registrations')
-          .select('eventId')
-          .where('userId', '=', userId)
-          .where('status', 'in', ACTIVE_STATUSES)
-      )
-    );
-  const inPast = cursor.startsWith(PAST);
-  const position = cursor ? decodeCursor(cursor.replace(PAST, '')) : undefined;
-  const coming = inPast
-    ? []
-    : await seek(events, ['events', 'startAt', 'asc'], position)
-        .where('endAt', '>', now)
-        .limit(limit + 1)
-        .execute();
-  const finished =
-    coming.length > limit
-      ? []
-      : await seek(
-          events,
-          ['events', 'startAt', 'desc'],
-          inPast ? position : undefined
-        )
-          .where('startAt', '<=', now)
-          .where('endAt', '<=', now)
-          .limit(limit + 1 - coming.length)
-          .execute();
-  return cutPage(
-    [...coming, ...finished],
-    limit,
-    (last) =>
-      (last.endAt > now ? '' : PAST) + encodeCursor([last.startAt, last.id])
-  );
+/** One reader's view of a list. */
+export interface OpenList {
+  page: SharedPage;
+  /** Known with no query if the reader has asked since the last write. */
+  ownDigest?: string;
+  loadOwn(): Promise<OwnRegistrations>;
+  /** A recent page that this reader could have been given by this list. */
+  recall(digest: string): readonly Stamp[] | undefined;
 }
 
-/** The next moment at which the clock alone reorders or filters a list. */
-async function nextBoundary({ db, now }: Scope): Promise<string> {
-  let boundary = END_OF_TIME;
-  for (const column of ['startAt', 'endAt'] as const) {
-    const next = await db
-      .selectFrom('events')
-      .select((eb) => eb.fn.min(column).as('at'))
-      .where(column, '>', now)
-      .executeTakeFirst();
-    boundary = next?.at && next.at < boundary ? next.at : boundary;
-  }
-  return boundary;
+/** What holds until the next write, or until the clock reorders a list. */
+interface Epoch {
+  revision: string;
+  since: string;
+  until: string;
+  pages: LRUCache<string, SharedPage>;
+  building: Map<string, Promise<SharedPage>>;
+  ownDigests: Map<number, string>;
 }
 
-const toFragment = (row: EventRow): Fragment => ({
-  id: row.id,
-  json: Buffer.from(
-    `${JSON.stringify(toEvent(row)).slice(0, -1)},"myRegistration":`
-  ),
-});
+const PAGES_BYTES = 8 * 1024 * 1024;
+/** About 2,000 pages of 200 events. */
+const HISTORY_BYTES = 4 * 1024 * 1024;
+const PAGE_OVERHEAD_BYTES = 400;
+const POINTER_BYTES = 8;
+const DIGEST_LENGTH = 22;
 
-export class EventListing {
-  #epoch = { revision: '', until: '' };
-  readonly #pages = new LRUCache<string, Page<Fragment>>({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ items }, key) =>
-      items.reduce((sum, { json }) => sum + json.length, 1024 + key.length),
+const digestOf = (text: string): string => sha256(text).slice(0, DIGEST_LENGTH);
+
+const newHistory = (): LRUCache<string, readonly Stamp[]> =>
+  new LRUCache({
+    maxSize: HISTORY_BYTES,
+    sizeCalculation: ({ length }) =>
+      PAGE_OVERHEAD_BYTES + length * POINTER_BYTES,
   });
 
-  /** Gives the ETag at once, and the body only if it is asked for. */
+/** Callers that come while `job` runs share its result. */
+function runOnce<Result>(
+  running: Map<string, Promise<Result>>,
+  key: string,
+  job: () => Promise<Result>
+): Promise<Result> {
+  const result = running.get(key) ?? job().finally(() => running.delete(key));
+  running.set(key, result);
+  return result;
+}
+
+export class EventListing {
+  #epoch?: Epoch;
+  readonly #starting = new Map<string, Promise<Epoch>>();
+  readonly #fragments = new FragmentCache(() => this.#epoch?.pages.clear());
+  // Apart, so that thousands of personal pages cannot push out the common ones.
+  readonly #history = { common: newHistory(), personal: newHistory() };
+
   async open(
     scope: Scope,
-    viewer: Viewer,
+    { userId, eventsRevision: revision }: Viewer,
     query: ListQuery
-  ): Promise<{ etag: string; body(): Promise<Buffer> }> {
-    const { userId, eventsRevision: revision } = viewer;
-    if (this.#epoch.revision !== revision || this.#epoch.until <= scope.now) {
-      this.#epoch = { revision, until: await nextBoundary(scope) };
-    }
-    const { filter, limit, cursor } = query;
-    const owner = filter === 'mine' ? userId : '';
-    const key = [
-      revision,
-      this.#epoch.until,
-      filter,
-      owner,
-      limit,
-      cursor,
-    ].join();
-    return {
-      etag: `"${sha256(`${userId},${key}`)}"`,
-      body: async () => {
-        let page = this.#pages.get(key);
-        if (!page) {
-          page = mapPage(await selectPage(scope, userId, query), toFragment);
-          this.#pages.set(key, page);
-        }
-        const mine = await registrationsOf(scope, userId);
-        const parts: Buffer[] = [LIST_START];
-        page.items.forEach(({ id, json }, index) => {
-          const own = mine.get(id);
-          if (index) {
-            parts.push(COMMA);
-          }
-          parts.push(
-            json,
-            own ? Buffer.from(`${JSON.stringify(own)}}`) : NOT_REGISTERED
+  ): Promise<OpenList> {
+    const epoch =
+      this.#epoch?.revision === revision && scope.now < this.#epoch.until
+        ? this.#epoch
+        : await runOnce(this.#starting, revision, () =>
+            this.#startEpoch(scope, revision)
           );
-        });
-        parts.push(
-          Buffer.from(`],"nextCursor":${JSON.stringify(page.nextCursor)}}`)
-        );
-        return Buffer.concat(parts);
+    const isPersonal = query.filter === 'mine';
+    const history = this.#history[isPersonal ? 'personal' : 'common'];
+    const list = isPersonal ? userId : query.filter;
+    const key = `${list},${query.limit},${query.cursor ?? ''}`;
+    const page =
+      epoch.pages.get(key) ??
+      (await runOnce(epoch.building, key, async () => {
+        const then = { ...scope, now: epoch.since };
+        const built = await this.#buildPage(then, userId, query);
+        epoch.pages.set(key, built);
+        if (built.shown.length) {
+          history.set(`${list},${built.digest}`, built.shown);
+        }
+        return built;
+      }));
+    return {
+      page,
+      ownDigest: epoch.ownDigests.get(userId),
+      async loadOwn() {
+        const byEvent = await registrationsOf(scope, userId);
+        const digest = digestOf(JSON.stringify([userId, ...byEvent.values()]));
+        epoch.ownDigests.set(userId, digest);
+        return { digest, byEvent };
       },
+      recall: (digest) => history.get(`${list},${digest}`),
     };
+  }
+
+  async #startEpoch(scope: Scope, revision: string): Promise<Epoch> {
+    this.#epoch = {
+      revision,
+      since: scope.now,
+      until: await nextBoundary(scope),
+      pages: new LRUCache({
+        maxSize: PAGES_BYTES,
+        sizeCalculation: ({ shown }, key) =>
+          PAGE_OVERHEAD_BYTES + key.length + 2 * shown.length * POINTER_BYTES,
+      }),
+      building: new Map(),
+      ownDigests: new Map(),
+    };
+    return this.#epoch;
+  }
+
+  async #buildPage(
+    scope: Scope,
+    userId: number,
+    query: ListQuery
+  ): Promise<SharedPage> {
+    const { items, nextCursor } = await selectPage(scope, userId, query);
+    const fragments = await this.#fragments.of(scope, items);
+    const shown = fragments.map(({ stamp }) => stamp);
+    const content = shown.map(
+      ({ contentDigest, registeredCount }) => contentDigest + registeredCount
+    );
+    const digest = digestOf(`${content.join()},${nextCursor}`);
+    return { digest, shown, fragments, nextCursor };
   }
 }

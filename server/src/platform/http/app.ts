@@ -13,6 +13,7 @@ import { invalid, Refusal } from '../errors';
 import type { Service } from '../service';
 
 import { type Api, handle } from './api';
+import { compressJson } from './compression';
 import { genericRefusal, sendRefusal } from './refusals';
 import { serializerFor } from './serializer';
 import {
@@ -101,6 +102,7 @@ export async function createApi(service: Service): Promise<Api> {
   api.addHook('preClose', async () => drainConnections(api.server));
   await limitWrites(api);
   await api.register(etag);
+  compressJson(api);
   await api.register(swagger, {
     transform: (described) =>
       jsonSchemaTransform(
