@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
@@ -8,12 +11,67 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const APP_ALIASES = '@{app,assets,components,localization,styles}/**';
 
-const forbid = (...group) => ({
-  'no-restricted-imports': [
-    'error',
-    { patterns: [{ group, message: 'Layers point one way.' }] },
+const ROOT = fileURLToPath(new URL('.', import.meta.url));
+const SOURCE = '{contract,server,mobile,bench}/**/*.{ts,tsx}';
+
+// A folder imports only from the rows above its own, so none is in a cycle.
+// A folder that is not listed comes last.
+const SERVER_LAYERS = [
+  ['platform'],
+  ['notifications', 'files'],
+  ['accounts'],
+  ['events', 'news', 'agenda', 'support'],
+  ['lodging'],
+  ['privacy', 'queue', 'operations'],
+];
+const SERVER_FOLDERS = readdirSync(`${ROOT}server/src`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+
+function serverImportsOf(folder) {
+  const row = SERVER_LAYERS.findIndex((layer) => layer.includes(folder));
+  return folder === 'platform'
+    ? SERVER_FOLDERS.map((domain) => `${domain}/tables.ts`)
+    : SERVER_LAYERS.slice(0, row < 0 ? undefined : row).flat();
+}
+
+const only = (target, allowed = []) => ({
+  target,
+  from: '.',
+  except: [
+    ...new Set([
+      target,
+      ...allowed,
+      'contract',
+      'node_modules',
+      'package.json',
+    ]),
   ],
+  message: `See what ${target} may import in eslint.config.mjs.`,
 });
+const inServer = (path) => `server/src/${path}`;
+const inApp = (...paths) =>
+  [...paths, 'assets', 'localization', 'styles', 'node_modules'].map(
+    (path) => `mobile/${path}`
+  );
+
+const ZONES = [
+  only('contract'),
+  only('server'),
+  ...SERVER_FOLDERS.map((folder) =>
+    only(inServer(folder), serverImportsOf(folder).map(inServer))
+  ),
+  only('mobile'),
+  only('mobile/styles', inApp()),
+  only('mobile/localization', inApp()),
+  only('mobile/components', inApp()),
+  only('mobile/app/services', inApp()),
+  only('mobile/app/stores', inApp('app/services', 'components')),
+  only(
+    'mobile/app/hooks',
+    inApp('app/services', 'app/stores', 'app/navigation', 'components')
+  ),
+];
 
 export default defineConfig(
   globalIgnores(['dist', '.cache', 'data', 'mobile/{ios,android,.expo}']),
@@ -78,10 +136,30 @@ export default defineConfig(
       'react-native/no-inline-styles': 'error',
     },
   },
-  { files: ['mobile/components/**'], rules: forbid('@app/**') },
-  { files: ['mobile/app/stores/**'], rules: forbid('@app/{screens,hooks}/**') },
   {
-    files: ['mobile/app/services/**'],
-    rules: forbid('@app/{screens,hooks,stores}/**', '@components/**'),
+    files: [SOURCE],
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: ROOT },
+    },
+    settings: {
+      'import/resolver': {
+        typescript: { project: `${ROOT}mobile/tsconfig.json` },
+      },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: ROOT, zones: ZONES }],
+      // By name, a workspace is reached through node_modules.
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['@agenda/mobile', '@agenda/server'] },
+      ],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        // A press may start an action, which shows its own failure.
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
   }
 );
