@@ -23,7 +23,10 @@ export async function startSession(
   return token;
 }
 
-/** A phone in use stays signed in, so its notices do not silently stop. */
+/**
+ * A phone in use stays signed in, so its notices do not silently stop. Nobody
+ * waits for the write: if it fails, the next call tries again.
+ */
 export async function prolongSession(
   service: Service,
   sessionId: number
@@ -36,13 +39,17 @@ export async function prolongSession(
     .where('expiresAt', '<', shift(now, SESSION_MS - DAY_MS))
     .executeTakeFirst();
   if (ageing) {
-    await service.write((work) =>
-      work.db
-        .updateTable('sessions')
-        .set({ expiresAt: shift(now, SESSION_MS) })
-        .where('id', '=', sessionId)
-        .execute()
-    );
+    service
+      .write((work) =>
+        work.db
+          .updateTable('sessions')
+          .set({ expiresAt: shift(now, SESSION_MS) })
+          .where('id', '=', sessionId)
+          .execute()
+      )
+      .catch((err: unknown) =>
+        service.log.warn({ err }, 'sign-in not renewed')
+      );
   }
 }
 

@@ -139,6 +139,7 @@ test('a sign-in ends on sign-out or after 90 days without use', async () => {
   expect((await leaving.get('/me')).status).toBe(401);
   world.advance(60 * DAY);
   await ok(world.member.get('/me'));
+  await world.settle();
   world.advance(60 * DAY);
   expect((await world.member.get('/me')).status).toBe(200);
   expect((await idle.get('/me')).status).toBe(401);

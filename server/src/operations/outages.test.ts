@@ -41,7 +41,7 @@ test('a full disk refuses writes whole, keeps reads going, and recovers', async 
   const world = await startWorld();
   const phone = await world.connect(world.member, { acks: false });
   const run = (statement) =>
-    sql.raw(statement).execute(world.server.service.read().db);
+    sql.raw(statement).execute(world.server.service.engine.db);
   const large = eventAt(EVENT_START, { description: 'ã'.repeat(5000) });
 
   await run(DISK.fill);

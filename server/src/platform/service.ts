@@ -7,6 +7,7 @@ import type { Config } from './config';
 import type { Db, Engine } from './database/engine';
 import { migrate } from './database/migrate';
 import { openEngine } from './database/open';
+import { WriteContext } from './database/writeContext';
 import { Writer } from './database/writer';
 import { createLogger, type Logger } from './log';
 
@@ -31,6 +32,7 @@ export interface Service {
   engine: Engine;
   /** Emitted when mail was queued, so that it need not wait for a timer. */
   wakeups: EventEmitter<{ mail: [] }>;
+  /** Sees what is committed and waits for no write. Refused inside one. */
   read(): Scope;
   write<Result>(job: (work: Work) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
@@ -45,8 +47,13 @@ export async function openService(
   config: Config,
   { clock = Date.now, log = createLogger(config) }: ServiceOptions = {}
 ): Promise<Service> {
-  const engine = await openEngine(config, log);
-  const writer = new Writer(engine, log);
+  const context = new WriteContext();
+  const engine = await openEngine(config, {
+    log,
+    beforeRead: () =>
+      context.forbid("a read beside a write would miss that write's rows"),
+  });
+  const writer = new Writer(engine, context, log);
   const close = async (): Promise<void> => {
     await writer.idle();
     await engine.close();
@@ -68,7 +75,7 @@ export async function openService(
     log,
     engine,
     wakeups: new EventEmitter(),
-    read: () => scopeOver(engine.db),
+    read: () => scopeOver(engine.reader),
     write: (job) =>
       writer.run((db, afterCommit) => job({ ...scopeOver(db), afterCommit })),
     close,

@@ -68,7 +68,7 @@ function statements() {
 
 async function load(env) {
   const config = readConfig(env);
-  const engine = await openEngine(config, createLogger(config));
+  const engine = await openEngine(config, { log: createLogger(config) });
   await engine.db.transaction().execute(async (db) => {
     for (const statement of statements()) {
       await statement.execute(db);

@@ -4,9 +4,8 @@ import { sql } from 'kysely';
 
 import type { Config } from '../config';
 import { errorCode, OperatorError } from '../errors';
-import type { Logger } from '../log';
 
-import type { Engine } from './engine';
+import type { Engine, EngineOptions } from './engine';
 
 export function makeDataDir({ DATA_DIR }: Config): void {
   try {
@@ -17,12 +16,15 @@ export function makeDataDir({ DATA_DIR }: Config): void {
 }
 
 // Each driver is loaded only when used, to keep the other out of memory.
-export async function openEngine(config: Config, log: Logger): Promise<Engine> {
+export async function openEngine(
+  config: Config,
+  options: EngineOptions
+): Promise<Engine> {
   makeDataDir(config);
   try {
     const engine = config.DATABASE_URL
-      ? (await import('./postgres')).openPostgres(config.DATABASE_URL, log)
-      : (await import('./sqlite')).openSqlite(config.DATA_DIR);
+      ? (await import('./postgres')).openPostgres(config.DATABASE_URL, options)
+      : (await import('./sqlite')).openSqlite(config.DATA_DIR, options);
     await sql`select 1`.execute(engine.db);
     return engine;
   } catch (error) {

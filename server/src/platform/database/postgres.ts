@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 import type { Logger } from '../log';
 
-import type { Engine, PeerListener } from './engine';
+import type { Db, Engine, EngineOptions, PeerListener } from './engine';
 
 const CHANNEL = 'agenda_signals';
 const WRITE_LOCK = 20_270_106;
+const BEGIN_WRITE = CompiledQuery.raw(
+  `begin isolation level read committed; select pg_advisory_xact_lock(${WRITE_LOCK})`
+);
 const RELISTEN_MS = 500;
 const PROBE_MS = 15_000;
 
@@ -65,7 +68,10 @@ async function keepListening(
   };
 }
 
-export function openPostgres(connectionString: string, log: Logger): Engine {
+export function openPostgres(
+  connectionString: string,
+  { log, beforeRead }: EngineOptions
+): Engine {
   const options: pg.ClientConfig = {
     connectionString,
     connectionTimeoutMillis: 10_000,
@@ -79,16 +85,28 @@ export function openPostgres(connectionString: string, log: Logger): Engine {
   pool.on('connect', (client) =>
     client.on('error', (err) => log.warn({ err }, 'database connection lost'))
   );
-  const db: Engine['db'] = new Kysely({
-    dialect: new PostgresDialect({ pool }),
-  });
+  const handle = (beforeQuery?: () => void): Db =>
+    new Kysely({
+      dialect: new PostgresDialect({
+        pool: {
+          connect() {
+            beforeQuery?.();
+            return pool.connect();
+          },
+          end: () => pool.end(),
+        },
+      }),
+    });
   const sender = randomUUID();
   let stopListening: (() => Promise<void>) | undefined;
 
   return {
     name: 'postgres',
-    db,
-    beginWrite: `begin isolation level read committed; select pg_advisory_xact_lock(${WRITE_LOCK})`,
+    db: handle(),
+    reader: handle(beforeRead),
+    async beginWrite(db) {
+      await db.executeQuery(BEGIN_WRITE);
+    },
     integers: (values) => sql`(select unnest(${values}::integer[]) as value)`,
     texts: (values) => sql`(select unnest(${values}::text[]) as value)`,
     pairs: (values) =>
@@ -113,7 +131,7 @@ export function openPostgres(connectionString: string, log: Logger): Engine {
     scrub: () => undefined,
     async close() {
       await stopListening?.();
-      await db.destroy();
+      await pool.end();
     },
   };
 }

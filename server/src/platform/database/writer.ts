@@ -4,6 +4,7 @@ import { Batch } from '../batch';
 import type { Logger } from '../log';
 
 import type { Db, Engine } from './engine';
+import type { WriteContext } from './writeContext';
 
 type Effect = () => void;
 type Job<Result> = (
@@ -13,6 +14,7 @@ type Job<Result> = (
 
 interface Queued {
   job: Job<unknown>;
+  askedAt: number;
   resolve(result: unknown): void;
   reject(error: unknown): void;
 }
@@ -31,13 +33,15 @@ export class Writer {
 
   constructor(
     private readonly engine: Engine,
+    private readonly context: WriteContext,
     private readonly log: Logger
   ) {}
 
   run<Result>(job: Job<Result>): Promise<Result> {
-    return new Promise((resolve, reject) =>
-      this.#queue.add({ job, resolve, reject })
-    );
+    return new Promise((resolve, reject) => {
+      this.context.forbid('a write inside a write would wait for itself');
+      this.#queue.add({ job, askedAt: performance.now(), resolve, reject });
+    });
   }
 
   idle(): Promise<void> {
@@ -53,6 +57,8 @@ export class Writer {
     } catch (error) {
       group.forEach(({ reject }) => reject(error));
       return;
+    } finally {
+      this.context.rest();
     }
     for (const effect of effects) {
       try {
@@ -69,12 +75,17 @@ export class Writer {
       db.executeQuery(CompiledQuery.raw(text));
     const effects: Effect[] = [];
     try {
-      await run(this.engine.beginWrite);
+      await this.engine.beginWrite(
+        db,
+        Math.max(...group.map(({ askedAt }) => askedAt))
+      );
       for (const { job, resolve, reject } of group) {
         const own: Effect[] = [];
         await run('savepoint job');
         try {
-          const result = await job(db, (effect) => own.push(effect));
+          const result = await this.context.run(() =>
+            job(db, (effect) => own.push(effect))
+          );
           effects.push(...own, () => resolve(result));
         } catch (error) {
           // No savepoint is left if the error ended the whole transaction.
