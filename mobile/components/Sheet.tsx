@@ -40,7 +40,8 @@ export function Sheet({
           <Copy kind='section' role='heading'>
             {title}
           </Copy>
-          <ScrollView contentContainerStyle={layout.loose}>
+          {/* Focusable, so that a keyboard can scroll a long text. */}
+          <ScrollView tabIndex={0} contentContainerStyle={layout.loose}>
             {children}
           </ScrollView>
           <View style={layout.tight}>{actions}</View>
