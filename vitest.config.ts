@@ -20,8 +20,6 @@ export default defineConfig({
           include: ['e2e/browser/*.test.ts'],
           globals: true,
           testTimeout: 240_000,
-          // Banners come and go in real time, which a busy machine can miss.
-          retry: 1,
         },
       },
       {

@@ -4,6 +4,8 @@ import { once } from 'node:events';
 
 import { clientOf, DAY, editEvent, eventAt, ok } from '../server/test/client';
 
+export { eventually } from './wait';
+
 export const HOME_ZONE = 'America/Sao_Paulo';
 const BRASILIA = new Intl.DateTimeFormat('sv', { timeZone: HOME_ZONE });
 
@@ -60,19 +62,6 @@ export async function openStage(root) {
   };
 }
 
-export async function eventually(check, timeout = 40_000) {
-  for (const deadline = Date.now() + timeout; ;) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) {
-        throw error;
-      }
-      await new Promise((resolve) => setTimeout(resolve, 50));
-    }
-  }
-}
-
 export async function tapThrough(app, ...names) {
   for (const name of names) {
     await app.tap(name);
@@ -91,15 +80,19 @@ export async function fillAll(app, fields) {
   }
 }
 
-/** A new member, signed in on a new phone and looking at Início. */
+/**
+ * A new member, signed in on a new phone and looking at Início. The start's own
+ * loading is over, so only a push or a poll can bring what happens next.
+ */
 export async function memberOnPhone(
   stage,
-  { permission = 'granted', ...person } = {}
+  { permission = 'granted', pollMs, ...person } = {}
 ) {
   const member = await stage.person(person);
-  const app = await stage.phone({ permission });
+  const app = await stage.phone({ permission, pollMs });
   await app.signIn(member.email);
   await app.see(/^Olá/);
+  await (permission === 'granted' ? app.listening() : app.settled());
   return { member, app };
 }
 

@@ -6,9 +6,14 @@ import { chromium } from 'playwright-core';
 
 import { PASSWORD } from '../../server/test/client';
 import { photo } from '../../server/test/photos';
-import { eventually } from '../stage';
+import { logVerbs, newLog } from '../log';
+import { eventually, PATIENCE_MS } from '../wait';
+
+import { setHidden, watchPage } from './watchPage';
 
 const ROLES = ['button', 'tab', 'link', 'checkbox', 'switch'];
+/** A banner may cover a control for this long. */
+const BANNER_MS = 8000;
 
 export function launchBrowser() {
   const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
@@ -25,14 +30,14 @@ export function launchBrowser() {
 export async function openTab(
   browser,
   url,
-  { permission = 'granted', width = 390, ...options } = {}
+  { permission = 'granted', pollMs = null, width = 390, ...options } = {}
 ) {
   const context = await browser.newContext({
     viewport: { width, height: 800 },
     locale: 'pt-BR',
     ...options,
   });
-  context.setDefaultTimeout(40_000);
+  context.setDefaultTimeout(PATIENCE_MS);
   const problems = [];
   context.on('weberror', (error) => problems.push(error.error().stack));
   context.on('request', (request) => {
@@ -60,6 +65,9 @@ export async function openTab(
       : route.fulfill({ path: file.replace(/\/$/, '/index.html') });
   });
   const page = await context.newPage();
+  const log = newLog();
+  await page.exposeFunction('record', ([name, ...args]) => log[name](...args));
+  await page.addInitScript(watchPage, { pollMs });
   page.on('websocket', (socket) => {
     if (new URL(socket.url()).host !== new URL(url).host) {
       problems.push(`contacted ${socket.url()}`);
@@ -121,12 +129,21 @@ export async function openTab(
   return {
     page,
     problems,
-    tap: (name) => control(name).click(),
+    ...logVerbs(log, {
+      // The page's reports arrive in order, so they are in before this answer.
+      flush: () => page.evaluate('0'),
+      ping: () => page.evaluate('pushLink.send(\'{"type":"ping"}\')'),
+    }),
+    moveTo: (state) => page.evaluate(setHidden, state !== 'active'),
+    async tap(name) {
+      await control(name).waitFor();
+      await control(name).click({ timeout: PATIENCE_MS + BANNER_MS });
+    },
     isDisabled: (name) => control(name).isDisabled(),
     fill: (label, value) => field(label).fill(value),
     pick: (label, option) => field(label).selectOption({ label: option }),
     valueOf: (label) => field(label).inputValue(),
-    see: (words) => text(words).first().waitFor(),
+    see: (words, timeout?) => text(words).first().waitFor({ timeout }),
     seeNo: (words) => text(words).first().waitFor({ state: 'detached' }),
     seePhoto: () =>
       page
@@ -149,7 +166,9 @@ export async function openTab(
       );
     },
     async reopen(whileClosed?) {
-      await page.goto('about:blank');
+      // Leaving the origin would make the browser forget that it is offline.
+      await page.goto(`${url}/app/metadata.json`);
+      log.appEnded();
       await whileClosed?.();
       await page.goto(`${url}/app/`);
     },
@@ -166,9 +185,7 @@ export async function openTab(
       await eventually(async () =>
         expect(await page.evaluate('Notification.permission')).toBe('granted')
       );
-      await page.evaluate(
-        "document.dispatchEvent(new Event('visibilitychange'))"
-      );
+      await page.evaluate(setHidden, false);
     },
     badge: async () => Number(/\d+/.exec(await page.title()) ?? 0),
     /** The app's own storage, apart from what stands for the keychain. */

@@ -16,6 +16,7 @@ journey(
 
     await tapThrough(member, /Novo evento: Encontro Nacional/, 'Inscrever-se');
     await seeAll(member, /09:30 às 17:00/, '1/2 inscritos');
+    await member.settled();
     await staff.tap(/Encontro Nacional/);
     await seeAll(staff, '1/2 inscritos', 'Leram: 1');
   }

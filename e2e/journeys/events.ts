@@ -82,18 +82,17 @@ export function eventJourneys(journey) {
       await app.tap('Eventos');
       await app.see('Nenhum evento disponível');
       const event = await stage.publish({ capacity: 2 });
-      await seeAll(
-        app,
-        'Novo evento: Fórum das Assembleias',
-        '0/2 inscritos',
-        'Avisos, 1 não lido'
-      );
+      await seeAll(app, '0/2 inscritos', 'Avisos, 1 não lido');
       await app.see(stage.zoned(`${dayIn(10).typed}, 09:00 às 17:00`));
       await eventually(async () =>
         expect(
           await items(stage.staff, `/staff/events/${event.id}/notices`)
         ).toMatchObject([{ received: 1 }])
       );
+      await app.settled();
+      expect(await app.banners()).toMatchObject([
+        { title: 'Novo evento: Fórum das Assembleias' },
+      ]);
     }
   );
 

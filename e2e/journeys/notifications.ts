@@ -9,13 +9,12 @@ export function notificationJourneys(journey) {
       const { app, member } = await memberOnPhone(stage);
       await ok(register(member, event));
       await stage.edit(event, { venue: 'Sala 1' });
-      await app.see('Local: Plenário 2 → Sala 1');
+      const first = { body: 'Local: Plenário 2 → Sala 1' };
+      await app.expectBanners([first]);
       await stage.edit(event, { venue: 'Auditório Nereu Ramos' });
-      await seeAll(
-        app,
-        'Local: Plenário 2 → Auditório Nereu Ramos',
-        'Avisos, 1 não lido'
-      );
+      const merged = { body: 'Local: Plenário 2 → Auditório Nereu Ramos' };
+      await app.expectBanners([first, merged]);
+      await app.see('Avisos, 1 não lido');
       await app.tap(/Toque para abrir/);
       await seeAll(app, 'O que mudou', 'Alterado', 'Auditório Nereu Ramos');
       await eventually(async () =>
@@ -27,9 +26,15 @@ export function notificationJourneys(journey) {
       await app.see('Avisos');
       await app.tap(/Fórum das Assembleias/);
       await app.see('Participantes');
+      await app.settled();
       await app.seeNo('O que mudou');
       await stage.edit(event, { status: 'cancelled' });
       await app.see(/^Ele não vai acontecer/);
+      await app.expectBanners([
+        first,
+        merged,
+        { title: 'Evento cancelado: Fórum das Assembleias' },
+      ]);
     }
   );
 
@@ -44,15 +49,43 @@ export function notificationJourneys(journey) {
       });
       await app.tap(/4 novos avisos/);
       await seeAll(app, /^Hoje, /, 'Novo evento: Um', 'Novo evento: Quatro');
+      await app.settled();
       await app.reopen();
       await app.see('Avisos, 4 não lidos');
-      await app.seeNo('4 novos avisos');
+      await app.listening();
+      expect(await app.banners()).toMatchObject([{ title: '4 novos avisos' }]);
 
       const [newest] = await items(member, '/notifications');
       await ok(member.post('/notifications/read', { ids: [newest.id] }));
       await tapThrough(app, 'Avisos, 3 não lidos', 'Marcar todos como lidos');
       await app.seeNo('Não lido');
       await eventually(async () => expect(await app.badge()).toBe(0));
+    }
+  );
+
+  journey(
+    'in the background a move goes to the tray once, and never to a banner',
+    async (stage) => {
+      const event = await stage.publish();
+      const { app } = await memberOnPhone(stage);
+      await app.tap('Eventos');
+      await app.see('0/100 inscritos');
+      await app.settled();
+      await app.moveTo('background');
+      await stage.edit(event, { city: 'Taguatinga' });
+      const entry = { body: 'Cidade: Brasília → Taguatinga', sound: true };
+      await app.expectTray([entry]);
+      await app.settled();
+
+      await app.moveTo('active');
+      await seeAll(app, 'Taguatinga/DF', 'Avisos, 1 não lido');
+      await app.listening();
+      await app.reopen();
+      await app.listening();
+      expect(await app.banners()).toEqual([]);
+      expect(await app.trayLog()).toMatchObject([
+        { action: 'shown', ...entry },
+      ]);
     }
   );
 
@@ -89,7 +122,7 @@ export function notificationJourneys(journey) {
       await stage.publish({ title: 'Outro' });
       await stage.edit(event, { venue: 'Sala 1' });
       await app.tap('Enviar notificação de teste');
-      await app.see('Notificação de teste');
+      await app.expectBanners([{ title: 'Notificação de teste' }]);
       expect(await items(member, '/notifications')).toMatchObject([
         { type: 'test' },
       ]);
@@ -101,6 +134,7 @@ export function notificationJourneys(journey) {
     async (stage) => {
       const { app } = await memberOnPhone(stage, {
         permission: 'undetermined',
+        pollMs: 1000,
       });
       const pushTokens = async () =>
         (await stage.rows('sessions')).at(-1).pushToken;
@@ -112,6 +146,9 @@ export function notificationJourneys(journey) {
       await app.see('Nenhum evento disponível');
       await stage.publish();
       await seeAll(app, '0/100 inscritos', 'Avisos, 1 não lido');
+      await app.expectBanners([
+        { title: 'Novo evento: Fórum das Assembleias' },
+      ]);
       await tapThrough(app, 'Perfil', 'Notificações');
       await app.see('Notificações bloqueadas');
       expect(await pushTokens()).toBeNull();
@@ -121,6 +158,9 @@ export function notificationJourneys(journey) {
       await eventually(async () =>
         expect(await pushTokens()).toMatch(/^local-/)
       );
+      await app.listening();
+      expect(await app.banners()).toHaveLength(1);
+      expect(await app.trayLog()).toEqual([]);
     }
   );
 

@@ -137,7 +137,8 @@ export function planningJourneys(journey) {
       });
 
       await approve(stage, booked);
-      await seeAll(app, 'Reserva confirmada', 'Confirmada');
+      await app.expectBanners([{ title: 'Reserva confirmada' }]);
+      await app.see('Confirmada');
       await stage.edit(event, { venue: 'Sala 1' });
       await app.see('O evento mudou de data ou local');
       await tapThrough(app, 'Cancelar reserva', 'Sim, cancelar');

@@ -15,9 +15,12 @@ import {
   seeAll,
   tapThrough,
 } from '../stage';
+import { PATIENCE_MS } from '../wait';
 
 import { completeProfile } from './events';
 import { openAgendaAt, stayOf } from './planning';
+
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const addAppointment = (member, title) =>
   ok(member.post('/appointments', eventAt(nineOClockIn(1), { title })));
@@ -71,10 +74,11 @@ export function privacyJourneys(journey) {
       await openAgendaAt(app, 1);
       await seeAll(app, 'Café da jabuticaba', 'Sem conexão');
       await tapThrough(app, 'Eventos', /Fórum das Assembleias/, 'Inscrever-se');
-      await app.see(/Sem conexão\s*Tentar novamente|^Tentar novamente$/);
+      await app.seeToast('Sem conexão');
 
       await app.setOnline(true);
       await app.seeNo(/^Atualizado em/);
+      await app.listening();
       expect(await stage.rows('registrations')).toHaveLength(1);
     }
   );
@@ -88,7 +92,7 @@ export function privacyJourneys(journey) {
       await app.fill('Observações (opcional)', 'Andar baixo');
       await stage.fault({ loseAnswerTo: 'POST /reservations' });
       await tapThrough(app, 'Revisar reserva', 'Enviar reserva');
-      await app.see('Sem conexão');
+      await app.seeToast('Sem conexão');
       expect(await app.valueOf('Observações (opcional)')).toBe('Andar baixo');
       await stage.fault({});
       await tapThrough(app, /Sem conexão/, 'Enviar reserva');
@@ -109,7 +113,8 @@ export function privacyJourneys(journey) {
       await app.see('Editar perfil');
       await app.reopen(() => stage.fault({ hang: true }));
       await app.tap('Eventos');
-      await seeAll(app, 'Fórum das Assembleias', 'Sem conexão');
+      await app.see('Fórum das Assembleias');
+      await app.see('Sem conexão', REQUEST_TIMEOUT_MS + PATIENCE_MS);
     }
   );
 
@@ -136,12 +141,12 @@ export function privacyJourneys(journey) {
       await app.see('Senha incorreta.');
       await app.fill('Senha atual', PASSWORD);
       await app.tap('Enviar link');
-      await app.see(/^Se o novo e-mail/);
+      await app.seeToast(/^Se o novo e-mail/);
       await submitPage(linkIn((await stage.mails())[0]), {});
       await tapThrough(app, 'Voltar', 'Privacidade e segurança');
       await app.see('nova@example.org');
       await app.tap('Alterar senha');
-      await app.see('Enviamos um link para o seu e-mail');
+      await app.seeToast('Enviamos um link para o seu e-mail');
       await submitPage(
         linkIn(
           (await stage.mails()).find((mail) => mail.includes('nova senha'))
@@ -170,7 +175,9 @@ export function privacyJourneys(journey) {
       expect(await app.isDisabled('Excluir minha conta')).toBe(true);
       await app.fill('Digite EXCLUIR para confirmar', ' excluir ');
       await app.tap('Excluir minha conta');
-      await app.see('Sua conta foi excluída');
+      await app.seeToast('Sua conta foi excluída');
+      await app.see('Criar conta');
+      await app.settled();
       await app.seeNo(/^Sua sessão expirou/);
       expect(await app.stored()).toEqual([]);
 

@@ -11,8 +11,21 @@ const mockDevice = () => globalThis.device;
 globalThis.WebSocket = class extends WebSocket {
   constructor(url) {
     super(url);
+    const { log, sockets } = mockDevice();
+    this.log = log;
+    sockets.push(this);
+    log.linkOpened(this);
     this.on('error', () => undefined);
-    mockDevice().sockets.push(this);
+    this.on('close', () => log.linkClosed(this));
+    this.on('message', (data) => log.frameReceived(this, String(data)));
+  }
+  send(text) {
+    super.send(text);
+    this.log.frameSent(this, text);
+  }
+  close(...reason) {
+    super.close(...reason);
+    this.log.linkClosed(this);
   }
 };
 
@@ -68,8 +81,22 @@ jest.mock('expo-notifications', () => {
     granted: mockDevice().permission === 'granted',
     canAskAgain: mockDevice().permission !== 'denied',
   });
+  const AndroidImportance = { LOW: 4, HIGH: 6 };
+  // Android goes by the channel, and an open app's handler has the last word.
+  async function isHeard(request) {
+    const { channels, state, foregroundHandler } = mockDevice();
+    const sounds =
+      process.env.EXPO_OS === 'android'
+        ? channels.get(request.trigger?.channelId)?.importance >
+          AndroidImportance.LOW
+        : Boolean(request.content.sound);
+    return sounds && state === 'active'
+      ? (await foregroundHandler.handleNotification({ request }))
+          .shouldPlaySound
+      : sounds;
+  }
   return {
-    AndroidImportance: { LOW: 4, HIGH: 6 },
+    AndroidImportance,
     SchedulableTriggerInputTypes: { DATE: 'date' },
     setNotificationHandler: (handler) =>
       (mockDevice().foregroundHandler = handler),
@@ -81,18 +108,21 @@ jest.mock('expo-notifications', () => {
       return permissions();
     },
     async scheduleNotificationAsync(request) {
-      const { scheduled, tray, posted } = mockDevice();
+      const { scheduled, tray, posted, log } = mockDevice();
       if (request.trigger?.date) {
         scheduled.set(request.identifier, request);
       } else {
+        const sound = await isHeard(request);
+        log.entryShown({ ...request.content, id: request.identifier, sound });
         tray.set(request.identifier, request);
         posted.push(request);
       }
     },
     getPresentedNotificationsAsync: async () =>
       [...mockDevice().tray.values()].map((request) => ({ request })),
-    dismissNotificationAsync: async (id) => void mockDevice().tray.delete(id),
-    dismissAllNotificationsAsync: async () => mockDevice().tray.clear(),
+    dismissNotificationAsync: async (id) => mockDevice().dismiss(id),
+    dismissAllNotificationsAsync: async () =>
+      [...mockDevice().tray.keys()].forEach(mockDevice().dismiss),
     cancelAllScheduledNotificationsAsync: async () =>
       mockDevice().scheduled.clear(),
     setBadgeCountAsync: async (count) => (mockDevice().badge = count),

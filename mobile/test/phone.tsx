@@ -2,6 +2,7 @@
 import { EventEmitter } from 'node:events';
 import { resolve } from 'node:path';
 
+import { logVerbs, newLog } from '../../e2e/log';
 import {
   eventually,
   HOME_ZONE,
@@ -9,6 +10,8 @@ import {
   zoneLabeller,
 } from '../../e2e/stage';
 import { PASSWORD, submitPage } from '../../server/test/client';
+
+import { startProcess } from './process';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each start loads the app afresh */
 
@@ -23,6 +26,7 @@ function newDevice(url, permission) {
         (name) => [name, new Map()]
       )
     ),
+    log: newLog(),
     events,
     permission,
     online: true,
@@ -32,6 +36,10 @@ function newDevice(url, permission) {
     sockets: [],
     openedLinks: [],
     apiUrl: () => (device.online ? url : NOWHERE),
+    dismiss(id) {
+      device.tray.delete(id);
+      device.log.entryDismissed(id);
+    },
     listen(name, listener) {
       events.on(name, listener);
       return { remove: () => void events.off(name, listener) };
@@ -40,24 +48,26 @@ function newDevice(url, permission) {
   return device;
 }
 
-async function openPhone(url, { permission = 'granted' } = {}) {
+async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
   const device = (globalThis.device = newDevice(url, permission));
   let library;
   let screen;
   let appState;
+  let running;
 
   /** Starts the app's JavaScript, with screens unless the system woke it. */
   function launch(state = 'active') {
     jest.resetModules();
     appState = require('react-native').AppState;
-    appState.currentState = state;
+    appState.currentState = device.state = state;
     appState.addEventListener = (name, listener) =>
       device.listen(`app-${name}`, listener);
     library = require('@testing-library/react-native/pure');
+    running = startProcess(device.log);
     require('../index');
     if (state === 'active') {
       screen = library.render(
-        require('react').createElement(require('@app/App').App)
+        require('react').createElement(require('@app/App').App, { pollMs })
       );
     }
   }
@@ -72,9 +82,10 @@ async function openPhone(url, { permission = 'granted' } = {}) {
       .forEach((socket) => socket.removeAllListeners('close').terminate());
     // What was already on its way to storage gets there.
     await require('@app/services/vault').readVault('index');
+    running.end();
   }
   function moveTo(state) {
-    appState.currentState = state;
+    appState.currentState = device.state = state;
     device.events.emit('app-change', state);
   }
 
@@ -137,6 +148,11 @@ async function openPhone(url, { permission = 'granted' } = {}) {
 
   launch();
   return {
+    ...logVerbs(device.log, {
+      flush: () => undefined,
+      ping: () => device.log.link.key.send('{"type":"ping"}'),
+    }),
+    hurry: (ms) => running.hurry(ms),
     device,
     launch,
     quit,
@@ -169,7 +185,8 @@ async function openPhone(url, { permission = 'granted' } = {}) {
       const { props } = await field(label);
       return props.value ?? props.accessibilityValue.text;
     },
-    see: (words) => eventually(() => matches(words).length || notShown(words)),
+    see: (words, timeout?) =>
+      eventually(() => matches(words).length || notShown(words), timeout),
     seeNo: (words) => eventually(() => expect(matches(words).length).toBe(0)),
     seePhoto: () =>
       eventually(() =>
@@ -204,7 +221,7 @@ async function openPhone(url, { permission = 'granted' } = {}) {
     },
     tapInTray(request) {
       device.lastTap = { notification: { request, date: Date.now() } };
-      device.tray.delete(request.identifier);
+      device.dismiss(request.identifier);
       device.events.emit('tap', device.lastTap);
     },
     badge: async () => device.badge,
@@ -231,9 +248,6 @@ async function openPhone(url, { permission = 'granted' } = {}) {
     },
   };
 }
-
-// Banners come and go in real time, which a busy machine can miss.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 export function journey(name, play) {
   test(name, async () => {

@@ -4,11 +4,6 @@ import { items, ok, setPrefs } from '../../server/test/client';
 
 import { journey } from './phone';
 
-const inTray = ({ device }) =>
-  [...device.tray.values()].map(({ content }) => content);
-const expectTray = (app, entries) =>
-  eventually(() => expect(inTray(app)).toMatchObject(entries));
-
 async function listeningMember(stage) {
   const { app, member } = await memberOnPhone(stage);
   await eventually(() =>
@@ -24,22 +19,19 @@ journey(
     const { app, member } = await listeningMember(stage);
     app.moveTo('background');
     await stage.edit(event, { venue: 'Sala 1' });
-    await expectTray(app, [
-      { body: 'Local: Plenário 2 → Sala 1', sound: true },
-    ]);
+    await app.expectTray([{ body: 'Local: Plenário 2 → Sala 1', sound: true }]);
     await stage.edit(event, { description: 'Nova' });
-    await expectTray(app, [
+    await app.expectTray([
       {
         body: 'Local: Plenário 2 → Sala 1\nDescrição atualizada',
         sound: false,
       },
     ]);
     await stage.edit(event, { status: 'cancelled' });
-    await expectTray(app, [
+    await app.expectTray([
       { title: 'Evento cancelado: Fórum das Assembleias', sound: true },
     ]);
     await eventually(() => expect(app.device.badge).toBe(1));
-    await app.seeNo(/Toque para abrir/);
     const channels = app.device.posted.map(
       ({ trigger }) => app.device.channels.get(trigger?.channelId)?.name
     );
@@ -56,10 +48,18 @@ journey(
     ).toMatchObject({ shouldShowBanner: false, shouldShowList: true });
 
     await ok(member.post('/notifications/read', { through: '99' }));
-    await expectTray(app, []);
-    await eventually(() =>
-      expect([app.device.badge, app.device.posted.length]).toEqual([0, 3])
-    );
+    await app.expectTray([]);
+    await eventually(() => expect(app.device.badge).toBe(0));
+    await app.settled();
+    expect((await app.trayLog()).map(({ action }) => action)).toEqual([
+      'shown',
+      'dismissed',
+      'shown',
+      'dismissed',
+      'shown',
+      'dismissed',
+    ]);
+    expect(await app.banners()).toEqual([]);
   }
 );
 
@@ -82,7 +82,9 @@ journey(
     await app.tap('Voltar');
     await app.see(/^Olá/);
     await app.reopen();
+    await app.listening();
     await app.see(/^Olá/);
+    expect([await app.banners(), app.device.posted.length]).toEqual([[], 1]);
   }
 );
 
@@ -95,7 +97,7 @@ journey(
     app.device.sockets.forEach((socket) => socket.terminate());
     await Promise.all([1, 2, 3, 4].map(() => stage.publish()));
     app.device.online = true;
-    await expectTray(app, [{ title: '4 novos avisos' }]);
+    await app.expectTray([{ title: '4 novos avisos' }]);
   }
 );
 
@@ -113,12 +115,12 @@ journey(
   async (stage) => {
     const { app } = await listeningMember(stage);
     await stage.publish();
-    await expectTray(app, [{ title: 'Novo evento: Fórum das Assembleias' }]);
+    await app.expectTray([{ title: 'Novo evento: Fórum das Assembleias' }]);
     app.device.lastTap = {
       notification: { request: app.device.posted[0], date: 1 },
     };
     await tapThrough(app, 'Perfil', 'Sair', 'Sim, sair');
-    await expectTray(app, []);
+    await app.expectTray([]);
     expect([app.device.lastTap, app.device.backgroundOptions]).toEqual([
       null,
       undefined,
