@@ -54,6 +54,9 @@ export async function openTab(
     }
   });
   // A browser with no network still has the app's own files, as a phone does.
+  // A page served that way has no address, so Chromium takes it for a public
+  // site, which needs this permission to open a socket to loopback.
+  await context.grantPermissions(['local-network-access'], { origin: url });
   let online = true;
   await context.route(`${url}/app/**`, (route) => {
     const file = new URL(route.request().url()).pathname.replace(
@@ -80,6 +83,7 @@ export async function openTab(
   ).send('Target.getTargetInfo');
   const setPermission = (state) =>
     devtools.send('Browser.setPermission', {
+      origin: url,
       browserContextId: targetInfo.browserContextId,
       permission: { name: 'notifications' },
       setting: state === 'undetermined' ? 'prompt' : state,
