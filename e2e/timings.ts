@@ -64,7 +64,11 @@ async function measure(browser, size) {
   const stage = await openStage(process.cwd());
   const member = await stage.person();
   await fill(stage, member, size);
-  const app = await openTab(browser, stage.url, { timezoneId: HOME_ZONE });
+  const app = await openTab(browser, stage.url, {
+    timezoneId: HOME_ZONE,
+    // The app as it ships: polling, and with no log to slow it.
+    watched: false,
+  });
   await app.signIn(member.email);
   await app.see('Artigo longo 1');
   await app.page.waitForLoadState('networkidle');

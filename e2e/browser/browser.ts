@@ -30,7 +30,13 @@ export function launchBrowser() {
 export async function openTab(
   browser,
   url,
-  { permission = 'granted', pollMs = null, width = 390, ...options } = {}
+  {
+    permission = 'granted',
+    pollMs = null,
+    watched = true,
+    width = 390,
+    ...options
+  } = {}
 ) {
   const context = await browser.newContext({
     viewport: { width, height: 800 },
@@ -70,7 +76,9 @@ export async function openTab(
   const page = await context.newPage();
   const log = newLog();
   await page.exposeFunction('record', ([name, ...args]) => log[name](...args));
-  await page.addInitScript(watchPage, { pollMs });
+  if (watched) {
+    await page.addInitScript(watchPage, { pollMs });
+  }
   page.on('websocket', (socket) => {
     if (new URL(socket.url()).host !== new URL(url).host) {
       problems.push(`contacted ${socket.url()}`);
