@@ -11,6 +11,7 @@ import {
   type EventField,
   type EventRecord,
   formatPlace,
+  isActive,
 } from './events';
 import { formatCount } from './fields';
 import type { FieldChange, FieldValue, Notice } from './notices';
@@ -94,16 +95,33 @@ export const describePublication = (
       : whenAndWhere(event),
 });
 
+const asCancelled = (event: EventRecord): EventRecord => ({
+  ...event,
+  status: 'cancelled',
+  registeredCount: 0,
+  myRegistration:
+    event.myRegistration && isActive(event.myRegistration)
+      ? { ...event.myRegistration, status: 'cancelled' }
+      : event.myRegistration,
+});
+
 /**
- * A stored copy of an event, brought up to date by an update about it.
+ * A stored copy of an event, brought up to date by its update or cancellation.
  * `complete` is false if the notice cannot tell all that changed; the copy
- * then keeps its version, and the rest has to be fetched.
+ * then keeps its version, and the rest has to be fetched. A notice that the
+ * copy already reflects gives back the copy itself.
  */
 export function applyUpdate(
   event: EventRecord,
-  { version, changes = [], createdAt }: Notice
+  { type, version, changes = [], createdAt }: Notice
 ): { event: EventRecord; complete: boolean } {
-  if (version === undefined || version < event.version) {
+  if (event.status === 'cancelled') {
+    return { event, complete: true };
+  }
+  if (type === 'event_cancelled') {
+    return { event: asCancelled(event), complete: false };
+  }
+  if (version === undefined || version <= event.version) {
     return { event, complete: version !== undefined };
   }
   const quoted = changes.filter(({ field }) => field !== 'description');
@@ -111,9 +129,6 @@ export function applyUpdate(
     ...event,
     ...Object.fromEntries(quoted.map(({ field, to }) => [field, to])),
   };
-  if (version === event.version) {
-    return { event: changed, complete: true };
-  }
   return version === event.version + 1 && quoted.length === changes.length
     ? { event: { ...changed, version, updatedAt: createdAt }, complete: true }
     : { event: changed, complete: false };
