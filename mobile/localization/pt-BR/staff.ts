@@ -87,15 +87,28 @@ export const staff = {
     title: 'Antes de salvar',
     reach_one: '1 pessoa vai receber este aviso:',
     reach_other: '{{amount}} pessoas vão receber este aviso:',
+    combined_one:
+      '1 pessoa ainda não leu o aviso anterior e vai receber um aviso combinado:',
+    combined_other:
+      '{{amount}} pessoas ainda não leram o aviso anterior e vão receber um aviso combinado:',
+    others_one: 'Mais 1 pessoa vai receber outro aviso combinado.',
+    others_other:
+      'Mais {{amount}} pessoas vão receber outros avisos combinados.',
     none: 'Nenhum aviso será enviado.',
     sounds: 'É um aviso importante e chega com som.',
     silent: 'Este aviso chega sem som.',
+    soundsIfNew:
+      'Chega com som a quem ainda não recebeu o aviso anterior, e sem som aos demais.',
     saveAndNotify: 'Salvar e avisar',
     saveOnly: 'Salvar sem aviso',
   },
   report: {
     title: 'Avisos enviados',
     empty: 'Nenhum aviso enviado',
+    combined_one: 'Aviso combinado para 1 pessoa',
+    combined_other: 'Aviso combinado para {{amount}} pessoas',
+    others_one: 'Outro aviso combinado para mais 1 pessoa.',
+    others_other: 'Outros avisos combinados para mais {{amount}} pessoas.',
     addressed: 'Destinatários',
     received: 'Receberam',
     read: 'Leram',

@@ -32,6 +32,7 @@ import { EventTags, seatsText } from '../events/EventParts';
 import { NoticeText } from '../inbox/NoticeText';
 
 import { saveWithPreview } from './saveWithPreview';
+import { CombinedTexts } from './SentTexts';
 
 const COUNTS = ['addressed', 'received', 'read', 'emailed'] as const;
 
@@ -43,6 +44,7 @@ function ReportRow({ item }: { item: NoticeReport }): ReactElement {
         {withZone(formatInstant(item.createdAt))}
       </Copy>
       <NoticeText {...item} />
+      {item.combined && <CombinedTexts combined={item.combined} />}
       <View style={layout.wrap}>
         {COUNTS.map((name) => (
           <Tag
