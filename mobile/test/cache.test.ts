@@ -59,7 +59,9 @@ journey(
 journey('an answer that comes after sign-out is discarded', async (stage) => {
   await stage.publish();
   const { app } = await memberOnPhone(stage);
-  const late = load('stores/cache').refresh({ path: '/events', kept: true });
+  const late = load('stores/cache').refresh(
+    load('services/events').eventLists.all
+  );
   await new Promise((resolve) => setImmediate(resolve));
   await load('stores/session').leave();
   expect(await late).toBe(false);

@@ -135,7 +135,7 @@ journey(
     const { app, member } = await memberOnPhone(stage, {
       permission: 'denied',
     });
-    const { push } = jest.requireActual('@app/services/push/localPush');
+    const { push } = jest.requireActual('@app/services/push');
     expect(await push.register()).toBeNull();
     app.device.permission = 'granted';
     expect(await push.register()).toMatch(/^local-/);

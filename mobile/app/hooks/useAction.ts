@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { asFailure, type Failure, noConnection } from '@app/services/http';
 import { useConnection } from '@app/stores/connection';
-import { syncInbox } from '@app/stores/delivery';
-import { refreshEssentials, refreshVisible } from '@app/stores/freshness';
+import { refreshKept, refreshVisible } from '@app/stores/freshness';
+import { syncInbox } from '@app/stores/inbox';
 import { useSession } from '@app/stores/session';
 import { confirm, type Question } from '@components/Dialog';
 import { showToast } from '@components/Toasts';
@@ -57,7 +57,7 @@ export function useAction(): Action {
       !token || token === useSession.getState().token;
     const catchUp = async (): Promise<void> => {
       if (token && sameAccount()) {
-        void Promise.all([refreshEssentials(), syncInbox()]);
+        void Promise.all([refreshKept(), syncInbox()]);
         await refreshVisible();
       }
     };

@@ -1,31 +1,20 @@
 import type { Notice } from '@agenda/contract';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
+import {
+  isInForeground,
+  onForegroundChange,
+} from '@app/services/device/foreground';
 import { tray } from '@app/services/device/tray';
 import type { Destination } from '@app/services/device/trayTypes';
+import { push } from '@app/services/push';
 import { bannerOf } from '@app/services/push/entries';
-import { push } from '@app/services/push/localPush';
+import { applyNotices } from '@app/stores/afterPush';
 import { useConnection } from '@app/stores/connection';
-import { connectPush, followNotices, syncInbox } from '@app/stores/delivery';
-import { refreshEssentials, refreshVisible } from '@app/stores/freshness';
+import { followInbox } from '@app/stores/inbox';
+import { disconnect, poll, resync } from '@app/stores/resync';
 import { showToast } from '@components/Toasts';
-
-const isActive = (): boolean => AppState.currentState === 'active';
-
-const refreshEverything = (): Promise<unknown> =>
-  Promise.all([refreshVisible(), refreshEssentials(), syncInbox()]);
-
-async function resync(): Promise<void> {
-  let firstTime = true;
-  const connecting = connectPush(() => {
-    // Changes made while the link was down may have had no notice.
-    void (firstTime || refreshEverything());
-    firstTime = false;
-  });
-  await Promise.all([connecting, refreshEverything()]);
-}
 
 /** Runs while a member is signed in: pushes, polling, banners and taps. */
 export function useLiveUpdates(
@@ -41,27 +30,18 @@ export function useLiveUpdates(
       if (!first) {
         return;
       }
-      void followNotices([first, ...rest]);
+      applyNotices([first, ...rest]);
       const { title, body, destination } = bannerOf([first, ...rest]);
-      if (isActive()) {
+      if (isInForeground()) {
         const action = { label: t('inbox.open'), run: () => open(destination) };
         showToast({ look: 'notice', title, text: body, action });
       }
     }
 
-    const poll =
+    const polling =
       pollMs === null
         ? undefined
-        : setInterval(() => {
-            if (isActive()) {
-              void refreshVisible().then(syncInbox);
-            }
-          }, pollMs);
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void resync();
-      }
-    });
+        : setInterval(() => void (isInForeground() && poll()), pollMs);
     const stops = [
       // A group's notices come in one go, and share one banner.
       push.onReceive((notice) => {
@@ -69,6 +49,8 @@ export function useLiveUpdates(
         void Promise.resolve().then(announce);
       }),
       tray.onTap(open),
+      followInbox(),
+      onForegroundChange(() => void (isInForeground() && resync())),
       useConnection.subscribe((now, before) => {
         if (now.connected && !before.connected) {
           void resync();
@@ -78,10 +60,9 @@ export function useLiveUpdates(
     void resync();
 
     return () => {
-      clearInterval(poll);
-      appState.remove();
+      clearInterval(polling);
       stops.forEach((stop) => stop());
-      push.hangUp();
+      disconnect();
     };
   }, [open, pollMs, t]);
 }

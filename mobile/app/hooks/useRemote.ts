@@ -1,10 +1,10 @@
-// Reading: every screen gets its cache, polling and refresh on push from here.
+// Reading: every screen gets its cache, polling and pushed changes from here.
 import type { Page } from '@agenda/contract';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 
 import type { Failure, Source } from '@app/services/http';
-import { refresh, useCache } from '@app/stores/cache';
+import { hold, refresh, useCache } from '@app/stores/cache';
 import { watch } from '@app/stores/freshness';
 import { type CachedPage, itemsOf, nextCursorOf } from '@app/stores/pages';
 
@@ -26,9 +26,10 @@ export const useCached = <Data>({ path }: Source<Data>): Data | undefined =>
   useCache((state) => state.pages[path]?.[0]?.body as Data | undefined);
 
 export function useRemote<Data>(source: Source<Data>): Remote<Data> {
-  const { path, kept, allPages } = source;
+  const { path, allPages } = source;
+  useEffect(() => hold(path), [path]);
   useFocusEffect(
-    useCallback(() => watch({ path, kept, allPages }), [path, kept, allPages])
+    useCallback(() => watch({ path, allPages }), [path, allPages])
   );
   return {
     path,

@@ -57,15 +57,18 @@ export function useSavingForm<Values extends FieldValues, Input, Result>(
     ) as never,
   });
 
-  usePreventRemove(fields.formState.isDirty, async ({ data }) => {
+  usePreventRemove(fields.formState.isDirty, ({ data }) => {
     const question = {
       title: t('form.discardTitle'),
       text: t('form.discardText'),
       confirmLabel: t('form.discard'),
       dismissLabel: t('form.keepEditing'),
     };
-    if (leaving.current || (await confirm(question))) {
-      navigation.dispatch(data.action);
+    const leave = (): void => navigation.dispatch(data.action);
+    if (leaving.current) {
+      leave();
+    } else {
+      void confirm(question).then((agreed) => agreed && leave());
     }
   });
 

@@ -1,11 +1,16 @@
-import { currentInstant, type Notice } from '@agenda/contract';
+import type { Notice } from '@agenda/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 
-import { inbox, markRead, noticesAbout } from '@app/services/notices';
-import { useCache } from '@app/stores/cache';
-import { syncInbox } from '@app/stores/delivery';
+import {
+  isInForeground,
+  onForegroundChange,
+} from '@app/services/device/foreground';
+import { inbox, noticesAbout } from '@app/services/notices';
+import { destinationOf } from '@app/services/push/entries';
+import { tickOf, useCache } from '@app/stores/cache';
+import { nextTick } from '@app/stores/changeLog';
+import { report } from '@app/stores/receipts';
 
 import { useCachedItems, useRemote } from './useRemote';
 
@@ -15,32 +20,41 @@ import { useCachedItems, useRemote } from './useRemote';
  */
 export function useUnreadAbout(id: string): Notice[] {
   const focused = useIsFocused();
-  const fetched = useRemote(noticesAbout(id));
-  const checkedAt = useCache((state) => state.checkedAt[fetched.path]);
-  const fromInbox = useCachedItems(inbox)?.filter((notice) =>
-    Object.values(notice).includes(id)
-  );
-  const [openedAt] = useState(currentInstant);
+  const inForeground = useSyncExternalStore(onForegroundChange, isInForeground);
+  const [openedAt] = useState(nextTick);
   const [kept, setKept] = useState<Notice[]>([]);
+  const reported = useRef(new Set<string>());
 
-  // An earlier visit's answer still lists as unread what was read since.
-  const answer =
-    (checkedAt ?? '') >= openedAt ? fetched.data?.items : undefined;
-  const unread = (answer ?? fromInbox ?? []).filter(({ readAt }) => !readAt);
-  const added = unread.filter(
-    (notice) => !kept.some((other) => other.id === notice.id)
+  // The cached inbox may stop short of them, so the server is asked too. Its
+  // answer to an earlier visit still lists as unread what was read since.
+  const { data } = useRemote(noticesAbout(id));
+  const isAnswered = useCache(() => tickOf(noticesAbout(id)) > openedAt);
+  const found = [
+    ...(useCachedItems(inbox) ?? []).filter((notice) =>
+      Object.values(destinationOf(notice)).includes(id)
+    ),
+    ...((isAnswered && data?.items) || []),
+  ];
+  const added = found.filter(
+    (notice, index) =>
+      !notice.readAt &&
+      ![...kept, ...found.slice(0, index)].some(
+        (other) => other.id === notice.id
+      )
   );
   if (added.length) {
-    setKept([...added, ...kept]);
+    setKept([...added, ...kept].sort((a, b) => Number(b.id) - Number(a.id)));
   }
 
-  const ids = answer ? unread.map((notice) => notice.id).join() : '';
   useEffect(() => {
-    if (ids && focused && AppState.currentState === 'active') {
-      // If it fails they stay unread, and the next poll tries again.
-      markRead({ ids: ids.split(',') }).then(syncInbox, () => undefined);
+    if (focused && inForeground) {
+      const ids = kept
+        .map((notice) => notice.id)
+        .filter((noticeId) => !reported.current.has(noticeId));
+      ids.forEach((noticeId) => reported.current.add(noticeId));
+      void report('read', ids);
     }
-  }, [ids, focused, checkedAt]);
+  }, [kept, focused, inForeground]);
 
   return kept.filter(
     (notice) => !kept.some(({ replaces }) => replaces?.includes(notice.id))

@@ -13,7 +13,7 @@ import { call, source, TRANSFER_TIMEOUT_MS } from './http';
 
 const { account, auth } = routes;
 
-export const myProfile = source(account.read, { kept: true });
+export const myProfile = source(account.read);
 
 export const saveProfile = (input: ProfileInput): Promise<Profile> =>
   call(account.save, { body: input });

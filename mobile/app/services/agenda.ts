@@ -11,7 +11,6 @@ const { appointments } = routes;
 
 export const myAppointments = source(appointments.list, {
   query: { limit: MAX_PAGE_SIZE },
-  kept: true,
   allPages: true,
 });
 

@@ -18,7 +18,6 @@ const { events, registrations } = routes;
 const listOf = (filter: EventFilter): Source<Page<EventRecord>> =>
   source(events.list, {
     query: { filter, limit: MAX_PAGE_SIZE },
-    kept: true,
     allPages: filter === 'mine',
   });
 

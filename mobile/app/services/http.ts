@@ -41,8 +41,6 @@ export const asFailure = (error: unknown): Failure =>
 /** Where to read something. The phantom `data` carries its type. */
 export interface Source<Data> {
   path: string;
-  /** Stored on the device, to be read offline. */
-  kept?: boolean;
   /** A list of which every page is needed. */
   allPages?: boolean;
   readonly data?: Data;
@@ -71,17 +69,17 @@ const addressOf = ({ path }: Route, { params, query = {} }: Parts): string =>
 /** May be left out when nothing in it is required. */
 type Argument<Input> = object extends Input ? [input?: Input] : [input: Input];
 
-type Keeping = Pick<Source<unknown>, 'kept' | 'allPages'>;
+type Paging = Pick<Source<unknown>, 'allPages'>;
 
 const locate = <Data>(
   route: Route,
-  { kept, allPages, ...parts }: Parts & Keeping = {}
-): Source<Data> => ({ path: addressOf(route, parts), kept, allPages });
+  { allPages, ...parts }: Parts & Paging = {}
+): Source<Data> => ({ path: addressOf(route, parts), allPages });
 
 /** The path is the cache's key on the device, so the query's order matters. */
 export const source: <R extends Route & { method: 'GET' }>(
   route: R,
-  ...input: Argument<InputOf<R> & Keeping>
+  ...input: Argument<InputOf<R> & Paging>
 ) => Source<ResponseOf<R>> = locate;
 
 let credentials: { token: string; onRejected(): void } | undefined;

@@ -33,7 +33,6 @@ export const oneStay = (id: string, nights?: Nights): Source<Stay> =>
 
 export const myReservations = source(reservations.list, {
   query: { limit: MAX_PAGE_SIZE },
-  kept: true,
   allPages: true,
 });
 

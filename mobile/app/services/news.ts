@@ -4,7 +4,7 @@ import { call, saveRecord, source, type Source } from './http';
 
 const { news } = routes;
 
-export const newsFeed = source(news.list, { kept: true });
+export const newsFeed = source(news.list);
 
 export const oneArticle = (id: string): Source<NewsItem> =>
   source(news.read, { params: { id } });

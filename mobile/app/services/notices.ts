@@ -1,5 +1,6 @@
 import {
   type InboxPage,
+  MAX_PAGE_SIZE,
   type NotificationPrefs,
   type PrefsPatch,
   type ReadInput,
@@ -10,12 +11,15 @@ import { call, source, type Source } from './http';
 
 const { events, notices, prefs } = routes;
 
-export const inbox = source(notices.list, { kept: true });
+export const inbox = source(notices.list);
+
+export const olderNotices = (cursor: string): Source<InboxPage> =>
+  source(notices.list, { query: { cursor, limit: MAX_PAGE_SIZE } });
 
 export const noticesAbout = (id: string): Source<InboxPage> =>
   source(notices.list, { query: { about: id } });
 
-export const myPrefs = source(prefs.read, { kept: true });
+export const myPrefs = source(prefs.read);
 
 export const patchPrefs = (patch: PrefsPatch): Promise<NotificationPrefs> =>
   call(prefs.edit, { body: patch });

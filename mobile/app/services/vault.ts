@@ -13,8 +13,18 @@ import { readSecret, writeSecret } from './device/secrets';
 import { inTurn } from './inTurn';
 
 const PREFIX = 'vault1:';
+/** GCM's nonce and tag. */
+const SEAL_BYTES = 12 + 16;
+/** Lists have a budget of their own, in the device cache. */
+const MAX_OTHER_VALUE_BYTES = 750_000;
 const next = inTurn();
 let key: AESEncryptionKey | undefined;
+
+/** Pages are named after their paths. The app cannot start without `/me`. */
+const isListPage = (name: string): boolean => /^\/(?!me[#/])/.test(name);
+
+const encode = (value: unknown): Uint8Array =>
+  new TextEncoder().encode(JSON.stringify(value));
 
 async function loadKey(): Promise<AESEncryptionKey> {
   const stored = await readSecret('cacheKey');
@@ -39,27 +49,73 @@ export const readVault = <Value>(name: string): Promise<Value | undefined> =>
     return JSON.parse(new TextDecoder().decode(plain)) as Value;
   }).catch(() => undefined);
 
-/** If the device is full, the old value goes rather than pass for the new. */
-export const writeVault = (name: string, value: unknown): Promise<void> =>
-  next(async () => {
+/** What a value takes on the device: its JSON, sealed, in base64. */
+export const storedSize = (value: unknown): number =>
+  Math.ceil((encode(value).length + SEAL_BYTES) / 3) * 4;
+
+const storedNames = async (): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys())
+    .filter((name) => name.startsWith(PREFIX))
+    .map((name) => name.slice(PREFIX.length));
+
+export const vaultNames = (): Promise<string[]> =>
+  next(storedNames).catch(() => []);
+
+/** Pages of lists give up their room, the last pages first. */
+async function storeMakingRoom(name: string, text: string): Promise<void> {
+  let spare: string[] | undefined;
+  for (;;) {
     try {
-      const plain = new TextEncoder().encode(JSON.stringify(value));
-      const sealed = await aesEncryptAsync(plain, (key ??= await loadKey()));
-      await AsyncStorage.setItem(
-        PREFIX + name,
-        await sealed.combined('base64')
-      );
+      return await AsyncStorage.setItem(PREFIX + name, text);
+    } catch (error) {
+      const pageNumber = (page: string): number => Number(page.split('#')[1]);
+      spare ??= (await storedNames())
+        .filter(isListPage)
+        .sort((a, b) => pageNumber(a) - pageNumber(b));
+      const page = spare.pop();
+      if (!page) {
+        throw error;
+      }
+      await AsyncStorage.removeItem(PREFIX + page);
+    }
+  }
+}
+
+/**
+ * Resolves to whether it was stored. If not, a list's old page goes rather than
+ * pass for the new, and anything else keeps its old value.
+ */
+export const writeVault = (name: string, value: unknown): Promise<boolean> =>
+  next(async () => {
+    const sealed = await aesEncryptAsync(
+      encode(value),
+      (key ??= await loadKey())
+    );
+    const text = await sealed.combined('base64');
+    if (!isListPage(name)) {
+      const fits = text.length <= MAX_OTHER_VALUE_BYTES;
+      if (fits) {
+        await storeMakingRoom(name, text);
+      }
+      return fits;
+    }
+    try {
+      await AsyncStorage.setItem(PREFIX + name, text);
+      return true;
     } catch {
       await AsyncStorage.removeItem(PREFIX + name);
+      return false;
     }
-  }).catch(() => undefined);
+  }).catch(() => false);
+
+export const removeFromVault = (name: string): Promise<void> =>
+  next(() => AsyncStorage.removeItem(PREFIX + name)).catch(() => undefined);
 
 export const wipeVault = (): Promise<void> =>
   next(async () => {
     key = undefined;
     await writeSecret('cacheKey', null);
-    const names = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(
-      names.filter((name) => name.startsWith(PREFIX))
+      (await storedNames()).map((name) => PREFIX + name)
     );
   });

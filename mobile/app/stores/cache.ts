@@ -1,4 +1,5 @@
-// What the server last said, by path. Screens draw from here and nowhere else.
+// What the server last said, by path, with the change log laid on top. Screens
+// draw from here and nowhere else.
 import { currentInstant, type Instant } from '@agenda/contract';
 import { create } from 'zustand';
 
@@ -8,10 +9,27 @@ import {
   noConnection,
   type Source,
 } from '@app/services/http';
-import { readVault, writeVault } from '@app/services/vault';
 
+import {
+  type Change,
+  changesAfter,
+  clearChangeLog,
+  dropChangesThrough,
+  nextTick,
+  restoreChangeLog,
+  useChangeLog,
+} from './changeLog';
 import { useConnection } from './connection';
+import { type Answer, DeviceCache } from './deviceCache';
+import { isKept, KEPT } from './kept';
 import { type CachedPage, fetchPages } from './pages';
+import { followsChanges, withChanges } from './views';
+
+/** Sources that are neither kept nor on a screen, held for a quick return. */
+const MAX_IDLE_SOURCES = 20;
+
+/** For `refresh`: lets go of the pages after the first. */
+export const FIRST_PAGE_ONLY = -Infinity;
 
 interface CacheState {
   pages: Record<string, CachedPage[] | undefined>;
@@ -20,87 +38,173 @@ interface CacheState {
   failures: Record<string, Failure | undefined>;
 }
 
-/** What is on the device. Each page is stored apart, as Android caps a value. */
-type StoredIndex = Record<string, { pageCount: number; checkedAt: Instant }>;
-
-const EMPTY: CacheState = { pages: {}, checkedAt: {}, failures: {} };
-export const useCache = create<CacheState>(() => EMPTY);
-
-/** Replaced on sign-out, which is how a late answer knows that it is late. */
-const newAccount = (): {
-  index: StoredIndex;
-  running: Map<string, Promise<unknown>>;
-  waiting: Map<string, Promise<boolean>>;
-} => ({ index: {}, running: new Map(), waiting: new Map() });
-let account = newAccount();
-
-function update(
-  path: string,
-  change: { [Part in keyof CacheState]?: CacheState[Part][string] }
-): void {
-  useCache.setState((state) =>
-    Object.fromEntries(
-      Object.entries(change).map(([part, value]) => [
-        part,
-        { ...state[part as keyof CacheState], [path]: value },
-      ])
-    )
-  );
+interface Slot {
+  source: Source<unknown>;
+  answer?: Answer;
+  failure?: Failure;
+  /** What screens see. */
+  pages?: CachedPage[];
+  /** The tick of the request that is under way. */
+  asking?: number;
+  lastLoad?: Promise<boolean>;
+  /** Loads not yet begun, by how many more pages they want. */
+  waiting: Map<number, Promise<boolean>>;
 }
 
-function store(
-  { path, kept }: Source<unknown>,
-  pages: CachedPage[],
-  checkedAt: Instant
-): void {
-  const old = useCache.getState().pages[path];
-  update(path, { pages, checkedAt, failures: undefined });
-  if (kept) {
-    pages.forEach((page, number) => {
-      if (page !== old?.[number]) {
-        void writeVault(`${path}#${number}`, page);
-      }
-    });
-    account.index[path] = { pageCount: pages.length, checkedAt };
-    void writeVault('index', account.index);
+export const useCache = create<CacheState>(() => ({
+  pages: {},
+  checkedAt: {},
+  failures: {},
+}));
+
+/** Least recently asked for first. An answer whose slot is gone is dropped. */
+const slots = new Map<string, Slot>();
+const readers = new Set<{ path: string }>();
+let device = new DeviceCache();
+
+function publish(): void {
+  const each = <Value>(pick: (slot: Slot) => Value): Record<string, Value> =>
+    Object.fromEntries([...slots].map(([path, slot]) => [path, pick(slot)]));
+  useCache.setState({
+    pages: each(({ pages }) => pages),
+    checkedAt: each(({ answer }) => answer?.checkedAt),
+    failures: each(({ failure }) => failure),
+  });
+}
+
+function redraw(slot: Slot): void {
+  const { answer, source } = slot;
+  const { read } = useChangeLog.getState().unsent;
+  const unsent: Change[] = read.length
+    ? [{ kind: 'read', ids: read, at: currentInstant() }]
+    : [];
+  slot.pages =
+    answer &&
+    withChanges(source.path, answer.pages, [
+      ...changesAfter(answer.tick),
+      ...unsent,
+    ]);
+}
+
+useChangeLog.subscribe(() => {
+  slots.forEach(redraw);
+  publish();
+});
+
+export const isOnScreen = ({ path }: Source<unknown>): boolean =>
+  [...readers].some((reader) => reader.path === path);
+
+/** The last change that a slot can do without. */
+const upToDateThrough = ({ source, answer, asking }: Slot): number =>
+  (followsChanges(source.path) ? (answer?.tick ?? asking) : undefined) ??
+  Infinity;
+
+/** Drops the changes that no source in use needs, and idle sources that do. */
+function evict(): void {
+  const all = [...slots.values()];
+  const idle = all.filter(
+    ({ source, asking, waiting }) =>
+      !isKept(source.path) && !isOnScreen(source) && !asking && !waiting.size
+  );
+  const spent = Math.min(
+    ...all.filter((slot) => !idle.includes(slot)).map(upToDateThrough)
+  );
+  idle.forEach((slot, index) => {
+    if (
+      index < idle.length - MAX_IDLE_SOURCES ||
+      changesAfter(upToDateThrough(slot)).some(({ tick }) => tick <= spent)
+    ) {
+      slots.delete(slot.source.path);
+    }
+  });
+  dropChangesThrough(spent);
+  publish();
+}
+
+/** Keeps a path in memory. Returns the function to call on unmounting. */
+export function hold(path: string): () => void {
+  const reader = { path };
+  readers.add(reader);
+  return () => void readers.delete(reader);
+}
+
+function slotFor(source: Source<unknown>): Slot {
+  const slot = slots.get(source.path) ?? { source, waiting: new Map() };
+  slots.delete(source.path);
+  slots.set(source.path, slot);
+  return slot;
+}
+
+const saveKept = (): void => device.save((path) => slots.get(path)?.answer);
+
+function store(slot: Slot, answer: Answer): void {
+  slot.answer = answer;
+  slot.failure = undefined;
+  redraw(slot);
+  if (isKept(slot.source.path)) {
+    saveKept();
   }
 }
 
 export const cached = <Data>(source: Source<Data>): Data | undefined =>
   useCache.getState().pages[source.path]?.[0]?.body as Data | undefined;
 
-/** For a write whose answer is the new value. */
-export const remember = <Data>(source: Source<Data>, body: Data): void =>
-  store(source, [{ url: source.path, body }], currentInstant());
+/** When the request for the cached answer was made; 0 if there is none. */
+export const tickOf = ({ path }: Source<unknown>): number =>
+  slots.get(path)?.answer?.tick ?? 0;
 
-async function load(
-  source: Source<unknown>,
-  extraPages: number
-): Promise<boolean> {
-  const { path } = source;
-  const owner = account;
-  const old = useCache.getState().pages[path];
-  const askedAt = currentInstant();
+/** The sources whose answers are older than a logged change. */
+export const laggingSources = (): Source<unknown>[] =>
+  [...slots.values()]
+    .filter((slot) => changesAfter(upToDateThrough(slot)).length)
+    .map(({ source }) => source)
+    .filter((source) => isKept(source.path) || isOnScreen(source));
+
+/** For a write whose answer is the new value. */
+export function remember<Data>(source: Source<Data>, body: Data): void {
+  store(slotFor(source), {
+    pages: [{ url: source.path, body }],
+    checkedAt: currentInstant(),
+    tick: nextTick(),
+  });
+  publish();
+}
+
+async function load(slot: Slot, extraPages: number): Promise<boolean> {
+  const { source, answer: old } = slot;
+  const isCurrent = (): boolean => slots.get(source.path) === slot;
+  if (!isCurrent()) {
+    return false;
+  }
+  const asked = { checkedAt: currentInstant(), tick: nextTick() };
+  slot.asking = asked.tick;
   try {
     if (!useConnection.getState().connected) {
       throw noConnection();
     }
-    const pages = await fetchPages(source, old ?? [], extraPages);
+    const known = old?.pages ?? [];
+    const pages = await (extraPages === FIRST_PAGE_ONLY
+      ? fetchPages(source, known.length > 1 ? known.slice(0, 1) : known, 0)
+      : fetchPages(source, known, extraPages));
     // A write's answer that came meanwhile is newer than this one.
-    if (owner === account && old === useCache.getState().pages[path]) {
-      store(source, pages, askedAt);
+    if (isCurrent() && old === slot.answer) {
+      store(slot, { ...asked, pages });
     }
-    return owner === account;
+    return isCurrent();
   } catch (error) {
     const failure = asFailure(error);
-    const known = useCache.getState().failures[path];
-    if (owner === account && known?.message !== failure.message) {
-      update(path, {
-        failures: failure,
-        ...(failure.status === 404 && { pages: undefined }),
-      });
+    if (slot.failure?.message !== failure.message) {
+      slot.failure = failure;
+    }
+    if (failure.status === 404) {
+      slot.answer = slot.pages = undefined;
     }
     return false;
+  } finally {
+    slot.asking = undefined;
+    if (isCurrent()) {
+      evict();
+    }
   }
 }
 
@@ -112,40 +216,30 @@ export function refresh(
   source: Source<unknown>,
   extraPages = 0
 ): Promise<boolean> {
-  const owner = account;
-  const { running, waiting } = owner;
-  const { path } = source;
-  const ticket = `${extraPages}${path}`;
-  const queued =
-    waiting.get(ticket) ??
-    Promise.resolve(running.get(path)).then(() => {
-      waiting.delete(ticket);
-      return owner === account && load(source, extraPages);
+  const slot = slotFor(source);
+  let queued = slot.waiting.get(extraPages);
+  if (!queued) {
+    queued = slot.lastLoad = Promise.resolve(slot.lastLoad).then(() => {
+      slot.waiting.delete(extraPages);
+      return load(slot, extraPages);
     });
-  if (!waiting.has(ticket)) {
-    waiting.set(ticket, queued);
-    running.set(path, queued);
+    slot.waiting.set(extraPages, queued);
   }
   return queued;
 }
 
 export async function restoreCache(): Promise<void> {
-  account.index = (await readVault<StoredIndex>('index')) ?? {};
-  for (const [path, { pageCount, checkedAt }] of Object.entries(
-    account.index
-  )) {
-    const pages = await Promise.all(
-      Array.from({ length: pageCount }, (_, number) =>
-        readVault<CachedPage>(`${path}#${number}`)
-      )
-    );
-    if (pages.every((page) => page !== undefined)) {
-      update(path, { pages, checkedAt });
-    }
+  const answers = await device.restore();
+  for (const source of KEPT) {
+    slotFor(source).answer = answers.get(source.path);
   }
+  await restoreChangeLog([...answers.values()].map(({ tick }) => tick));
+  saveKept();
 }
 
 export function clearCache(): void {
-  account = newAccount();
-  useCache.setState(EMPTY);
+  slots.clear();
+  device = new DeviceCache();
+  clearChangeLog();
+  publish();
 }

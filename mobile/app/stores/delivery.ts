@@ -1,60 +1,24 @@
-// Keeps the push link, the inbox, the tray and the badge in step.
-import { kindOf, type Notice, type NoticeSubject } from '@agenda/contract';
-import { AppState } from 'react-native';
+// The push link: its permission, its token and what the server signals on it.
 import { create } from 'zustand';
 
-import { myProfile } from '@app/services/account';
 import { setBackgroundTask } from '@app/services/device/background';
+import { isInForeground } from '@app/services/device/foreground';
 import { tray } from '@app/services/device/tray';
 import type { Permission } from '@app/services/device/trayTypes';
-import { inbox, myPrefs, patchPrefs } from '@app/services/notices';
-import { isOutdated } from '@app/services/push/entries';
-import { push } from '@app/services/push/localPush';
+import { myPrefs, patchPrefs } from '@app/services/notices';
+import { push } from '@app/services/push';
 
 import { cached, refresh, remember } from './cache';
-import { refreshEssentials, refreshVisible } from './freshness';
+import { refreshSoon, runSoon } from './followUps';
+import { refreshKept } from './freshness';
+import { syncInbox } from './inbox';
 import { syncReminders } from './reminders';
-import { restoreSession, useSession } from './session';
+import { memberToken, restoreSession } from './session';
 
 /** Under the 30 seconds that iOS gives a background task. */
 const BACKGROUND_LIMIT_MS = 15_000;
 
-const AFFECTED_PATHS: Partial<Record<keyof NoticeSubject, string[]>> = {
-  eventId: ['/events', '/reservations'],
-  reservationId: ['/reservations'],
-  newsId: ['/news'],
-};
-
 export const usePermission = create<{ permission?: Permission }>(() => ({}));
-
-/** The sign-in's token, once its profile is complete. */
-const memberToken = (): string | undefined =>
-  cached(myProfile)?.consentAt ? useSession.getState().token : undefined;
-
-export async function syncInbox(): Promise<void> {
-  // Listed first, so that an entry newer than the answer is left alone.
-  const shown = await tray.shownIds();
-  const token = memberToken();
-  const page = token && (await refresh(inbox)) && cached(inbox);
-  if (!page || token !== memberToken()) {
-    return;
-  }
-  await Promise.all([
-    tray.setBadge(page.unreadCount),
-    ...shown.filter((id) => isOutdated(id, page)).map(tray.dismiss),
-    // Without permission or a link, polling is what raises the banner.
-    push.receive(page.items.filter(({ readAt }) => !readAt)),
-  ]);
-}
-
-/** Refreshes whatever these notices may have changed. */
-export async function followNotices(notices: Notice[]): Promise<void> {
-  const paths = notices.flatMap(({ type }) => {
-    const opens = kindOf(type)?.opens;
-    return (opens && AFFECTED_PATHS[opens]) || [];
-  });
-  await Promise.all([syncInbox(), refreshVisible(), refreshEssentials(paths)]);
-}
 
 /** Makes the server's push token for this sign-in match the permission. */
 async function syncPushToken(sessionToken: string): Promise<string | null> {
@@ -75,7 +39,7 @@ async function syncPushToken(sessionToken: string): Promise<string | null> {
 }
 
 /** Opens a fresh link if the permission allows, and tells whether it did. */
-export async function connectPush(onCaughtUp?: () => void): Promise<boolean> {
+export async function connectPush(onCaughtUp: () => void): Promise<boolean> {
   const token = memberToken();
   const pushToken = token && (await syncPushToken(token));
   if (token !== memberToken()) {
@@ -85,25 +49,20 @@ export async function connectPush(onCaughtUp?: () => void): Promise<boolean> {
     push.hangUp();
     return false;
   }
-  const onInboxChanged = (): void =>
-    void Promise.all([syncInbox(), refresh(myPrefs)]);
   push.listen(token, {
-    onInboxChanged,
-    onCaughtUp() {
-      // What another device did while the link was opening was not signalled.
-      onInboxChanged();
-      onCaughtUp?.();
+    onInboxChanged({ prefs }) {
+      // The tray may be wrong, which matters most when the app is not open.
+      runSoon('tray', syncInbox, { evenInBackground: true });
+      if (prefs) {
+        refreshSoon(myPrefs, { evenInBackground: true });
+      }
     },
+    onCaughtUp,
     // The HTTP answer decides: a 401 signs out, a lost token is sent again.
     onRefused: () => void syncPushToken(token),
   });
   await setBackgroundTask(true).catch(() => undefined);
   return true;
-}
-
-export async function askPermission(): Promise<void> {
-  await tray.askPermission();
-  await connectPush();
 }
 
 export async function collectInBackground(): Promise<void> {
@@ -114,10 +73,10 @@ export async function collectInBackground(): Promise<void> {
     connectPush(resolve).then((connected) => connected || resolve(), reject);
   }).finally(() => clearTimeout(timer));
   if (memberToken()) {
-    await Promise.all([syncInbox(), refreshEssentials()]);
+    await Promise.all([syncInbox(), refreshKept()]);
     await syncReminders();
   }
-  if (AppState.currentState !== 'active') {
+  if (!isInForeground()) {
     push.hangUp();
   }
 }

@@ -1,22 +1,10 @@
-// Which sources are refreshed, and when.
+// Which sources are refreshed together.
 import { myProfile } from '@app/services/account';
-import { myAppointments } from '@app/services/agenda';
-import { eventLists } from '@app/services/events';
 import type { Source } from '@app/services/http';
-import { myReservations } from '@app/services/lodging';
-import { newsFeed } from '@app/services/news';
-import { myPrefs } from '@app/services/notices';
+import { inbox } from '@app/services/notices';
 
 import { cached, refresh } from './cache';
-
-/** Kept current even if their screen is never opened, to be read offline. */
-const ESSENTIALS: Source<unknown>[] = [
-  myPrefs,
-  ...Object.values(eventLists),
-  myReservations,
-  myAppointments,
-  newsFeed,
-];
+import { KEPT } from './kept';
 
 const visible = new Set<{ source: Source<unknown> }>();
 
@@ -28,15 +16,18 @@ export function watch(source: Source<unknown>): () => void {
   return () => visible.delete(watcher);
 }
 
+export const visibleSources = (): Source<unknown>[] =>
+  [...visible].map(({ source }) => source);
+
 export async function refreshVisible(): Promise<void> {
-  await Promise.all([...visible].map(({ source }) => refresh(source)));
+  await Promise.all(visibleSources().map((source) => refresh(source)));
 }
 
-/** With `prefixes`, only the essentials under those paths. */
-export async function refreshEssentials(prefixes = ['/']): Promise<void> {
-  const wanted = [
-    myProfile,
-    ...(cached(myProfile)?.consentAt ? ESSENTIALS : []),
-  ].filter(({ path }) => prefixes.some((prefix) => path.startsWith(prefix)));
+/** What is read offline, even if its screen is never opened. */
+export async function refreshKept(): Promise<void> {
+  // The inbox is fetched together with the tray.
+  const wanted = cached(myProfile)?.consentAt
+    ? KEPT.filter((source) => source !== inbox)
+    : [myProfile];
   await Promise.all(wanted.map((source) => refresh(source)));
 }

@@ -5,7 +5,7 @@ import { setBackgroundTask } from '@app/services/device/background';
 import { readSecret, writeSecret } from '@app/services/device/secrets';
 import { setCredentials } from '@app/services/http';
 import { inTurn } from '@app/services/inTurn';
-import { push } from '@app/services/push/localPush';
+import { push } from '@app/services/push';
 import {
   rememberEnded,
   revokeEndedSessions,
@@ -14,7 +14,8 @@ import {
 } from '@app/services/signIn';
 import { wipeVault } from '@app/services/vault';
 
-import { clearCache, remember, restoreCache } from './cache';
+import { cached, clearCache, remember, restoreCache } from './cache';
+import { cancelFollowUps } from './followUps';
 import { clearPhotos } from './photos';
 
 interface SessionState {
@@ -27,6 +28,10 @@ interface SessionState {
 
 export const useSession = create<SessionState>(() => ({ status: 'starting' }));
 const next = inTurn();
+
+/** The sign-in's token, once its profile is complete. */
+export const memberToken = (): string | undefined =>
+  cached(myProfile)?.consentAt ? useSession.getState().token : undefined;
 
 function enter(token: string): void {
   setCredentials({ token, onRejected: () => void leave({ expired: true }) });
@@ -48,6 +53,7 @@ export function leave({ expired = false } = {}): Promise<void> {
   setCredentials(undefined);
   push.hangUp();
   useSession.setState({ status: 'signedOut', expired }, true);
+  cancelFollowUps();
   clearCache();
   clearPhotos();
   return next(wipeDevice);

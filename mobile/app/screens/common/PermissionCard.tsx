@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { tray } from '@app/services/device/tray';
-import { askPermission, usePermission } from '@app/stores/delivery';
+import { usePermission } from '@app/stores/delivery';
+import { askPermission } from '@app/stores/resync';
 import { Button } from '@components/Button';
 import { Callout } from '@components/Callout';
 

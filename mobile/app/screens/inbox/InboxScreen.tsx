@@ -13,7 +13,7 @@ import { useCached, useRemoteList } from '@app/hooks/useRemote';
 import { openDestination } from '@app/navigation/destinations';
 import { inbox, markRead } from '@app/services/notices';
 import { destinationOf } from '@app/services/push/entries';
-import { syncInbox } from '@app/stores/delivery';
+import { report } from '@app/stores/receipts';
 import { Card } from '@components/Card';
 import { Copy } from '@components/Copy';
 import { Icon, type IconName } from '@components/Icon';
@@ -43,8 +43,8 @@ function NoticeRow({ item }: { item: Entry }): ReactElement {
   function open(): void {
     const destination = destinationOf(item);
     // A record's screen marks its notices itself, once it has shown them.
-    if (!Object.keys(destination).length) {
-      markRead({ ids: [item.id] }).then(syncInbox, () => undefined);
+    if (!Object.keys(destination).length && !item.readAt) {
+      void report('read', [item.id]);
     }
     openDestination(destination);
   }

@@ -38,13 +38,23 @@ async function createChannels(): Promise<void> {
   }
 }
 
-async function post(entry: TrayEntry, at?: string): Promise<void> {
-  const { id, title, body, sound, destination } = entry;
+async function post(
+  entry: TrayEntry,
+  { at, passive }: { at?: string; passive?: boolean } = {}
+): Promise<void> {
+  const { id, title, body, sound, destination, type } = entry;
   const channelId = sound ? 'important' : 'silent';
   const now = Platform.OS === 'android' ? { channelId } : null;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound, data: { ...destination } },
+    content: {
+      title,
+      body,
+      sound,
+      data: { ...destination, ...(type && { type }) },
+      // iOS shows a banner even for a silent replacement, unless it is passive.
+      ...(passive && { interruptionLevel: 'passive' }),
+    },
     trigger: at
       ? {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -78,10 +88,17 @@ export const tray: Tray = {
   },
   openSettings: () => Linking.openSettings(),
   show: (entry) => post(entry),
-  shownIds: async () =>
+  shown: async () =>
     (await Notifications.getPresentedNotificationsAsync()).map(
-      ({ request }) => request.identifier
+      ({ request: { identifier, content } }) => {
+        const { type, ...destination } = (content.data ?? {}) as Destination &
+          Pick<TrayEntry, 'type'>;
+        const title = content.title ?? '';
+        const body = content.body ?? '';
+        return { id: identifier, title, body, destination, type };
+      }
     ),
+  reword: (entry) => post({ ...entry, sound: false }, { passive: true }),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
   async setBadge(count) {
     await Notifications.setBadgeCountAsync(count);
@@ -89,7 +106,7 @@ export const tray: Tray = {
   async schedule(reminders) {
     await Notifications.cancelAllScheduledNotificationsAsync();
     for (const reminder of reminders) {
-      await post(reminder, reminder.at);
+      await post(reminder, { at: reminder.at });
     }
   },
   onTap(handler) {

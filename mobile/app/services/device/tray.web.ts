@@ -6,11 +6,15 @@ import type { Destination, Tray, TrayEntry } from './trayTypes';
 /** A longer delay would overflow a timer and fire at once. */
 const MAX_TIMER_MS = 24 * DAY_MS;
 const supported = 'Notification' in globalThis;
-const shown = new Map<string, Notification>();
+const shown = new Map<
+  string,
+  { entry: TrayEntry; notification: Notification }
+>();
 let timers: ReturnType<typeof setTimeout>[] = [];
 let tapHandler: ((destination: Destination) => void) | undefined;
 
-function post({ id, title, body, sound, destination }: TrayEntry): void {
+function post(entry: TrayEntry): void {
+  const { id, title, body, sound, destination } = entry;
   const notification = new Notification(title, {
     body,
     tag: id,
@@ -20,7 +24,12 @@ function post({ id, title, body, sound, destination }: TrayEntry): void {
     window.focus();
     tapHandler?.(destination);
   };
-  shown.set(id, notification);
+  notification.onclose = () => {
+    if (shown.get(id)?.notification === notification) {
+      shown.delete(id);
+    }
+  };
+  shown.set(id, { entry, notification });
 }
 
 export const tray: Tray = {
@@ -36,9 +45,11 @@ export const tray: Tray = {
       post(entry);
     }
   },
-  shownIds: async () => [...shown.keys()],
+  shown: async () => [...shown.values()].map(({ entry }) => entry),
+  // One with the same tag takes its place without alerting again.
+  reword: async (entry) => post({ ...entry, sound: false }),
   async dismiss(id) {
-    shown.get(id)?.close();
+    shown.get(id)?.notification.close();
     shown.delete(id);
   },
   async setBadge(count) {

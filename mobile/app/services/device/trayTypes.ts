@@ -1,4 +1,4 @@
-import type { Instant, NoticeSubject } from '@agenda/contract';
+import type { Instant, NoticeSubject, NoticeType } from '@agenda/contract';
 
 export type Permission = 'granted' | 'denied' | 'undetermined';
 
@@ -13,7 +13,11 @@ export interface TrayEntry {
   body: string;
   sound: boolean;
   destination: Destination;
+  /** Set when it stands for one notice. */
+  type?: NoticeType;
 }
+
+export type ShownEntry = Omit<TrayEntry, 'sound'>;
 
 export interface Reminder extends TrayEntry {
   at: Instant;
@@ -26,7 +30,10 @@ export interface Tray {
   /** Missing where the app cannot open the system's settings. */
   openSettings?(): Promise<void>;
   show(entry: TrayEntry): Promise<void>;
-  shownIds(): Promise<string[]>;
+  /** What the member has not swiped away. */
+  shown(): Promise<ShownEntry[]>;
+  /** Puts new words on a shown entry, with no sound and no banner. */
+  reword(entry: ShownEntry): Promise<void>;
   dismiss(id: string): Promise<void>;
   setBadge(count: number): Promise<void>;
   /** Replaces whatever was scheduled. */

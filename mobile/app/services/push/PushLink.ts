@@ -10,22 +10,21 @@ import {
 
 import { serverUrl } from '../device/address';
 
+import type { ServerSignals } from './PushService';
+
 const HEARTBEAT_MS = 25_000;
-const FIRST_RETRY_MS = 1000;
+const FIRST_RETRY_MS = 5000;
 const MAX_RETRY_MS = 30_000;
 
-export interface LinkHandlers {
+interface LinkHandlers extends ServerSignals {
   /** The notices are confirmed to the server once this resolves. */
-  onNotices(notices: Notice[]): Promise<void>;
-  onInboxChanged(): void;
-  onCaughtUp(): void;
-  /** The server turned the sign-in or its push token down. */
-  onRefused(): void;
+  onNotices(notices: Notice[]): Promise<unknown>;
 }
 
+/** Random, so that the phones that a restart dropped do not return together. */
 export const retryDelay = (failures: number): number =>
   Math.min(MAX_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) *
-  (0.25 + 0.75 * Math.random());
+  (0.05 + 0.95 * Math.random());
 
 export class PushLink {
   private socket: WebSocket | undefined;
@@ -54,9 +53,12 @@ export class PushLink {
     const handOver = async (): Promise<void> => {
       holding = true;
       while (gathered.length && socket === this.socket) {
-        const notices = gathered.splice(0, MAX_IDS_PER_REQUEST);
+        const notices = gathered.splice(0);
         await this.handlers.onNotices(notices);
-        this.send(socket, { ack: notices.map(({ id }) => id) });
+        const ids = notices.map(({ id }) => id);
+        while (ids.length) {
+          this.send(socket, { ack: ids.splice(0, MAX_IDS_PER_REQUEST) });
+        }
       }
       holding = false;
     };
@@ -92,7 +94,7 @@ export class PushLink {
           this.handlers.onCaughtUp();
         }, retryLater);
       } else if (frame.type === 'inbox_changed') {
-        this.handlers.onInboxChanged();
+        this.handlers.onInboxChanged(frame);
       }
     };
     socket.onclose = ({ code }) => {

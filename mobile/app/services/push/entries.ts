@@ -1,11 +1,16 @@
 // Notices as the tray and the banner show them.
-import { type InboxPage, kindOf, type Notice } from '@agenda/contract';
+import {
+  type InboxPage,
+  kindOf,
+  type Notice,
+  type Page,
+} from '@agenda/contract';
 import { t } from 'i18next';
 
 import type { Destination, TrayEntry } from '../device/trayTypes';
 
 const MAX_SEPARATE_ENTRIES = 3;
-const SUMMARY_ID = 'summary';
+export const SUMMARY_ID = 'summary';
 
 export function destinationOf(notice: Notice): Destination {
   // A newer server may send a type that this version does not know.
@@ -19,6 +24,7 @@ const entryOf = (notice: Notice): TrayEntry => ({
   body: notice.body,
   sound: notice.sound,
   destination: destinationOf(notice),
+  type: notice.type,
 });
 
 const urgency = ({ type, important }: Notice): number =>
@@ -45,11 +51,15 @@ export const trayEntries = (notices: Notice[]): TrayEntry[] =>
 export const bannerOf = (notices: [Notice, ...Notice[]]): TrayEntry =>
   notices.length > 1 ? summaryOf(notices) : entryOf(notices[0]);
 
+export const isOnLaterPage = (
+  noticeId: string,
+  { items, nextCursor }: Page<Notice>
+): boolean =>
+  nextCursor !== null && Number(noticeId) < Number(items.at(-1)?.id);
+
 /** Whether a tray entry is for something since read, replaced or withdrawn. */
-export function isOutdated(
-  entryId: string,
-  { items, nextCursor, unreadCount }: InboxPage
-): boolean {
+export function isOutdated(entryId: string, page: InboxPage): boolean {
+  const { items, unreadCount } = page;
   if (entryId === SUMMARY_ID) {
     return unreadCount === 0;
   }
@@ -57,7 +67,7 @@ export function isOutdated(
     return false;
   }
   const listed = items.find(({ id }) => id === entryId);
-  const beyondThisPage =
-    nextCursor !== null && Number(entryId) < Number(items.at(-1)?.id);
-  return listed ? Boolean(listed.readAt) : !beyondThisPage || unreadCount === 0;
+  return listed
+    ? Boolean(listed.readAt)
+    : !isOnLaterPage(entryId, page) || unreadCount === 0;
 }

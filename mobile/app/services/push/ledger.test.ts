@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { admit, EMPTY_LEDGER } from './ledger';
+import { EMPTY_LEDGER, pickUnshown } from './ledger';
 import { retryDelay } from './PushLink';
 
 const MONDAY = '2027-05-03T15:00:00.000Z';
@@ -22,12 +22,12 @@ test('however notices are repeated, grouped and reordered, none shows twice or a
     fc.property(arrivals, (groups) => {
       let ledger = EMPTY_LEDGER;
       const shown = groups.flatMap((ids) => {
-        const result = admit(
+        const result = pickUnshown(
           JSON.parse(JSON.stringify(ledger)),
           ids.map(update)
         );
         ledger = result.ledger;
-        return result.fresh.map(({ id }) => Number(id));
+        return result.unshown.map(({ id }) => Number(id));
       });
       for (const parity of [0, 1]) {
         const ofEvent = (ids) => ids.filter((id) => id % 2 === parity);
@@ -44,7 +44,7 @@ test('however notices are repeated, grouped and reordered, none shows twice or a
 });
 
 test('a notice that arrives after the one that replaced it is not shown', () => {
-  const { ledger } = admit(EMPTY_LEDGER, [
+  const { ledger } = pickUnshown(EMPTY_LEDGER, [
     {
       id: '9',
       createdAt: MONDAY,
@@ -54,22 +54,24 @@ test('a notice that arrives after the one that replaced it is not shown', () => 
     },
   ]);
   expect(
-    admit(ledger, [
+    pickUnshown(ledger, [
       { id: '3', createdAt: MONDAY, type: 'event_created', eventId: 'e' },
-    ]).fresh
+    ]).unshown
   ).toEqual([]);
 });
 
 test('ids given out again after a restore are still shown', () => {
-  const { ledger } = admit(EMPTY_LEDGER, [update(2), update(4)]);
+  const { ledger } = pickUnshown(EMPTY_LEDGER, [update(2), update(4)]);
   const reused = { ...update(2), createdAt: '2027-05-04T15:00:00.000Z' };
-  expect(admit(ledger, [reused]).fresh).toEqual([reused]);
+  expect(pickUnshown(ledger, [reused]).unshown).toEqual([reused]);
 });
 
 test('reconnection backs off to half a minute, and phones do not return together', () => {
   const delays = (failures) =>
     Array.from({ length: 200 }, () => retryDelay(failures));
-  expect(Math.max(...delays(0))).toBeLessThanOrEqual(1000);
+  const first = delays(0);
+  expect(Math.max(...first)).toBeLessThanOrEqual(5000);
+  expect(Math.max(...first) - Math.min(...first)).toBeGreaterThan(4000);
   expect(Math.min(...delays(50))).toBeGreaterThan(1000);
   expect(Math.max(...delays(50))).toBeLessThanOrEqual(30_000);
   expect(new Set(delays(3)).size).toBeGreaterThan(100);

@@ -19,14 +19,14 @@ export interface Ledger {
 
 export const EMPTY_LEDGER: Ledger = { settled: [], latest: [] };
 
-/** Picks the notices to show, oldest first. */
-export function admit(
+/** The notices to show, oldest first, and the ledger once they are shown. */
+export function pickUnshown(
   ledger: Ledger,
   incoming: Notice[]
-): { ledger: Ledger; fresh: Notice[] } {
+): { ledger: Ledger; unshown: Notice[] } {
   const settled = new Map(ledger.settled);
   const latest = new Map(ledger.latest);
-  const fresh: Notice[] = [];
+  const unshown: Notice[] = [];
   for (const { replaces = [], createdAt } of incoming) {
     replaces.forEach((id) => settled.set(id, createdAt));
   }
@@ -52,10 +52,10 @@ export function admit(
     // A minor edit that merged into a move does not ring for the move again.
     const rangAlready =
       previous?.urgent === urgent && replaces.includes(previous.id);
-    fresh.push({ ...notice, sound: notice.sound && !rangAlready });
+    unshown.push({ ...notice, sound: notice.sound && !rangAlready });
   }
   return {
-    fresh,
+    unshown,
     ledger: {
       settled: [...settled].slice(-REMEMBERED.notices),
       latest: [...latest].slice(-REMEMBERED.events),

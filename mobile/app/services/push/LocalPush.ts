@@ -3,17 +3,18 @@
 import { currentInstant, type Notice } from '@agenda/contract';
 import { randomUUID } from 'expo-crypto';
 
+import { isInForeground } from '../device/foreground';
 import { readSecret, writeSecret } from '../device/secrets';
 import { tray } from '../device/tray';
 import { inTurn } from '../inTurn';
 import { readVault, writeVault } from '../vault';
 
 import { trayEntries } from './entries';
-import { admit, EMPTY_LEDGER, type Ledger } from './ledger';
-import { type LinkHandlers, PushLink } from './PushLink';
-import type { PushService } from './PushService';
+import { EMPTY_LEDGER, type Ledger, pickUnshown } from './ledger';
+import { PushLink } from './PushLink';
+import type { PushService, ServerSignals } from './PushService';
 
-class LocalPush implements PushService {
+export class LocalPush implements PushService {
   private readonly handlers = new Set<(notice: Notice) => void>();
   private readonly next = inTurn();
   private link: PushLink | undefined;
@@ -35,14 +36,11 @@ class LocalPush implements PushService {
     return () => this.handlers.delete(handler);
   }
 
-  listen(
-    sessionToken: string,
-    handlers: Omit<LinkHandlers, 'onNotices'>
-  ): void {
+  listen(sessionToken: string, signals: ServerSignals): void {
     this.hangUp();
     this.link = new PushLink(sessionToken, {
-      ...handlers,
-      onNotices: (notices) => this.receive(notices),
+      ...signals,
+      onNotices: (notices) => this.show(notices),
     });
     this.link.connect();
   }
@@ -52,39 +50,46 @@ class LocalPush implements PushService {
     this.link = undefined;
   }
 
-  /** Shows what this device has not shown yet, whichever way it came. */
-  receive(notices: Notice[]): Promise<void> {
+  unshown(notices: Notice[]): Promise<Notice[]> {
+    return this.next(
+      async () => pickUnshown(await this.loadLedger(), notices).unshown
+    );
+  }
+
+  show(notices: Notice[]): Promise<Notice[]> {
     return this.next(async () => {
-      this.ledger ??= (await readVault<Ledger>('ledger')) ?? EMPTY_LEDGER;
-      const { ledger, fresh } = admit(this.ledger, notices);
-      if (!fresh.length) {
-        return;
+      const { ledger, unshown } = pickUnshown(await this.loadLedger(), notices);
+      if (!unshown.length) {
+        return [];
       }
       if ((await tray.permission()) === 'granted') {
         await Promise.all(
-          fresh.flatMap(({ replaces }) => replaces ?? []).map(tray.dismiss)
+          unshown.flatMap(({ replaces }) => replaces ?? []).map(tray.dismiss)
         );
-        for (const entry of trayEntries(fresh)) {
+        for (const entry of trayEntries(unshown)) {
           await tray.show(entry);
         }
+      } else if (!isInForeground()) {
+        throw new Error('Neither the tray nor a banner can show a notice');
       }
       this.ledger = ledger;
-      await writeVault('ledger', ledger);
-      fresh.forEach((notice) =>
+      const saved = writeVault('ledger', ledger);
+      unshown.forEach((notice) =>
         this.handlers.forEach((handler) => handler(notice))
       );
+      await saved;
+      return unshown;
     });
   }
 
   /** Lets a test deliver a notification, such as `{ type, eventId }`. */
-  emit(notice: Pick<Notice, 'type'> & Partial<Notice>): Promise<void> {
+  emit(notice: Pick<Notice, 'type'> & Partial<Notice>): Promise<Notice[]> {
     const blank = { title: '', body: '', important: false, sound: false };
-    return this.receive([
+    return this.show([
       { ...blank, id: randomUUID(), createdAt: currentInstant(), ...notice },
     ]);
   }
 
-  /** Leaves nothing of this account for the next one to see. */
   forget(): Promise<void> {
     this.hangUp();
     return this.next(async () => {
@@ -92,6 +97,9 @@ class LocalPush implements PushService {
       await tray.clear();
     });
   }
-}
 
-export const push = new LocalPush();
+  private async loadLedger(): Promise<Ledger> {
+    return (this.ledger ??=
+      (await readVault<Ledger>('ledger')) ?? EMPTY_LEDGER);
+  }
+}

@@ -1,0 +1,5 @@
+import { afterPushJourneys } from '../journeys/afterPush';
+
+import { journey } from './journey';
+
+afterPushJourneys(journey);

@@ -1,0 +1,67 @@
+// Catching up after time away, when changes may have had no notice.
+import { isInForeground } from '@app/services/device/foreground';
+import { tray } from '@app/services/device/tray';
+import { myPrefs } from '@app/services/notices';
+import { push } from '@app/services/push';
+
+import { refresh, useCache } from './cache';
+import { connectPush } from './delivery';
+import { cancelFollowUps, scheduleFollowUps } from './followUps';
+import { refreshKept, refreshVisible } from './freshness';
+import { syncInbox } from './inbox';
+
+/** A server that restarts has every phone to serve, and nothing urgent for any. */
+const RECONNECTION_SPREAD_MS = 15_000;
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+const refreshEverything = (): Promise<unknown> =>
+  Promise.all(
+    isInForeground()
+      ? [refreshVisible(), refreshKept(), syncInbox()]
+      : [syncInbox()]
+  );
+
+const serverWasUnreachable = (): boolean =>
+  Object.values(useCache.getState().failures).some(
+    (failure) => failure?.isTemporary
+  );
+
+function connect(): Promise<boolean> {
+  let isReconnection = false;
+  clearTimeout(timer);
+  return connectPush(() => {
+    if (isReconnection || serverWasUnreachable()) {
+      clearTimeout(timer);
+      timer = setTimeout(
+        () => void refreshEverything(),
+        Math.random() * RECONNECTION_SPREAD_MS
+      );
+    } else {
+      // What another device did while the link was opening was not signalled.
+      void Promise.all([syncInbox(), refresh(myPrefs)]);
+    }
+    isReconnection = true;
+  });
+}
+
+export async function resync(): Promise<void> {
+  await Promise.all([connect(), refreshEverything()]);
+}
+
+export async function poll(): Promise<void> {
+  await refreshVisible();
+  await syncInbox();
+  scheduleFollowUps();
+}
+
+export async function askPermission(): Promise<void> {
+  await tray.askPermission();
+  await connect();
+}
+
+export function disconnect(): void {
+  clearTimeout(timer);
+  cancelFollowUps();
+  push.hangUp();
+}
