@@ -2,12 +2,15 @@ import { once } from 'node:events';
 
 import { WebSocketServer } from 'ws';
 
+import { newLog } from '../../../../e2e/log';
+
 import { PushLink } from './PushLink';
 
 test('a link that goes silent is pinged, then replaced', async () => {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
   await once(server, 'listening');
   globalThis.device = {
+    log: newLog(),
     sockets: [],
     apiUrl: () => `http://127.0.0.1:${server.address().port}`,
   };
