@@ -19,14 +19,24 @@ import type { FieldChange, FieldValue, Notice } from './notices';
 const isTime = (field: EventField): boolean =>
   field === 'startAt' || field === 'endAt';
 
+/** Reservations store an event's values in this order. */
+export const TIME_AND_PLACE = [
+  'startAt',
+  'endAt',
+  'venue',
+  'city',
+  'state',
+  'latitude',
+  'longitude',
+] as const;
+
 /** Whether someone travelling to the event has to know. */
-export function movesEvent({ field, from, to }: FieldChange): boolean {
-  if (field === 'latitude' || field === 'longitude') {
-    // Filling in or clearing the map point leaves the venue where it was.
-    return from !== null && to !== null;
-  }
-  return isTime(field) || ['venue', 'city', 'state'].includes(field);
-}
+export const movesEvent = ({ field, from, to }: FieldChange): boolean =>
+  TIME_AND_PLACE.some((planned) => planned === field) &&
+  from !== to &&
+  // Filling in or clearing the map point leaves the venue where it was.
+  from !== null &&
+  to !== null;
 
 export const isImportant = (change: FieldChange): boolean =>
   movesEvent(change) || (change.field === 'status' && change.to === 'open');

@@ -254,6 +254,22 @@ test('a linked reservation makes the event mine, and stays with a warning', asyn
   expect(await mails()).toHaveLength(1);
 });
 
+test('a reservation and a notice agree on whether a map point is a move', async () => {
+  const { book, member, publish, edit, inbox } = await hotelWorld();
+  const event = await publish({ latitude: -15.8, longitude: -47.9 });
+  await ok(book(10, 11, { eventId: event.id }));
+  async function after(fields) {
+    await edit(event, fields);
+    const [{ eventWarning }] = await items(member, '/reservations');
+    return [eventWarning, (await inbox())[0].important];
+  }
+  expect(await after({ latitude: -15.7 })).toEqual(['moved', true]);
+  expect(await after({ latitude: null, longitude: null })).toEqual([
+    null,
+    false,
+  ]);
+});
+
 test('stock stays above the busiest night, and what was booked is deactivated, not deleted', async () => {
   const { book, staff, member, room, stay } = await hotelWorld({
     totalRooms: 5,

@@ -1,11 +1,11 @@
 // Reservations as members and staff read them.
 import {
-  type EventContent,
   isActive,
   type Page,
   type PageQuery,
   type Reservation,
   type ServiceRequest,
+  TIME_AND_PLACE,
 } from '@agenda/contract';
 
 import { groupBy } from '../platform/batch';
@@ -14,15 +14,8 @@ import { paginate } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import type { Scope } from '../platform/service';
 
+import { hasMovedSince } from './eventPlan';
 import type { LodgingTables } from './tables';
-
-type Plan = Pick<
-  EventContent,
-  'startAt' | 'endAt' | 'venue' | 'city' | 'state'
->;
-
-export const planOf = ({ startAt, endAt, venue, city, state }: Plan): string =>
-  JSON.stringify([startAt, endAt, venue, city, state]);
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joined row
 export const reservationRows = (db: Db) =>
@@ -72,16 +65,7 @@ export async function presentReservations(
     .execute();
   const events = await db
     .selectFrom('events')
-    .select([
-      'id',
-      'title',
-      'status',
-      'startAt',
-      'endAt',
-      'venue',
-      'city',
-      'state',
-    ])
+    .select(['id', 'title', 'status', ...TIME_AND_PLACE])
     .where('id', 'in', texts(rows.flatMap(({ eventId }) => eventId ?? [])))
     .execute();
   const servicesOf = groupBy(services, ({ reservationId }) => reservationId);
@@ -100,7 +84,7 @@ export async function presentReservations(
     } = row;
     const { stayId, name, city, address, latitude, longitude } = row;
     const event = eventsById.get(eventId ?? '');
-    const moved = event && planOf(event) !== row.eventPlan ? 'moved' : null;
+    const moved = event && hasMovedSince(row.eventPlan, event) ? 'moved' : null;
     const warning = event?.status === 'cancelled' ? 'cancelled' : moved;
     return {
       ...{

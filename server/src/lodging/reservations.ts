@@ -27,9 +27,9 @@ import {
 import type { Scope, Work } from '../platform/service';
 
 import { withRoomsFree } from './availability';
+import { planOf } from './eventPlan';
 import {
   loadReservation,
-  planOf,
   presentService,
   type ReservationRow,
 } from './reading';
