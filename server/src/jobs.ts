@@ -4,7 +4,8 @@ import { endSessions } from './accounts/sessions';
 import { lapseRegistrations } from './events/registrations';
 import { removeAbandonedFiles } from './files/store';
 import { settleReservations } from './lodging/reservations';
-import { removeExpiredNotices } from './notifications/inbox';
+import { removeExpiredNotices } from './notifications/expiry';
+import { checkIn, checkOut } from './notifications/instances';
 import { fallbackMail } from './notifications/mailFallback';
 import { deliverMail } from './platform/mail/courier';
 import { outboxMail } from './platform/mail/outbox';
@@ -15,7 +16,12 @@ const TICK_MS = 5000;
 const TIDY_EVERY_MS = 10 * 60_000;
 
 async function removeExpired(work: Work): Promise<void> {
-  for (const table of ['links', 'attempts', 'outbox', 'replies'] as const) {
+  for (const table of [
+    'links',
+    'attempts',
+    'outbox',
+    'storedAnswers',
+  ] as const) {
     await work.db
       .deleteFrom(table)
       .where('expiresAt', '<=', work.now)
@@ -71,17 +77,18 @@ export async function startJobs(service: Service): Promise<Jobs> {
       }
     })
   );
+  const report = serially('check-in', () => checkIn(service));
   const sendMail = serially('mail delivery', () =>
     deliverMail(service, transport, [fallbackMail, outboxMail], stopping.signal)
   );
   const runDue = async (): Promise<void> => {
-    await settle();
+    await Promise.all([report(), settle()]);
     await sendMail();
   };
 
-  await settle();
-  service.wakeups.on('mail', sendMail);
-  const timer = setInterval(runDue, TICK_MS);
+  await Promise.all([report(), settle()]);
+  service.wakeups.on('mail', () => void sendMail());
+  const timer = setInterval(() => void runDue(), TICK_MS);
   return {
     runDue,
     async stop() {
@@ -89,6 +96,9 @@ export async function startJobs(service: Service): Promise<Jobs> {
       stopping.abort();
       await runDue();
       transport.close();
+      await checkOut(service).catch((err: unknown) =>
+        service.log.warn({ err }, 'check-out failed')
+      );
     },
   };
 }

@@ -4,13 +4,17 @@ import { guardRoutes } from './accounts/access';
 import { accountPages, servePages } from './accounts/pages/routes';
 import { accountRoutes } from './accounts/routes';
 import { agendaRoutes } from './agenda/routes';
+import { mergeUpdates } from './events/notices';
 import { eventRoutes, staffEventRoutes } from './events/routes';
 import { fileRoutes } from './files/routes';
 import { type Jobs, startJobs } from './jobs';
 import { reservationRoutes, stayRoutes } from './lodging/routes';
 import { newsRoutes } from './news/routes';
+import { mailChannel } from './notifications/mailFallback';
+import { socketChannel } from './notifications/push/channel';
 import { type GatewayTiming, openGateway } from './notifications/push/gateway';
 import { notificationRoutes } from './notifications/routes';
+import { noticeSetupOf } from './notifications/setup';
 import { type Config, publicUrl } from './platform/config';
 import { errorCode, OperatorError } from './platform/errors';
 import type { Api } from './platform/http/api';
@@ -103,6 +107,9 @@ export async function startServer(
   options: ServerOptions = {}
 ): Promise<RunningServer> {
   const service = await openService(config, options);
+  const notices = noticeSetupOf(service);
+  notices.channels = [socketChannel, mailChannel];
+  notices.merges = { event_updated: mergeUpdates };
   const closers = [service.close];
   const close = async (): Promise<void> => {
     for (const closer of closers.splice(0).reverse()) {

@@ -6,10 +6,10 @@ import { presentProfile } from './profile';
 import { endSessions } from './sessions';
 import { emailOf, loadUser } from './users';
 
-// Links, queued mail and stored replies hold secrets or copies of what is
+// Links, queued mail and stored answers hold secrets or copies of what is
 // exported elsewhere, so they are only erased.
 export const accountData: PersonalData = {
-  tables: ['users', 'sessions', 'links', 'outbox', 'replies'],
+  tables: ['users', 'sessions', 'links', 'outbox', 'storedAnswers'],
   export: async (scope, userId) => ({
     profile: presentProfile(scope, await loadUser(scope, userId)),
     signIns: await scope.db
@@ -28,7 +28,7 @@ export const accountData: PersonalData = {
       await forgetAttempts(work, limit, email);
     }
     await endSessions(work, 'userId', '=', userId);
-    await deleteOwned(work.db, userId, 'links', 'outbox', 'replies');
+    await deleteOwned(work.db, userId, 'links', 'outbox', 'storedAnswers');
     await work.db.deleteFrom('users').where('id', '=', userId).execute();
     await removeMailFiles(work.service.config, userId);
   },

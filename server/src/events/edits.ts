@@ -32,24 +32,27 @@ export const editsBetween = (
     }
   );
 
-/** `exposed` tells whether the member may have seen the `earlier` edits. */
-export const mergeEdits = (
-  earlier: Edit[],
-  exposed: boolean,
-  later: Edit[]
-): Edit[] =>
-  EVENT_FIELDS.flatMap((field) => {
-    const first = earlier.find((edit) => edit.field === field);
-    const last = later.find((edit) => edit.field === field);
-    if (!first) {
-      return last ?? [];
+/** Each field's earliest old value and newest new one. */
+export function mergeEdits(steps: { edits: Edit[]; seen: boolean }[]): Edit[] {
+  const merged = new Map<EventField, Edit>();
+  for (const { edits, seen } of steps) {
+    for (const edit of edits) {
+      const { from, seen: known } = merged.get(edit.field) ?? edit;
+      merged.set(edit.field, {
+        field: edit.field,
+        from,
+        to: edit.to,
+        seen: known,
+      });
     }
-    const seen = exposed && first.to !== first.from ? first.to : first.seen;
-    const { to } = last ?? first;
-    return to === first.from && seen === undefined
-      ? []
-      : { field, from: first.from, to, seen };
-  });
+    for (const edit of seen ? merged.values() : []) {
+      edit.seen = edit.to === edit.from ? edit.seen : edit.to;
+    }
+  }
+  return EVENT_FIELDS.flatMap((field) => merged.get(field) ?? []).filter(
+    ({ from, to, seen }) => from !== to || seen !== undefined
+  );
+}
 
 export function changeOf({ field, from, to, seen = null }: Edit): FieldChange {
   const change: FieldChange =

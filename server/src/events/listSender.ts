@@ -4,7 +4,6 @@ import { DELTA_FORMAT, DELTA_STATUS } from '@agenda/contract';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 
-import { noteEventsShown } from '../notifications/inbox';
 import { chooseGzip } from '../platform/http/compression';
 import type { Service } from '../platform/service';
 
@@ -12,6 +11,7 @@ import { gzippedPage, plainPage } from './listBody';
 import { pageDelta } from './listDelta';
 import { EventListing } from './listing';
 import type { ListQuery } from './listQuery';
+import { noteEventsShown } from './notices';
 
 /** The page's digest, then the reader's. A proxy may have put `W/` before it. */
 const ETAG = /"([\w-]+)\.([\w-]+)"/;
@@ -35,7 +35,7 @@ export function listSender(
     if (etag === heldTag) {
       return reply.code(304).header('etag', etag).send() as never;
     }
-    await noteEventsShown(service, viewer.userId);
+    await noteEventsShown(service.read(), viewer.userId, page.shown);
     reply.header('etag', etag);
 
     const wantsDelta = negotiate(String(headers['a-im'] ?? ''), [DELTA_FORMAT]);

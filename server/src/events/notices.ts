@@ -11,19 +11,14 @@ import {
   whenAndWhere,
 } from '@agenda/contract';
 
-import {
-  announce,
-  type Announcement,
-  type Content,
-  reword,
-} from '../notifications/dispatcher';
-import {
-  changeOf,
-  type Edit,
-  editsBetween,
-  mergeEdits,
-} from '../notifications/edits';
-import type { Work } from '../platform/service';
+import { announce } from '../notifications/dispatcher';
+import { reword } from '../notifications/outdating';
+import { noteSubjectsShown } from '../notifications/sightings';
+import type { Announcement, Content, Merge } from '../notifications/types';
+import type { Scope, Work } from '../platform/service';
+
+import { changeOf, type Edit, editsBetween, mergeEdits } from './edits';
+import { travellersOf } from './travellers';
 
 type Event = EventContent & { id: string };
 
@@ -34,39 +29,55 @@ export interface EventChange {
   authorId: number;
 }
 
-/** A day before the earliest start that a member may be planning for. */
-const dayBefore = (...starts: Instant[]): Instant =>
-  shift(
-    starts.reduce((a, b) => (a < b ? a : b)),
-    -DAY_MS
-  );
+const dayBefore = (start: Instant): Instant => shift(start, -DAY_MS);
 
 const publication = (event: Event): Content => ({
   ...describePublication(event),
   important: event.status === 'open',
 });
 
-function update(before: Event, after: Event, edits: Edit[]): Content | null {
+function update(
+  { title, urgentFrom }: Pick<Content, 'title' | 'urgentFrom'>,
+  edits: Edit[]
+): Content | null {
   const changes = edits.map(changeOf);
   const start = edits.find(({ field }) => field === 'startAt');
-  const starts = [before.startAt, after.startAt, start?.from, start?.seen];
+  // A member may still be planning for an earlier start.
+  const eves = [start?.from, start?.seen]
+    .filter((at) => typeof at === 'string')
+    .map(dayBefore);
   return changes.length
     ? {
-        title: `Evento alterado: ${after.title}`,
+        title,
         body: describeChanges(changes),
         important: changes.some(isImportant),
         affectsTravel: changes.some(movesEvent),
-        urgentFrom: dayBefore(...starts.filter((at) => typeof at === 'string')),
-        edits,
+        urgentFrom: [urgentFrom, ...eves].sort()[0],
+        changes,
       }
     : null;
 }
 
+export const mergeUpdates: Merge = (steps) => {
+  const edits = mergeEdits(
+    steps.map(({ detail, seen }) => ({ edits: (detail ?? []) as Edit[], seen }))
+  );
+  const latest = steps.at(-1);
+  return latest ? update(latest.content, edits) : null;
+};
+
+export const noteEventsShown = (
+  scope: Scope,
+  userId: number,
+  events: readonly { id: string; version: number }[]
+): Promise<void> => noteSubjectsShown(scope, userId, 'event_updated', events);
+
 /** The notice that a change causes, if any. */
-export function announcementFor(
-  { before, after, authorId }: EventChange,
-  now: Instant
-): Announcement | null {
+export async function announcementFor(
+  scope: Scope,
+  { before, after, authorId }: EventChange
+): Promise<Announcement | null> {
+  const { now } = scope;
   const about = { subject: { eventId: after.id }, authorId };
   if (after.status === 'draft') {
     return null;
@@ -77,13 +88,21 @@ export function announcementFor(
       : null;
   }
   const edits = editsBetween(before, after);
-  const content = update(before, after, edits);
+  const content = update(
+    {
+      title: `Evento alterado: ${after.title}`,
+      urgentFrom: dayBefore(after.startAt),
+    },
+    edits
+  );
   if (!content || (before.endAt <= now && after.endAt <= now)) {
     return null;
   }
+  const attendees = await travellersOf(scope, after.id);
   if (after.status === 'cancelled') {
     return {
       ...about,
+      attendees,
       type: 'event_cancelled',
       outdates: ['event_created', 'event_updated', 'registration_status'],
       content: {
@@ -97,12 +116,10 @@ export function announcementFor(
   }
   return {
     ...about,
+    attendees,
     type: 'event_updated',
-    version: before.version + 1,
-    outdates: ['event_updated'],
+    step: { version: before.version + 1, detail: edits },
     content,
-    merge: (unread) =>
-      update(before, after, mergeEdits(unread.edits, unread.exposed, edits)),
   };
 }
 
@@ -111,16 +128,11 @@ export async function announceEventChange(
   work: Work,
   change: EventChange
 ): Promise<void> {
-  const announcement = announcementFor(change, work.now);
-  await reword(
-    work,
-    change.after.id,
-    'event_created',
-    publication(change.after)
-  );
-  if (announcement) {
-    await announce(work, announcement);
-  }
+  const { after } = change;
+  const announcement = await announcementFor(work, change);
+  // Whoever is told of the change rewords the publication from that.
+  const untold = announcement ? await announce(work, announcement) : undefined;
+  await reword(work, after.id, 'event_created', publication(after), untold);
 }
 
 const REGISTRATION_OUTCOMES = {

@@ -1,14 +1,13 @@
 import { DECISIONS, routes } from '@agenda/contract';
 
-import { previewAnnouncement } from '../notifications/dispatcher';
-import { noteEventsShown } from '../notifications/inbox';
+import { previewAnnouncement } from '../notifications/plan';
 import { setMuted } from '../notifications/prefs';
-import { listReports } from '../notifications/tally';
+import { listReports } from '../notifications/reports';
 import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
 
 import { deleteDraft, planCreation, planEdit, saveEvent } from './editing';
 import { listSender } from './listSender';
-import { announcementFor } from './notices';
+import { announcementFor, noteEventsShown } from './notices';
 import {
   cancelRegistration,
   decideRegistration,
@@ -25,7 +24,7 @@ export const eventRoutes: Routes = (api, service) => {
 
   handle(api, events.read, async ({ viewer, params }) => {
     const event = await readEvent(service.read(), viewer, params.id);
-    await noteEventsShown(service, viewer.userId);
+    await noteEventsShown(service.read(), viewer.userId, [event]);
     return event;
   });
 
@@ -84,7 +83,7 @@ export const staffEventRoutes: Routes = (api, service) => {
   handle(api, events.previewCreation, async ({ viewer, body }) => {
     const scope = service.read();
     const change = planCreation(viewer.userId, body);
-    return previewAnnouncement(scope, announcementFor(change, scope.now));
+    return previewAnnouncement(scope, await announcementFor(scope, change));
   });
 
   handle(api, events.previewEdit, async ({ viewer, params, body }) => {
@@ -92,7 +91,7 @@ export const staffEventRoutes: Routes = (api, service) => {
     const change = await planEdit(scope, viewer.userId, params.id, body);
     return previewAnnouncement(
       scope,
-      change && announcementFor(change, scope.now)
+      change && (await announcementFor(scope, change))
     );
   });
 

@@ -9,7 +9,8 @@ import {
 } from '@agenda/contract';
 
 import { attachFiles, detachFiles } from '../files/attachments';
-import { announce, reword, withdraw } from '../notifications/dispatcher';
+import { announce } from '../notifications/dispatcher';
+import { reword, withdraw } from '../notifications/outdating';
 import { publicUrl } from '../platform/config';
 import { flag, mapPage, paginate } from '../platform/database/queries';
 import { found } from '../platform/errors';

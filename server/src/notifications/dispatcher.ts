@@ -1,269 +1,169 @@
 // The one way to send a notice. It runs inside the transaction of the change
-// that causes it, and nothing reaches a socket before that commits.
-import {
-  kindOf,
-  MAIL_FALLBACK_MINUTES,
-  MINUTE_MS,
-  NOTICE_TYPES,
-  type NoticePreview,
-  type NoticeSubject,
-  type NoticeType,
-  shift,
-} from '@agenda/contract';
+// that causes it, and nothing leaves before that commits.
 import { sql } from 'kysely';
 
 import { groupBy } from '../platform/batch';
-import { flag } from '../platform/database/queries';
-import type { Scope, Work } from '../platform/service';
+import { type Flag, flag } from '../platform/database/queries';
+import type { Work } from '../platform/service';
 
-import {
-  type Addressing,
-  type Cohort,
-  findCohorts,
-  type Unread,
-  unreadByMember,
-} from './audience';
-import type { Edit } from './edits';
-import { type NoticeRow, presentNotice } from './present';
-import { sendNotice } from './push/connection';
-import { listenersOf } from './push/listeners';
-import { signalMembers, signalNotices } from './signals';
+import { subjectIdOf } from './audience';
+import { byOutdated, NOTHING, type Outdated, takeUnread } from './outdating';
+import { membersOf, type Plan, planFor } from './plan';
+import { recordDispatch } from './reports';
+import { noticeSetupOf } from './setup';
+import { signalMembers } from './signals';
+import type { NoticeRow } from './tables';
+import type { Announcement } from './types';
 
-const MAX_REPLACED_IDS = 50;
-
-export interface Content {
-  title: string;
-  body: string;
-  important: boolean;
-  urgentFrom?: string;
-  edits?: Edit[];
-  /** It tells of a move or a cancellation, so an unheard one is e-mailed. */
-  affectsTravel?: boolean;
+interface Placement {
+  mine: Flag;
+  undone: Flag;
+  outdated: Outdated;
+  userIds: number[];
 }
 
-export interface Announcement extends Omit<Addressing, 'subjectId'> {
-  subject: NoticeSubject;
-  content: Content;
-  version?: number;
-  /** The content for members with an outdated notice unread; null for none. */
-  merge?(unread: Unread): Content | null;
-}
-
-interface Delivery extends Cohort {
-  content: Content;
-}
-
-function subjectIdOf({ type, subject }: Announcement): string | null {
-  const { opens } = kindOf(type);
-  return (opens && subject[opens]) ?? null;
-}
-
-async function plan(
-  scope: Scope,
-  announcement: Announcement
-): Promise<{ deliveries: Delivery[]; unread: Map<number, Unread[]> }> {
-  const addressing = { ...announcement, subjectId: subjectIdOf(announcement) };
-  const unread = await unreadByMember(scope, addressing);
-  const cohorts = await findCohorts(scope, addressing, unread);
-  const deliveries = cohorts.flatMap((cohort) => {
-    const [earlier] = cohort.unread;
-    const content =
-      earlier && announcement.merge
-        ? announcement.merge(earlier)
-        : announcement.content;
-    return content ? { ...cohort, content } : [];
-  });
-  return { deliveries, unread };
-}
-
-const headCount = (cohorts: Cohort[]): number =>
-  cohorts.reduce((sum, { userIds }) => sum + userIds.length, 0);
-
-export async function previewAnnouncement(
-  scope: Scope,
-  announcement: Announcement | null
-): Promise<NoticePreview> {
-  if (!announcement) {
-    return { notice: null, recipients: 0 };
-  }
-  const { title, body, important } = announcement.content;
-  return {
-    notice: { type: announcement.type, title, body, important },
-    recipients: headCount((await plan(scope, announcement)).deliveries),
-  };
-}
-
-const replacedIds = (cohorts: Cohort[]): number[] =>
-  [
-    ...new Set(
-      cohorts.flatMap(({ unread }) => unread.flatMap(({ ids }) => ids))
-    ),
-  ]
-    .sort((a, b) => a - b)
-    .slice(-MAX_REPLACED_IDS);
-
-/** A wait that is already running is kept, never restarted. */
-function mailDueAt(
-  work: Work,
-  cause: Content,
-  delivery: Delivery
-): string | null {
-  if (!delivery.content.affectsTravel) {
-    return null;
-  }
-  const [running] = delivery.unread
-    .flatMap((earlier) => earlier.mailDueAt ?? [])
-    .sort();
-  const starts = delivery.mine && cause.affectsTravel;
-  return (
-    running ??
-    (starts ? shift(work.now, MAIL_FALLBACK_MINUTES * MINUTE_MS) : null)
-  );
-}
-
-async function address(
-  work: Work,
-  notice: NoticeRow,
-  cohort: Cohort,
-  dueAt: string | null
-): Promise<void> {
-  const listeners = listenersOf(work.service);
-  const byPresence = groupBy(cohort.userIds, (userId) => listeners.has(userId));
-  for (const [listening, userIds] of byPresence) {
-    await sql`
-      insert into recipients ("noticeId", "userId", mine, exposed, "mailDueAt")
-      select ${notice.id}, value, ${cohort.mine}, ${flag(listening)}, ${dueAt}
-      from ${work.service.engine.integers(userIds)} as members`.execute(
-      work.db
-    );
-  }
-  work.afterCommit(() =>
-    sendNotice(
-      listeners.ofAll(byPresence.get(true) ?? []),
-      presentNotice(notice, cohort, work.now)
-    )
-  );
-}
-
-/** Retires the outdated notices, and tells those who may still show one. */
-async function supersede(
-  work: Work,
-  subjectId: string | null,
-  types: NoticeType[],
-  leftWithout: Map<number, Unread[]>
-): Promise<void> {
-  await work.db
-    .updateTable('notices')
-    .set({ superseded: 1 })
-    .where('subjectId', '=', subjectId)
-    .where('superseded', '=', 0)
-    .where('type', 'in', types)
-    .execute();
-  await signalMembers(
-    work,
-    [...leftWithout]
-      .filter(([, unread]) => unread.some(({ exposed }) => exposed))
-      .map(([userId]) => userId)
-  );
-}
-
-async function recordDispatch(
+async function append(
   work: Work,
   announcement: Announcement,
-  addressed: number
-): Promise<number | null> {
-  const { type, content, onlyFor } = announcement;
-  const subjectId = subjectIdOf(announcement);
-  if (onlyFor || !subjectId) {
-    return null;
-  }
-  const { title, body } = content;
-  const { id } = await work.db
-    .insertInto('dispatches')
-    .values({ subjectId, type, title, body, addressed, createdAt: work.now })
-    .returning('id')
+  plan: Plan
+): Promise<NoticeRow> {
+  const { db, now } = work;
+  const { type, subject, content, step, onlyFor } = announcement;
+  const notice = await db
+    .insertInto('notices')
+    .values({
+      threadId: plan.threadId,
+      dispatchId: await recordDispatch(work, announcement, plan.deliveries),
+      type,
+      subject: JSON.stringify(subject),
+      title: content.title,
+      body: content.body,
+      important: flag(content.important),
+      urgentFrom: content.urgentFrom,
+      version: step?.version,
+      detail: JSON.stringify(step?.detail),
+      createdAt: now,
+    })
+    .returningAll()
     .executeTakeFirstOrThrow();
-  return id;
+  const threadId = plan.threadId ?? notice.id;
+  if (!plan.threadId) {
+    await db
+      .updateTable('notices')
+      .set({ threadId })
+      .where('id', '=', notice.id)
+      .execute();
+  }
+  await db
+    .insertInto('threads')
+    .values({
+      id: threadId,
+      type,
+      subjectId: subjectIdOf(announcement),
+      userId: onlyFor,
+      updatedAt: now,
+    })
+    .onConflict((clash) => clash.column('id').doUpdateSet({ updatedAt: now }))
+    .execute();
+  return { ...notice, threadId };
 }
 
+/** Moves members up to the notice, in a few statements for any number of runs. */
+async function place(
+  { db, service }: Work,
+  { id, threadId }: NoticeRow,
+  placements: Placement[]
+): Promise<void> {
+  const { integers, pairs } = service.engine;
+  const kinds = groupBy(
+    placements,
+    ({ mine, undone, outdated }) =>
+      `${mine},${undone},${outdated.mailDueAt},${outdated === NOTHING}`
+  );
+  for (const alike of kinds.values()) {
+    const [{ mine, undone, outdated }] = alike;
+    const members =
+      outdated === NOTHING
+        ? sql`value, null from ${integers(membersOf(alike))}`
+        : sql`key, value from ${pairs(replacedByMember(alike))}`;
+    await sql`
+      insert into unread ("threadId", "noticeId", "firstId", "unseenSince",
+        mine, undone, "mailDueAt", "userId", replaces)
+      select ${threadId}, ${id}, ${id}, ${id},
+        ${mine}, ${undone}, ${outdated.mailDueAt}, ${members} as members where true
+      on conflict ("threadId", "userId") do update set
+        "noticeId" = excluded."noticeId",
+        "unseenSince" = coalesce(unread."unseenSince", excluded."noticeId"),
+        mine = excluded.mine, undone = excluded.undone,
+        shown = 0, received = 0, "emailedAt" = null,
+        "mailDueAt" = case when excluded.undone = 0 then unread."mailDueAt" end`.execute(
+      db
+    );
+  }
+}
+
+function replacedByMember(placements: Placement[]): Record<number, string> {
+  const replaced: Record<number, string> = {};
+  for (const { outdated, userIds } of placements) {
+    const ids = JSON.stringify(outdated.ids);
+    userIds.forEach((userId) => (replaced[userId] = ids));
+  }
+  return replaced;
+}
+
+/** They lose what the notice outdates, rather than keep something wrong. */
+async function leaveOut(
+  work: Work,
+  { threadId = 0, leftOut }: Plan,
+  outdated: Map<number, Outdated>
+): Promise<void> {
+  const behind = membersOf(leftOut.filter(({ run }) => run));
+  if (behind.length) {
+    await work.db
+      .deleteFrom('unread')
+      .where('threadId', '=', threadId)
+      .where('userId', 'in', work.service.engine.integers(behind))
+      .execute();
+  }
+  await signalMembers(work, [
+    ...behind,
+    ...membersOf(leftOut).filter((userId) => outdated.has(userId)),
+  ]);
+}
+
+/** Resolves to the members who were not told. */
 export async function announce(
   work: Work,
   announcement: Announcement
-): Promise<void> {
-  const { type, subject, outdates, onlyFor } = announcement;
-  const subjectId = subjectIdOf(announcement);
-  const { deliveries, unread } = await plan(work, announcement);
-  if (outdates) {
-    deliveries.forEach(({ userIds }) =>
-      userIds.forEach((id) => unread.delete(id))
-    );
-    await supersede(work, subjectId, outdates, unread);
-  }
-  const dispatchId = await recordDispatch(
-    work,
-    announcement,
-    headCount(deliveries)
+): Promise<number[]> {
+  const plan = await planFor(work, announcement);
+  const outdated = announcement.outdates
+    ? await takeUnread(work, subjectIdOf(announcement), announcement.outdates)
+    : new Map<number, Outdated>();
+  const notice = await append(work, announcement, plan);
+  const deliveries = plan.deliveries.flatMap(
+    ({ content, replaces, mine, quiet, userIds }) =>
+      Array.from(byOutdated(userIds, outdated), ([theirs, members]) => ({
+        content,
+        replaces: theirs === NOTHING ? replaces : theirs.ids,
+        mine,
+        quiet,
+        undone: 0,
+        outdated: theirs,
+        userIds: members,
+      }))
   );
-  const variants = groupBy(deliveries, (delivery) =>
-    JSON.stringify(delivery.content.edits ?? replacedIds([delivery]))
-  );
-  let firstId: number | undefined;
-  for (const variant of variants.values()) {
-    const [{ content, userIds }] = variant;
-    const replaces = replacedIds(variant);
-    const notice = await work.db
-      .insertInto('notices')
-      .values({
-        type,
-        subjectId,
-        dispatchId,
-        userId: headCount(variant) === 1 ? userIds[0] : null,
-        subject: JSON.stringify({ ...subject, version: announcement.version }),
-        title: content.title,
-        body: content.body,
-        important: flag(content.important),
-        urgentFrom: content.urgentFrom,
-        edits: content.edits && JSON.stringify(content.edits),
-        replaces: replaces.length ? JSON.stringify(replaces) : null,
-        createdAt: work.now,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    firstId ??= notice.id;
-    for (const delivery of variant) {
-      await address(
-        work,
-        notice,
-        delivery,
-        mailDueAt(work, announcement.content, delivery)
-      );
-    }
+  await place(work, notice, [
+    ...deliveries,
+    ...plan.undone.map((cohort) => ({
+      ...cohort,
+      undone: 1,
+      outdated: NOTHING,
+    })),
+  ]);
+  await leaveOut(work, plan, outdated);
+  for (const channel of noticeSetupOf(work.service).channels) {
+    await channel(work, { announcement, notice, deliveries });
   }
-  if (firstId) {
-    await signalNotices(work, firstId, onlyFor);
-  }
-}
-
-/** Takes back what is unread about a record that members can no longer open. */
-export async function withdraw(work: Work, subjectId: string): Promise<void> {
-  const unread = await unreadByMember(work, {
-    subjectId,
-    outdates: NOTICE_TYPES,
-  });
-  await supersede(work, subjectId, NOTICE_TYPES, unread);
-}
-
-/** Keeps a standing notice true without sending it again. */
-export async function reword(
-  { db }: Work,
-  subjectId: string,
-  type: NoticeType,
-  { title, body }: Pick<Content, 'title' | 'body'>
-): Promise<void> {
-  await db
-    .updateTable('notices')
-    .set({ title, body })
-    .where('subjectId', '=', subjectId)
-    .where('type', '=', type)
-    .execute();
+  return membersOf([...plan.leftOut, ...plan.undone]);
 }

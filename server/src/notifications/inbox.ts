@@ -1,32 +1,30 @@
 import {
-  DAY_MS,
   type InboxPage,
   type InboxQuery,
-  NOTICE_RETENTION_DAYS,
   type ReadInput,
-  shift,
   timeOf,
 } from '@agenda/contract';
 import { sql } from 'kysely';
 
 import {
   cutPage,
-  mapPage,
+  type Flag,
+  flag,
   prepared,
   rowCount,
 } from '../platform/database/queries';
 import type { Viewer } from '../platform/http/api';
-import type { Scope, Service, Work } from '../platform/service';
+import type { Scope, Work } from '../platform/service';
 
 import { idBefore, noticeNumber, presentNotice } from './present';
-import {
-  markExposed,
-  markRead,
-  markReceived,
-  noticesOfMembers,
-} from './recipients';
-import { asFlag, isInInbox, isQuietAt, isUnread, stillWanted } from './rules';
+import { markRead, markReceived, unreadOfMembers } from './progress';
+import { asFlag, isInInbox, isQuietAt } from './rules';
+import { RUN_COLUMNS, withWording } from './runs';
+import { sightingsOf } from './sightings';
 import { signalMembers } from './signals';
+import type { Wording } from './types';
+
+const POSITION = [...RUN_COLUMNS, 'mine', 'emailedAt'] as const;
 
 const selectPage = prepared(
   (
@@ -37,44 +35,57 @@ const selectPage = prepared(
       limit: number;
       time: string;
       about: string;
+      heldBackToo: Flag;
     }
-  ) =>
-    noticesOfMembers(db)
-      .selectAll('notices')
+  ) => {
+    const isAsked = sql<boolean>`"noticeId" < ${by.before} and ${by.about} in ('', "subjectId")`;
+    const read = db
+      .selectFrom('readNotices')
+      .crossJoin('threads')
       .select([
+        ...POSITION,
+        sql.lit<number>(1).as('shown'),
+        sql.lit<number>(1).as('received'),
         'readAt',
-        'mine',
-        'exposed',
-        asFlag(isQuietAt(by.time)).as('quiet'),
+      ])
+      .whereRef('threads.id', '=', 'threadId')
+      .where('readNotices.userId', '=', by.userId)
+      .where(isAsked);
+    const page = unreadOfMembers(db)
+      .select([
+        ...POSITION,
+        'shown',
+        'received',
+        sql<string | null>`null`.as('readAt'),
       ])
       .where('prefs.userId', '=', by.userId)
-      .where('notices.id', '<', by.before)
-      .where(sql<boolean>`${by.about} in ('', notices."subjectId")`)
-      .where(isInInbox)
-      .orderBy('notices.id', 'desc')
-      .limit(by.limit)
+      .where(isAsked)
+      .where(sql<boolean>`(${isInInbox} or ${by.heldBackToo} = 1)`)
+      .unionAll(read)
+      .orderBy('noticeId', 'desc')
+      .limit(by.limit);
+    return db
+      .selectFrom(page.as('page'))
+      .innerJoin('notices', 'notices.id', 'page.noticeId')
+      .selectAll()
+      .select(
+        db
+          .selectFrom('prefs')
+          .select(asFlag(isQuietAt(by.time)).as('quiet'))
+          .where('userId', '=', by.userId)
+          .$asScalar()
+          .as('quiet')
+      )
+      .orderBy('noticeId', 'desc');
+  }
 );
+type InboxRow = Awaited<ReturnType<typeof selectPage>>[number];
 
 const countUnread = prepared((db, by: { userId: number }) =>
-  noticesOfMembers(db)
+  unreadOfMembers(db)
     .select(rowCount.as('count'))
     .where('prefs.userId', '=', by.userId)
-    .where(isUnread)
     .where(isInInbox)
-);
-
-const selectUnexposedUpdates = prepared((db, by: { userId: number }) =>
-  db
-    .selectFrom('notices')
-    .crossJoin('recipients')
-    .crossJoin('prefs')
-    .select('notices.id')
-    .whereRef('prefs.userId', '=', 'recipients.userId')
-    .where(sql<boolean>`notices.edits is not null and notices.superseded = 0`)
-    .whereRef('recipients.noticeId', '=', 'notices.id')
-    .where('recipients.userId', '=', by.userId)
-    .where('exposed', '=', 0)
-    .where(stillWanted)
 );
 
 async function unreadCountOf({ db }: Scope, userId: number): Promise<number> {
@@ -82,61 +93,43 @@ async function unreadCountOf({ db }: Scope, userId: number): Promise<number> {
   return unread?.count ?? 0;
 }
 
-async function loadInbox(
+/** A page of the member's notices, which count as shown from here on. */
+export async function showNotices(
   scope: Scope,
   userId: number,
-  { cursor, limit, about = '' }: InboxQuery
-): Promise<{ inbox: InboxPage; unexposed: number[] }> {
-  const { db, now } = scope;
-  const rows = await selectPage(db, {
+  { cursor, limit, about = '' }: InboxQuery,
+  heldBackToo = false
+): Promise<{ rows: [InboxRow, Wording][]; nextCursor: string | null }> {
+  const rows = await selectPage(scope.db, {
     userId,
     before: idBefore(cursor),
     limit: limit + 1,
-    time: timeOf(now),
+    time: timeOf(scope.now),
     about,
+    heldBackToo: flag(heldBackToo),
   });
-  const page = cutPage(rows, limit, ({ id }) => String(id));
-  return {
-    inbox: {
-      ...mapPage(page, (row) => presentNotice(row, row, now)),
-      unreadCount: await unreadCountOf(scope, userId),
-    },
-    unexposed: page.items.filter((row) => !row.exposed).map(({ id }) => id),
-  };
+  const { items, nextCursor } = cutPage(rows, limit, ({ id }) => String(id));
+  sightingsOf(scope.service).note({
+    noticeIds: items.filter(({ shown }) => !shown).map(({ id }) => id),
+    userIds: [userId],
+    of: heldBackToo ? 'subject' : 'notice',
+  });
+  return { rows: await withWording(scope, items), nextCursor };
 }
 
-/** Takes the write lock only when the member is shown something new. */
 export async function fetchInbox(
-  service: Service,
+  scope: Scope,
   userId: number,
   query: InboxQuery
 ): Promise<InboxPage> {
-  const glance = await loadInbox(service.read(), userId, query);
-  if (!glance.unexposed.length) {
-    return glance.inbox;
-  }
-  return service.write(async (work) => {
-    const { inbox, unexposed } = await loadInbox(work, userId, query);
-    await markExposed(work, unexposed, [userId]);
-    return inbox;
-  });
-}
-
-/** Reading events shows their new values as surely as a notice does. */
-export async function noteEventsShown(
-  service: Service,
-  userId: number
-): Promise<void> {
-  if ((await selectUnexposedUpdates(service.read().db, { userId })).length) {
-    await service.write(async (work) => {
-      const updates = await selectUnexposedUpdates(work.db, { userId });
-      await markExposed(
-        work,
-        updates.map(({ id }) => id),
-        [userId]
-      );
-    });
-  }
+  const { rows, nextCursor } = await showNotices(scope, userId, query);
+  return {
+    items: rows.map(([row, wording]) =>
+      presentNotice(row, wording, row, scope.now)
+    ),
+    nextCursor,
+    unreadCount: await unreadCountOf(scope, userId),
+  };
 }
 
 export async function receiveNotices(
@@ -155,33 +148,17 @@ export async function readNotices(
   { ids = [], through = '' }: ReadInput
 ): Promise<{ unreadCount: number }> {
   const named = work.service.engine.integers(ids.map(noticeNumber));
-  const unread = await noticesOfMembers(work.db)
-    .select('notices.id')
+  const unread = await unreadOfMembers(work.db)
+    .select('noticeId')
     .where('prefs.userId', '=', userId)
-    .where(isUnread)
     .where(isInInbox)
     .where((eb) =>
-      eb('notices.id', 'in', named).or(
-        'notices.id',
-        '<=',
-        noticeNumber(through)
-      )
+      eb('noticeId', 'in', named).or('noticeId', '<=', noticeNumber(through))
     )
     .execute();
-  for (const { id } of unread) {
-    await markRead(work, id, userId);
+  for (const { noticeId } of unread) {
+    await markRead(work, noticeId, userId);
   }
   await signalMembers(work, unread.length ? [userId] : []);
   return { unreadCount: await unreadCountOf(work, userId) };
-}
-
-export async function removeExpiredNotices({ db, now }: Work): Promise<void> {
-  const cutoff = shift(now, -NOTICE_RETENTION_DAYS * DAY_MS);
-  const expired = db
-    .selectFrom('notices')
-    .select('id')
-    .where('createdAt', '<', cutoff);
-  await db.deleteFrom('receipts').where('noticeId', 'in', expired).execute();
-  await db.deleteFrom('recipients').where('noticeId', 'in', expired).execute();
-  await db.deleteFrom('notices').where('createdAt', '<', cutoff).execute();
 }

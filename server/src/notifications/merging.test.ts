@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { ok, register, setPrefs } from '../../test/client';
+import { items, ok, register, setPrefs } from '../../test/client';
 import { startWorld } from '../../test/world';
 
 async function worldWithEvent(fields?) {
@@ -128,4 +128,57 @@ test('a member who stopped following is not left with an update that went stale'
   await device.flush();
   expect(device.count('inbox_changed')).toBe(signals + 1);
   expect(await world.inbox()).toEqual([]);
+});
+
+test('staff are shown the combined notice, before and after saving', async () => {
+  const world = await worldWithEvent();
+  const { staff, event } = world;
+  const [reader] = await world.people(2);
+  await world.change({ venue: 'Sala 1' });
+  await ok(reader.post('/notifications/read', { through: '999' }));
+  const combined = {
+    recipients: 2,
+    texts: [
+      {
+        body: 'Local: Plenário 2 → Sala 1\nVagas: 100 → 50',
+        important: true,
+        recipients: 2,
+      },
+    ],
+  };
+  const edit = { version: 2, capacity: 50 };
+  expect(
+    await ok(staff.post(`/staff/events/${event.id}/preview`, edit))
+  ).toMatchObject({
+    notice: { body: 'Vagas: 100 → 50', important: false },
+    recipients: 3,
+    combined,
+  });
+  await world.change(edit);
+  const [last, first] = await items(staff, `/staff/events/${event.id}/notices`);
+  expect([last.combined, first.combined]).toEqual([combined, undefined]);
+  expect(await world.inbox()).toMatchObject([{ body: combined.texts[0].body }]);
+});
+
+test('an edit adds the same few rows, however differently members have read', async () => {
+  const world = await worldWithEvent();
+  const readers = await world.people(8);
+  const phone = await world.connect();
+  const tables = await world.server.service.read().db.introspection.getTables();
+  async function countRows() {
+    await phone.flush();
+    await world.settle();
+    const rows = await Promise.all(tables.map(({ name }) => world.rows(name)));
+    return rows.flat().length;
+  }
+  await world.change({ venue: 'Sala' });
+  const added = [];
+  for (const [index, reader] of readers.entries()) {
+    const before = await countRows();
+    await ok(reader.post('/notifications/read', { through: '999' }));
+    await world.change({ venue: `Sala ${index}` });
+    added.push((await countRows()) - before);
+  }
+  // The edit, its report, and what one member has read.
+  expect(added).toEqual(Array(readers.length).fill(3));
 });

@@ -1,45 +1,56 @@
-import { deleteOwned, type PersonalData } from '../platform/personalData';
+import {
+  deleteOwned,
+  EVERYTHING,
+  type PersonalData,
+} from '../platform/personalData';
 
+import { showNotices } from './inbox';
 import { readSharedPrefs } from './prefs';
-import { noticesOfMembers } from './recipients';
 
 export const notificationData: PersonalData = {
-  tables: ['prefs', 'mutes', 'notices', 'recipients', 'receipts'],
+  tables: [
+    'prefs',
+    'mutes',
+    'threads',
+    'unread',
+    'readNotices',
+    'confirmations',
+  ],
   async export(scope, userId) {
-    const notices = await noticesOfMembers(scope.db)
-      .select([
-        'type',
-        'title',
-        'body',
-        'createdAt',
-        'received',
-        'readAt',
-        'emailedAt',
-      ])
-      .where('prefs.userId', '=', userId)
-      .orderBy('notices.id')
-      .execute();
+    const { rows } = await showNotices(scope, userId, EVERYTHING, true);
     return {
       notificationPrefs: await readSharedPrefs(scope, userId),
-      notices: notices.map((notice) => ({
-        ...notice,
-        received: notice.received === 1,
+      notices: rows.reverse().map(([row, { content }]) => ({
+        type: row.type,
+        title: content.title,
+        body: content.body,
+        createdAt: row.createdAt,
+        received: row.received === 1,
+        readAt: row.readAt,
+        emailedAt: row.emailedAt,
       })),
     };
   },
   async erase({ db }, userId) {
-    // Both tables are keyed notice first.
-    const possible = db
-      .selectFrom('notices')
-      .select('id')
-      .where((eb) => eb('userId', 'is', null).or('userId', '=', userId));
-    for (const table of ['recipients', 'receipts'] as const) {
+    const threads = db.selectFrom('threads').select('id');
+    // Both tables are keyed thread first.
+    for (const table of ['unread', 'confirmations'] as const) {
       await db
         .deleteFrom(table)
-        .where('noticeId', 'in', possible)
+        .where(
+          'threadId',
+          'in',
+          threads.where((eb) =>
+            eb('userId', 'is', null).or('userId', '=', userId)
+          )
+        )
         .where('userId', '=', userId)
         .execute();
     }
-    await deleteOwned(db, userId, 'notices', 'mutes', 'prefs');
+    await db
+      .deleteFrom('notices')
+      .where('threadId', 'in', threads.where('userId', '=', userId))
+      .execute();
+    await deleteOwned(db, userId, 'readNotices', 'threads', 'mutes', 'prefs');
   },
 };

@@ -127,3 +127,23 @@ test('two devices change different preferences at once, and keep their own token
     pushToken: 'phone',
   });
 });
+
+test('a signal says whether the preferences changed', async () => {
+  const world = await startWorld();
+  const event = await world.publish();
+  const phone = await world.connect();
+  for (const act of [
+    () => world.member.post('/notifications/read', { through: '999' }),
+    () => setPrefs(world.member, { news: false }),
+    () => world.member.put(`/events/${event.id}/mute`),
+  ]) {
+    await act();
+    await world.settle();
+  }
+  await phone.flush();
+  expect(
+    phone.frames
+      .filter(({ type }) => type === 'inbox_changed')
+      .map(({ prefs }) => prefs)
+  ).toEqual([undefined, true, true]);
+});

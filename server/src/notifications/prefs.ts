@@ -82,7 +82,7 @@ export async function patchPrefs(
   if (prefs.quietStart === prefs.quietEnd) {
     throw invalid({ quietEnd: 'O fim deve ser diferente do início.' });
   }
-  await signalMembers(work, [viewer.userId]);
+  await signalMembers(work, [viewer.userId], { prefs: true });
   return prefs;
 }
 
@@ -101,6 +101,6 @@ export async function setMuted(
   if (muted) {
     await work.db.insertInto('mutes').values({ userId, eventId }).execute();
   }
-  await signalMembers(work, [userId]);
+  await signalMembers(work, [userId], { prefs: true });
   return readPrefs(work, viewer);
 }

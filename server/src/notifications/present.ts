@@ -1,45 +1,31 @@
 import type { Instant, Notice, NoticeSubject } from '@agenda/contract';
-import type { Selectable } from 'kysely';
 
-import { badCursor, type Flag } from '../platform/database/queries';
+import { badCursor } from '../platform/database/queries';
 
-import { changeOf, type Edit } from './edits';
-import type { NotificationTables } from './tables';
-
-export type NoticeRow = Selectable<NotificationTables['notices']>;
-
-/** What about a member decides whether a notice sounds. */
-export interface Hearing {
-  mine: Flag;
-  quiet: Flag;
-}
-
-export const editsOf = ({ edits }: Pick<NoticeRow, 'edits'>): Edit[] =>
-  JSON.parse(edits ?? '[]') as Edit[];
-
-export const replacedBy = ({
-  replaces,
-}: Pick<NoticeRow, 'replaces'>): number[] =>
-  JSON.parse(replaces ?? '[]') as number[];
+import type { NoticeRow } from './tables';
+import type { Circumstances, Wording } from './types';
 
 export function presentNotice(
   row: NoticeRow & { readAt?: string | null },
-  { mine, quiet }: Hearing,
+  { content, replaces }: Wording,
+  { mine, quiet }: Circumstances,
   now: Instant
 ): Notice {
-  const urgent = mine === 1 && row.urgentFrom !== null && row.urgentFrom <= now;
+  const { title, body, important, urgentFrom, changes } = content;
+  const urgent = Boolean(mine && urgentFrom && urgentFrom <= now);
   return {
     id: String(row.id),
     type: row.type,
-    title: row.title,
-    body: row.body,
-    important: row.important === 1,
-    sound: row.important === 1 && (!quiet || urgent),
+    title,
+    body,
+    important,
+    sound: important && (!quiet || urgent),
     createdAt: row.createdAt,
     readAt: row.readAt ?? undefined,
+    version: row.version ?? undefined,
+    changes,
+    replaces: replaces.length ? replaces.map(String) : undefined,
     ...(JSON.parse(row.subject) as NoticeSubject),
-    changes: row.edits ? editsOf(row).map(changeOf) : undefined,
-    replaces: row.replaces ? replacedBy(row).map(String) : undefined,
   };
 }
 

@@ -1,71 +1,86 @@
-// A notice's progress towards each member: exposed, received, read.
-import { type SelectQueryBuilder, sql } from 'kysely';
+// A notice's progress towards each member: seen, received, read.
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Db } from '../platform/database/engine';
 import type { Tables } from '../platform/database/tables';
 import type { Work } from '../platform/service';
 
-import { tally } from './tally';
+import { tally } from './reports';
+import { RUN_COLUMNS } from './runs';
 
 /**
- * Members' notices, found by probing each notice for the member. The cross
- * joins fix that order on SQLite.
+ * Members' unread notices, found by probing each thread for the member. The
+ * cross joins fix that order on SQLite.
  */
-export const noticesOfMembers = (
+export const unreadOfMembers = (
   db: Db
-): SelectQueryBuilder<Tables, 'prefs' | 'notices' | 'recipients', object> =>
+): SelectQueryBuilder<Tables, 'prefs' | 'threads' | 'unread', object> =>
   db
     .selectFrom('prefs')
-    .crossJoin('notices')
-    .crossJoin('recipients')
+    .crossJoin('threads')
+    .crossJoin('unread')
     .where(
-      sql<boolean>`(notices."userId" is null or notices."userId" = prefs."userId")`
+      sql<boolean>`(threads."userId" is null or threads."userId" = prefs."userId")`
     )
-    .whereRef('recipients.noticeId', '=', 'notices.id')
-    .whereRef('recipients.userId', '=', 'prefs.userId');
+    .whereRef('unread.threadId', '=', 'threads.id')
+    .whereRef('unread.userId', '=', 'prefs.userId');
 
-/** Must commit before the notices leave, so that an undo is always told. */
-export async function markExposed(
-  { db, service }: Work,
+/** Rows of `unread`, unless a later notice has moved them on. */
+export function isAt(
+  { service }: Work,
   noticeIds: number[],
   userIds: number[]
-): Promise<void> {
-  await db
-    .updateTable('recipients')
-    .set({ exposed: 1 })
-    .where('noticeId', 'in', service.engine.integers(noticeIds))
-    .where('userId', 'in', service.engine.integers(userIds))
-    .where('exposed', '=', 0)
-    .execute();
+): RawBuilder<boolean> {
+  const { integers } = service.engine;
+  return sql`("threadId" in (select "threadId" from notices where id in ${integers(noticeIds)})
+    and "userId" in ${integers(userIds)} and "noticeId" in ${integers(noticeIds)})`;
 }
 
-/** The member has it, so no e-mail is needed. */
+/** What the member skipped stays on record, so the notice reads the same. */
+export const AS_SEEN = {
+  unseenSince: null,
+  missed: sql<string>`case when "unseenSince" < "noticeId"
+    then missed || "unseenSince" || '-' || "noticeId" || ' ' else missed end`,
+};
+
+/** The members have it, so no e-mail is needed. */
 export async function markReceived(
   work: Work,
   noticeId: number,
   userIds: number[]
 ): Promise<void> {
   const { numUpdatedRows } = await work.db
-    .updateTable('recipients')
-    .set({ received: 1, exposed: 1, mailDueAt: null })
-    .where('noticeId', '=', noticeId)
-    .where('userId', 'in', work.service.engine.integers(userIds))
+    .updateTable('unread')
+    .set({ ...AS_SEEN, shown: 1, received: 1, mailDueAt: null })
+    .where(isAt(work, [noticeId], userIds))
     .where('received', '=', 0)
+    .where('undone', '=', 0)
     .executeTakeFirstOrThrow();
   await tally(work, noticeId, 'received', Number(numUpdatedRows));
 }
+
+const KEPT_WHEN_READ = [
+  'threadId',
+  'userId',
+  'mine',
+  'emailedAt',
+  ...RUN_COLUMNS,
+] as const;
 
 export async function markRead(
   work: Work,
   noticeId: number,
   userId: number
 ): Promise<void> {
-  await markReceived(work, noticeId, [userId]);
+  const { received, ...position } = await work.db
+    .deleteFrom('unread')
+    .where(isAt(work, [noticeId], [userId]))
+    .returning(['received', ...KEPT_WHEN_READ])
+    .executeTakeFirstOrThrow();
   await work.db
-    .updateTable('recipients')
-    .set({ readAt: work.now })
-    .where('noticeId', '=', noticeId)
-    .where('userId', '=', userId)
+    .insertInto('readNotices')
+    .values({ ...position, readAt: work.now })
     .execute();
+  await tally(work, noticeId, 'received', 1 - received);
   await tally(work, noticeId, 'read', 1);
 }

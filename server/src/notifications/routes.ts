@@ -12,7 +12,7 @@ export const notificationRoutes: Routes = (api, service) => {
   const { notices, prefs } = routes;
 
   handle(api, notices.list, ({ viewer, query }) =>
-    fetchInbox(service, viewer.userId, query)
+    fetchInbox(service.read(), viewer.userId, query)
   );
 
   handle(api, notices.markRead, (request) =>
@@ -31,8 +31,8 @@ export const notificationRoutes: Routes = (api, service) => {
     api,
     notices.sendTest,
     (request) =>
-      writeAs(service, request, (work) =>
-        announce(work, {
+      writeAs(service, request, async (work) => {
+        await announce(work, {
           type: 'test',
           subject: {},
           onlyFor: request.viewer.userId,
@@ -41,8 +41,8 @@ export const notificationRoutes: Routes = (api, service) => {
             body: 'É assim que os avisos da associação chegam a você.',
             important: true,
           },
-        })
-      ),
+        });
+      }),
     { rateLimit: { max: TEST_NOTICES_PER_MINUTE } }
   );
 

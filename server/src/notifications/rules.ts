@@ -21,22 +21,21 @@ export function wantsType(
 
 const subjectIsMuted: Condition = sql`exists (
   select 1 from mutes
-  where mutes."userId" = prefs."userId" and mutes."eventId" = notices."subjectId")`;
+  where mutes."userId" = prefs."userId" and mutes."eventId" = threads."subjectId")`;
 
-/** Also expects `notices` and `recipients`, as do the two after it. */
-export const stillWanted: Condition = sql`case notices.type ${sql.join(
+const stillWanted: Condition = sql`case threads.type ${sql.join(
   NOTICE_TYPES.map(
     (type) =>
-      sql`when ${sql.lit(type)} then ${wantsType(type, sql`recipients.mine = 1`, subjectIsMuted)}`
+      sql`when ${sql.lit(type)} then ${wantsType(type, sql`unread.mine = 1`, subjectIsMuted)}`
   ),
   sql` `
 )} end`;
 
-export const isUnread: Condition = sql`(notices.superseded = 0 and recipients."readAt" is null)`;
+/** Also expects `threads` and `unread`, as does the next. */
+export const isToBeSent: Condition = sql`(unread.undone = 0 and ${stillWanted})`;
 
 /** A switch turned off holds back what the member has not yet been shown. */
-export const isInInbox: Condition = sql`(recipients."readAt" is not null or
-  (notices.superseded = 0 and (recipients.exposed = 1 or ${stillWanted})))`;
+export const isInInbox: Condition = sql`(unread.shown = 1 or ${isToBeSent})`;
 
 /** `time` is Brasília's, as HH:mm. */
 export const isQuietAt = (

@@ -177,3 +177,19 @@ test('staff see the notice and its reach before saving, and its progress after',
     ]
   );
 });
+
+test('a phone that gets no update is told to look at its reworded publication', async () => {
+  const world = await startWorld();
+  const [follower] = await world.people(1);
+  await setPrefs(world.member, { onlyMyEvents: true });
+  const phones = [await world.connect(), await world.connect(follower)];
+  const event = await world.publish();
+  async function signalsAfter(fields) {
+    await world.edit(event, fields);
+    await world.settle();
+    await Promise.all(phones.map(({ flush }) => flush()));
+    return phones.map(({ count }) => count('inbox_changed'));
+  }
+  expect(await signalsAfter({ capacity: 50 })).toEqual([0, 0]);
+  expect(await signalsAfter({ venue: 'Auditório' })).toEqual([1, 0]);
+});

@@ -8,6 +8,8 @@ export interface Signal {
   userIds?: number[];
   /** Set when the only news is notices from this id on. */
   sinceId?: number;
+  /** Their preferences changed. */
+  prefs?: true;
 }
 
 // Keeps a signal under PostgreSQL's 8,000 bytes.
@@ -19,14 +21,18 @@ const tellPeers = (work: Work, signal: Signal): Promise<void> =>
 /** These members' sign-ins, preferences or inboxes changed. */
 export async function signalMembers(
   work: Work,
-  userIds: number[]
+  userIds: number[],
+  { prefs }: Pick<Signal, 'prefs'> = {}
 ): Promise<void> {
   for (let start = 0; start < userIds.length; start += IDS_PER_SIGNAL) {
     await tellPeers(work, {
       userIds: userIds.slice(start, start + IDS_PER_SIGNAL),
+      prefs,
     });
   }
-  work.afterCommit(() => listenersOf(work.service).emit('signal', { userIds }));
+  work.afterCommit(() =>
+    listenersOf(work.service).emit('signal', { userIds, prefs })
+  );
 }
 
 /** This instance pushes new notices itself; the others fetch them. */

@@ -1,10 +1,27 @@
 import type { NoticeType, SwitchName } from '@agenda/contract';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 
 import type { Flag } from '../platform/database/queries';
 
 export type PrefFlag =
   SwitchName | 'onlyMyEvents' | 'emailFallback' | 'quietHours';
+
+/** The run of a thread's notices that a member gets as one. */
+interface Position {
+  threadId: number;
+  userId: number;
+  firstId: number;
+  noticeId: number;
+  /** The member cannot have seen this notice's news, nor any later one's. */
+  unseenSince: number | null;
+  /** Earlier such stretches, as `first-nextSeen `. */
+  missed: Generated<string>;
+  /** The domain named the member as an attendee. */
+  mine: Flag;
+  /** JSON: the ids that it replaced outside the run. */
+  replaces: string | null;
+  emailedAt: string | null;
+}
 
 export interface NotificationTables {
   prefs: Record<PrefFlag, Generated<Flag>> & {
@@ -13,54 +30,72 @@ export interface NotificationTables {
     quietEnd: Generated<string>;
   };
   mutes: { userId: number; eventId: string };
-  /** One staff action's notices, with the counts that staff see. */
+  /** One staff action's notice, with the counts that staff see. */
   dispatches: {
     id: Generated<number>;
     subjectId: string;
     type: NoticeType;
     title: string;
     body: string;
+    /** JSON. */
+    combined: string | null;
     addressed: number;
     received: Generated<number>;
     read: Generated<number>;
     emailed: Generated<number>;
     createdAt: string;
   };
-  /** One text, shared by all members who get the same one. */
-  notices: {
-    id: Generated<number>;
-    /** Set when it has a single recipient, so other inboxes skip it. */
+  /** Notices that merge with each other. Any other notice has its own. */
+  threads: {
+    /** That of its first notice. */
+    id: number;
+    /** Set when it is for one member, so other inboxes skip it. */
     userId: number | null;
-    dispatchId: number | null;
     type: NoticeType;
     subjectId: string | null;
-    /** Outdated: gone for everyone who had not read it. */
-    superseded: Generated<Flag>;
+    /** Outdated, so nothing more is added. */
+    ended: Generated<Flag>;
+    updatedAt: string;
+  };
+  /** The log: one row for each thing that happened, whoever is told. */
+  notices: {
+    id: Generated<number>;
+    threadId: Generated<number>;
+    dispatchId: number | null;
+    type: NoticeType;
+    /** Of the subject, once changed. Without it a notice only starts a run. */
+    version: number | null;
     important: Flag;
-    /** From then on it breaks the quiet hours of those whose event it is. */
+    /** From then on it breaks the attendees' quiet hours. */
     urgentFrom: string | null;
     createdAt: string;
     title: string;
     body: string;
-    /** JSON, as are `edits` and `replaces`. */
+    /** JSON, as is `detail`. */
     subject: string;
-    edits: string | null;
-    replaces: string | null;
+    detail: string | null;
   };
-  recipients: {
-    noticeId: number;
-    userId: number;
-    /** It was the member's event just before the change. */
-    mine: Flag;
-    /** Pushed, fetched or e-mailed: the member may have seen it. */
-    exposed: Flag;
+  /** Keyed thread first, so that a fan-out writes one stretch of the table. */
+  unread: Position & {
+    /** The run's changes cancel out, so there is nothing to tell. */
+    undone: Generated<Flag>;
+    /** The notice itself was pushed, fetched or e-mailed. */
+    shown: Generated<Flag>;
     received: Generated<Flag>;
-    readAt: string | null;
     mailDueAt: string | null;
     /** Set while SMTP may or may not have taken the mail. */
     mailLeaseUntil: string | null;
-    emailedAt: string | null;
   };
-  /** A device's confirmation. */
-  receipts: { noticeId: number; userId: number; sessionId: number };
+  readNotices: Position & { readAt: string };
+  /** The latest notice of a thread that a device has confirmed. */
+  confirmations: {
+    threadId: number;
+    userId: number;
+    sessionId: number;
+    noticeId: number;
+  };
+  /** A serving process, and how far it has recorded what it showed. */
+  instances: { id: string; aliveAt: string; lastNoticeId: number };
 }
+
+export type NoticeRow = Selectable<NotificationTables['notices']>;

@@ -29,8 +29,8 @@ const DISK = onPostgres
   ? {
       fill: `create function no_room() returns trigger language plpgsql as
           $$ begin raise disk_full; end $$;
-        create trigger no_room before insert on recipients execute function no_room()`,
-      free: 'drop trigger no_room on recipients',
+        create trigger no_room before insert on unread execute function no_room()`,
+      free: 'drop trigger no_room on unread',
     }
   : {
       fill: 'pragma max_page_count = 1',
@@ -44,6 +44,8 @@ test('a full disk refuses writes whole, keeps reads going, and recovers', async 
     sql.raw(statement).execute(world.server.service.engine.db);
   const large = eventAt(EVENT_START, { description: 'ã'.repeat(5000) });
 
+  // Otherwise pages that the migrations freed would still take a few writes.
+  await run('vacuum');
   await run(DISK.fill);
   const answers = await Promise.all(
     [1, 2, 3].map(() => world.staff.post('/staff/events', large))

@@ -82,3 +82,15 @@ export async function openService(
   };
   return service;
 }
+
+/** State that each running service has its own of, made on first use. */
+export function perService<State>(
+  make: (service: Service) => State
+): (service: Service) => State {
+  const states = new WeakMap<Service, State>();
+  return (service) => {
+    const state = states.get(service) ?? make(service);
+    states.set(service, state);
+    return state;
+  };
+}

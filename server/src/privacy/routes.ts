@@ -5,7 +5,6 @@ import { agendaData } from '../agenda/personalData';
 import { registrationData } from '../events/personalData';
 import { fileData } from '../files/personalData';
 import { lodgingData } from '../lodging/personalData';
-import { noteEventsShown } from '../notifications/inbox';
 import { notificationData } from '../notifications/personalData';
 import { handle, type Routes, writeAs } from '../platform/http/api';
 import { supportData } from '../support/personalData';
@@ -27,7 +26,6 @@ export const privacyRoutes: Routes = (api, service) => {
     const sections = await Promise.all(
       PERSONAL_DATA.map((data) => data.export(scope, viewer.userId))
     );
-    await noteEventsShown(service, viewer.userId);
     return Object.assign({ exportedAt: scope.now }, ...sections);
   });
 

@@ -1,9 +1,7 @@
 import type { Duplex } from 'node:stream';
 
-import type { Notice, ServerFrame } from '@agenda/contract';
+import type { ServerFrame } from '@agenda/contract';
 import { Sender, WebSocket } from 'ws';
-
-import { writeToAll } from './parallelWrite';
 
 const TEXT_OPCODE = 1;
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -74,12 +72,4 @@ export class Connection extends WebSocket {
       this.#inFlight = undefined;
     }
   }
-}
-
-export function sendNotice(connections: Connection[], notice: Notice): void {
-  const id = Number(notice.id);
-  writeToAll(
-    connections.filter((one) => one.accept(id)).map(({ stream }) => stream),
-    encodeFrame(notice)
-  );
 }

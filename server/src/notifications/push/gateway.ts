@@ -62,7 +62,7 @@ export async function openGateway(
     path: PUSH_PATH,
     maxPayload: MAX_FRAME_BYTES,
     WebSocket: Connection,
-    verifyClient: ({ req }, admit) => admit(!isPlainText(req), FORBIDDEN),
+    verifyClient: ({ req }, answer) => answer(!isPlainText(req), FORBIDDEN),
   });
 
   const tasks = new Batch<SocketTask>(
@@ -76,9 +76,9 @@ export async function openGateway(
     TASKS_PER_WRITE
   );
 
-  function onSignal({ userIds, sinceId }: Signal): void {
+  function onSignal({ userIds, sinceId, prefs }: Signal): void {
     for (const connection of listeners.ofAll(userIds)) {
-      tasks.add({ kind: 'resync', connection, sinceId });
+      tasks.add({ kind: 'resync', connection, sinceId, prefs });
     }
   }
 

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 
-import type { Service } from '../../platform/service';
+import { perService } from '../../platform/service';
 import type { Signal } from '../signals';
 
 import type { Connection } from './connection';
@@ -11,10 +11,6 @@ const NONE: Connection[] = [];
 /** The signed-in sockets of this instance, by member. */
 export class Listeners extends EventEmitter<{ signal: [Signal] }> {
   readonly #byMember = new Map<number, Connection[]>();
-
-  has(userId: number): boolean {
-    return this.#byMember.has(userId);
-  }
 
   of(userId: number): Connection[] {
     return this.#byMember.get(userId) ?? NONE;
@@ -49,10 +45,4 @@ export class Listeners extends EventEmitter<{ signal: [Signal] }> {
   }
 }
 
-const byService = new WeakMap<Service, Listeners>();
-
-export function listenersOf(service: Service): Listeners {
-  const listeners = byService.get(service) ?? new Listeners();
-  byService.set(service, listeners);
-  return listeners;
-}
+export const listenersOf = perService(() => new Listeners());

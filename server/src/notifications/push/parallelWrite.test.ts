@@ -1,14 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
+import { writeSync } from 'node:fs';
 import { connect, createServer } from 'node:net';
 import { Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { setEnvironmentData } from 'node:worker_threads';
 
 import { expect, onTestFinished, test } from 'vitest';
 
 import { until } from '../../../test/device';
 
-import { MIN_SHARED_WRITES, writeToAll } from './parallelWrite';
+import {
+  MIN_SHARED_WRITES,
+  ParallelWriter,
+  startThread,
+} from './parallelWrite';
 
 async function socketPairs(count) {
   const streams = [];
@@ -36,7 +42,8 @@ test('every socket gets every frame whole and in order, beside a full and a clos
   const frames = Array.from({ length: 20 }, (_, index) =>
     randomBytes(1 + 500 * index)
   );
-  frames.forEach((frame) => writeToAll(streams, frame));
+  const writer = new ParallelWriter();
+  frames.forEach((frame) => writer.writeToAll(streams, frame));
   streams.forEach((stream) => stream.end());
 
   const [nothing, delayed, ...others] = await Promise.all(clients.map(buffer));
@@ -55,7 +62,56 @@ test('a frame that only partly fits is finished by the stream', async () => {
   );
 
   const frame = randomBytes(16 * 1024 * 1024);
-  writeToAll([...streams, ...sinks], frame);
+  new ParallelWriter().writeToAll([...streams, ...sinks], frame);
   streams[0].end();
   expect((await buffer(clients[0])).equals(frame)).toBe(true);
 });
+
+/** The main thread holds back until the other has taken a socket and done `act`. */
+function writerWhoseThread(act) {
+  const taken = new Int32Array(new SharedArrayBuffer(4));
+  setEnvironmentData('taken', taken);
+  const start = () =>
+    startThread(`(descriptor, frame) => {
+      const taken = require('node:worker_threads').getEnvironmentData('taken');
+      Atomics.add(taken, 0, 1);
+      Atomics.notify(taken, 0);
+      ${act}
+    }`);
+  const writer = new ParallelWriter(start, (descriptor, frame) => {
+    Atomics.wait(taken, 0, 0, 50);
+    return writeSync(descriptor, frame);
+  });
+  return { writer, taken };
+}
+
+test('the second thread does its share', async () => {
+  const { streams, clients } = await socketPairs(MIN_SHARED_WRITES);
+  const { writer, taken } = writerWhoseThread(
+    "return require('node:fs').writeSync(descriptor, frame);"
+  );
+  writer.writeToAll(streams, Buffer.from('olá'));
+  streams.forEach((stream) => stream.end());
+  expect(taken[0]).toBeGreaterThan(0);
+  expect((await Promise.all(clients.map(buffer))).map(String)).toEqual(
+    Array(MIN_SHARED_WRITES).fill('olá')
+  );
+});
+
+test.each([
+  ['dies', 'process.exit(1);'],
+  ['hangs', 'for (;;);'],
+])(
+  'a thread that %s costs one socket, and the rest go on',
+  async (_how, act) => {
+    const { streams, clients } = await socketPairs(MIN_SHARED_WRITES);
+    const { writer } = writerWhoseThread(act);
+    writer.writeToAll(streams, Buffer.from('um '));
+    writer.writeToAll(streams, Buffer.from('dois'));
+    await until(() => expect(streams.some((one) => one.destroyed)).toBe(true));
+    streams.forEach((stream) => stream.end());
+    expect((await Promise.all(clients.map(buffer))).map(String).sort()).toEqual(
+      ['', ...Array(MIN_SHARED_WRITES - 1).fill('um dois')]
+    );
+  }
+);

@@ -11,6 +11,10 @@ import { Worker } from 'node:worker_threads';
 /** Below this, waking a thread costs more than it saves. */
 export const MIN_SHARED_WRITES = 256;
 
+/** The longest that one socket's write may keep the main thread waiting. */
+const PATIENCE_MS = 1000;
+const UNSETTLED = -1;
+
 /** The arrays are in memory that both threads see. */
 interface Job {
   frame: Uint8Array;
@@ -33,17 +37,19 @@ function writeShare(job: Job, write: typeof writeSync): void {
       bytesWritten[at] = write(descriptors[at] ?? -1, frame);
     } catch {
       // Full or broken: the stream takes over, and queues or reports it.
+      bytesWritten[at] = 0;
     }
   }
   Atomics.add(finished, 0, count);
   Atomics.notify(finished, 0);
 }
 
-function startThread(): Worker {
+/** `write` is the source of the function that the thread writes with. */
+export function startThread(write = 'require("node:fs").writeSync'): Worker {
   const thread = new Worker(
-    `const { writeSync } = require('node:fs');
+    `const write = ${write};
     require('node:worker_threads').parentPort.on('message',
-      (job) => (${writeShare})(job, writeSync));`,
+      (job) => (${writeShare})(job, write));`,
     { eval: true, execArgv: [] }
   );
   // Without it, the main thread claims every write itself.
@@ -64,40 +70,62 @@ function idleDescriptor(stream: Duplex): number {
 const sharedIntegers = (length: number): Int32Array =>
   new Int32Array(new SharedArrayBuffer(length * Int32Array.BYTES_PER_ELEMENT));
 
-const hasSpareCore = availableParallelism() > 1;
-let thread: Worker | undefined;
+export class ParallelWriter {
+  #thread: Worker | undefined;
 
-/** Has the effect of `stream.write(frame)` on each. None may be listed twice. */
-export function writeToAll(streams: Duplex[], frame: Buffer): void {
-  if (streams.length < MIN_SHARED_WRITES || !hasSpareCore) {
-    streams.forEach((stream) => stream.write(frame));
-    return;
-  }
-  const direct: Duplex[] = [];
-  const descriptors = sharedIntegers(streams.length);
-  for (const stream of streams) {
-    const descriptor = idleDescriptor(stream);
-    if (descriptor < 0) {
-      stream.write(frame);
-    } else {
-      descriptors[direct.push(stream) - 1] = descriptor;
+  constructor(
+    private start = availableParallelism() > 1 ? startThread : undefined,
+    private readonly write = writeSync
+  ) {}
+
+  /** Has the effect of `stream.write(frame)` on each. None may be listed twice. */
+  writeToAll(streams: Duplex[], frame: Buffer): void {
+    if (streams.length < MIN_SHARED_WRITES || !this.start) {
+      streams.forEach((stream) => stream.write(frame));
+      return;
     }
-  }
-  const job: Job = {
-    frame,
-    descriptors: descriptors.subarray(0, direct.length),
-    bytesWritten: sharedIntegers(direct.length),
-    claimed: sharedIntegers(1),
-    finished: sharedIntegers(1),
-  };
-  (thread ??= startThread()).postMessage(job);
-  writeShare(job, writeSync);
-  for (let done; (done = Atomics.load(job.finished, 0)) < direct.length;) {
-    Atomics.wait(job.finished, 0, done);
-  }
-  job.bytesWritten.forEach((bytes, at) => {
-    if (bytes < frame.length) {
-      direct[at]?.write(frame.subarray(bytes));
+    const direct: Duplex[] = [];
+    const descriptors = sharedIntegers(streams.length);
+    for (const stream of streams) {
+      const descriptor = idleDescriptor(stream);
+      if (descriptor < 0) {
+        stream.write(frame);
+      } else {
+        descriptors[direct.push(stream) - 1] = descriptor;
+      }
     }
-  });
+    const job: Job = {
+      frame,
+      descriptors: descriptors.subarray(0, direct.length),
+      bytesWritten: sharedIntegers(direct.length).fill(UNSETTLED),
+      claimed: sharedIntegers(1),
+      finished: sharedIntegers(1),
+    };
+    const thread = (this.#thread ??= this.start());
+    thread.postMessage(job);
+    writeShare(job, this.write);
+    const done = Atomics.load(job.finished, 0);
+    if (done < direct.length) {
+      Atomics.wait(job.finished, 0, done, PATIENCE_MS);
+    }
+    direct.forEach((stream, at) => {
+      const bytes = Atomics.load(job.bytesWritten, at);
+      if (bytes === UNSETTLED) {
+        this.#abandon(thread, stream);
+      } else if (bytes < frame.length) {
+        stream.write(frame.subarray(bytes));
+      }
+    });
+  }
+
+  /**
+   * Nobody knows how much of the frame went, so the device has to reconnect.
+   * Its descriptor stays taken until the thread can no longer write to it.
+   */
+  #abandon(thread: Worker, stream: Duplex): void {
+    this.start = undefined;
+    stream.cork();
+    stream.pause();
+    void thread.terminate().finally(() => stream.destroy());
+  }
 }

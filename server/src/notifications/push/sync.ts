@@ -7,10 +7,13 @@ import { groupBy } from '../../platform/batch';
 import { idList, parseIdList } from '../../platform/database/queries';
 import type { Work } from '../../platform/service';
 import { presentNotice } from '../present';
-import { markExposed, markReceived, noticesOfMembers } from '../recipients';
-import { asFlag, isQuietAt, isUnread, stillWanted } from '../rules';
+import { markReceived, unreadOfMembers } from '../progress';
+import { asFlag, isQuietAt, isToBeSent } from '../rules';
+import { RUN_COLUMNS, withWording } from '../runs';
+import type { Signal } from '../signals';
 
-import { type Connection, encodeFrame, sendNotice } from './connection';
+import { sendNotice } from './channel';
+import { type Connection, encodeFrame } from './connection';
 import { listenersOf } from './listeners';
 
 interface Greeting {
@@ -23,25 +26,29 @@ interface Ack {
   connection: Connection;
   noticeId: number;
 }
-interface Resync {
+interface Resync extends Omit<Signal, 'userIds'> {
   kind: 'resync';
   connection: Connection;
-  sinceId?: number;
 }
 export type SocketTask = Greeting | Ack | Resync;
 
 const READY = encodeFrame({ type: 'ready' });
 const CAUGHT_UP = encodeFrame({ type: 'caught_up' });
 const INBOX_CHANGED = encodeFrame({ type: 'inbox_changed' });
+const PREFS_CHANGED = encodeFrame({ type: 'inbox_changed', prefs: true });
 
 async function recordAcks(work: Work, acks: Ack[]): Promise<void> {
   for (const [noticeId, group] of groupBy(acks, (ack) => ack.noticeId)) {
     const sessionIds = group.map(({ connection }) => connection.sessionId);
     await sql`
-      insert into receipts ("noticeId", "sessionId", "userId")
-      select ${noticeId}, id, "userId" from sessions
-      where id in ${work.service.engine.integers(sessionIds)}
-      on conflict do nothing`.execute(work.db);
+      insert into confirmations ("threadId", "noticeId", "sessionId", "userId")
+      select "threadId", notices.id, sessions.id, "userId"
+      from notices cross join sessions
+      where notices.id = ${noticeId}
+        and sessions.id in ${work.service.engine.integers(sessionIds)}
+      on conflict ("threadId", "userId", "sessionId") do update
+        set "noticeId" = excluded."noticeId"
+        where confirmations."noticeId" < excluded."noticeId"`.execute(work.db);
     await markReceived(
       work,
       noticeId,
@@ -103,12 +110,13 @@ async function sendBacklog(
 ): Promise<void> {
   const bySession = groupBy(connections, ({ sessionId }) => sessionId);
   const { integers } = work.service.engine;
-  const groups = await noticesOfMembers(work.db)
+  const groups = await unreadOfMembers(work.db)
     .crossJoin('sessions')
+    .crossJoin('notices')
     .selectAll('notices')
     .select([
+      ...RUN_COLUMNS,
       'mine',
-      'exposed',
       asFlag(isQuietAt(timeOf(work.now))).as('quiet'),
       idList('sessions.id').as('sessionIds'),
     ])
@@ -117,33 +125,35 @@ async function sendBacklog(
       'in',
       integers(connections.map(({ userId }) => userId))
     )
-    .whereRef('sessions.userId', '=', 'prefs.userId')
-    .where('notices.id', '>=', sinceId)
-    .where(isUnread)
-    .where(stillWanted)
-    .where(
-      sql<boolean>`not exists (select 1 from receipts
-        where receipts."noticeId" = notices.id
-        and receipts."userId" = sessions."userId"
-        and receipts."sessionId" = sessions.id)`
+    .$if(sinceId > 0, (all) =>
+      all.where(
+        'threads.id',
+        'in',
+        work.db
+          .selectFrom('notices')
+          .select('threadId')
+          .where('id', '>=', sinceId)
+      )
     )
-    .groupBy(['notices.id', 'mine', 'exposed', 'quiet'])
+    .whereRef('sessions.userId', '=', 'prefs.userId')
+    .whereRef('notices.id', '=', 'unread.noticeId')
+    .where(isToBeSent)
+    .where(
+      sql<boolean>`not exists (select 1 from confirmations
+        where confirmations."threadId" = threads.id
+        and confirmations."userId" = sessions."userId"
+        and confirmations."sessionId" = sessions.id
+        and confirmations."noticeId" >= unread."noticeId")`
+    )
+    .groupBy(['notices.id', ...RUN_COLUMNS, 'mine', 'quiet'])
     .orderBy('notices.id')
     .execute();
-  for (const group of groups) {
+  for (const [group, wording] of await withWording(work, groups)) {
     const targets = parseIdList(group.sessionIds).flatMap(
       (id) => bySession.get(id) ?? []
     );
-    if (!group.exposed) {
-      await markExposed(
-        work,
-        [group.id],
-        targets.map(({ userId }) => userId)
-      );
-    }
-    work.afterCommit(() =>
-      sendNotice(targets, presentNotice(group, group, work.now))
-    );
+    const notice = presentNotice(group, wording, group, work.now);
+    work.afterCommit(() => sendNotice(work.service, targets, notice));
   }
 }
 
@@ -184,7 +194,7 @@ export async function runSocketTasks(
       if (task.kind === 'greeting') {
         task.connection.sendFrame(CAUGHT_UP);
       } else if (!task.sinceId) {
-        task.connection.sendFrame(INBOX_CHANGED);
+        task.connection.sendFrame(task.prefs ? PREFS_CHANGED : INBOX_CHANGED);
       }
     }
   });

@@ -7,8 +7,8 @@ import { DAY, items, ok } from '../../../test/client';
 import { onPostgres } from '../../../test/database';
 import { until } from '../../../test/device';
 import { filesIn } from '../../../test/installation';
+import { anotherProcess, freezeWriting } from '../../../test/locks';
 import { startWorld } from '../../../test/world';
-import { openService } from '../service';
 
 import { databaseFile } from './sqlite';
 
@@ -23,31 +23,6 @@ const ARTICLE = {
   body: 'Abre em junho.',
   published: true,
 };
-
-/** Stops midway through a write. Resolves to the function that ends it. */
-async function freezeWriting(service, job = async (_work) => undefined) {
-  let thaw;
-  let writing;
-  await new Promise((frozen) => {
-    writing = service.write(async (work) => {
-      await job(work);
-      await new Promise((resolve) => frozen((thaw = resolve)));
-    });
-  });
-  const release = () => {
-    thaw();
-    return writing;
-  };
-  onTestFinished(release);
-  return release;
-}
-
-async function anotherProcess({ server, now }) {
-  const { config, log } = server.service;
-  const service = await openService(config, { clock: now, log });
-  onTestFinished(service.close);
-  return service;
-}
 
 const titles = async (member, path) =>
   (await items(member, path)).map(({ title }) => title);

@@ -34,7 +34,8 @@ export interface Tables
     dueAt: string;
     expiresAt: string;
   };
-  replies: {
+  /** What a request with an `Idempotency-Key` was answered. */
+  storedAnswers: {
     userId: number;
     key: string;
     requestHash: string;

@@ -134,7 +134,7 @@ export function createOnce<Created>(
       JSON.stringify([request.url, content])
     );
     const earlier = await db
-      .selectFrom('replies')
+      .selectFrom('storedAnswers')
       .selectAll()
       .where('userId', '=', userId)
       .where('key', '=', key)
@@ -147,7 +147,7 @@ export function createOnce<Created>(
     }
     const created = await create(work);
     await db
-      .insertInto('replies')
+      .insertInto('storedAnswers')
       .values({
         userId,
         key,

@@ -4,6 +4,7 @@ import { notifications } from './003-notifications';
 import { lodging } from './004-lodging';
 import { news } from './005-news';
 import { agendaAndSupport } from './006-agenda-and-support';
+import { noticeThreads } from './007-notice-threads';
 import type { Migration } from './migration';
 
 /** Append only: a database's format version is how many of these it has had. */
@@ -14,4 +15,5 @@ export const MIGRATIONS: Migration[] = [
   lodging,
   news,
   agendaAndSupport,
+  noticeThreads,
 ];

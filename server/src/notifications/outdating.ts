@@ -1,0 +1,121 @@
+// Notices that no longer hold: replaced, withdrawn or reworded.
+import { NOTICE_TYPES, type NoticeType } from '@agenda/contract';
+import { sql } from 'kysely';
+
+import { groupBy } from '../platform/batch';
+import { idList, parseIdList } from '../platform/database/queries';
+import type { Work } from '../platform/service';
+
+import { idsBehind, latestIds, loadLog, RUN_COLUMNS, stepsOf } from './runs';
+import { signalMembers } from './signals';
+import type { Content } from './types';
+
+/** All that a member had unread. Those who had the same share the object. */
+export interface Outdated {
+  ids: number[];
+  /** The earliest. */
+  mailDueAt: string | null;
+}
+
+export const NOTHING: Outdated = { ids: [], mailDueAt: null };
+
+/** Removes what is unread about the subject, and tells whose it was. */
+export async function takeUnread(
+  work: Work,
+  subjectId: string | null,
+  types: NoticeType[]
+): Promise<Map<number, Outdated>> {
+  const { db } = work;
+  const isOutdated = sql<boolean>`"subjectId" = ${subjectId} and type in (${sql.join(types)})`;
+  const threads = db.selectFrom('threads').select('id').where(isOutdated);
+  const alike = ['threadId', 'mailDueAt', ...RUN_COLUMNS] as const;
+  const groups = await db
+    .selectFrom('unread')
+    .select([...alike, idList('userId').as('userIds')])
+    .where('threadId', 'in', threads)
+    .groupBy(alike)
+    .execute();
+  const byMember = new Map<number, Outdated>();
+  for (const [threadId, runs] of groupBy(groups, (run) => run.threadId)) {
+    const log = runs.some(({ firstId, noticeId }) => firstId < noticeId)
+      ? await loadLog(work, threadId, runs)
+      : undefined;
+    for (const run of runs) {
+      const ids = idsBehind(
+        run,
+        log ? stepsOf(log, run) : [{ id: run.noticeId }]
+      );
+      for (const [earlier, members] of byOutdated(
+        parseIdList(run.userIds),
+        byMember
+      )) {
+        const all = {
+          ids: latestIds([...earlier.ids, ...ids]),
+          mailDueAt: [earlier.mailDueAt, run.mailDueAt].sort()[0] ?? null,
+        };
+        members.forEach((userId) => byMember.set(userId, all));
+      }
+    }
+  }
+  await db.deleteFrom('unread').where('threadId', 'in', threads).execute();
+  await db
+    .updateTable('threads')
+    .set({ ended: 1 })
+    .where('userId', 'is', null)
+    .where(isOutdated)
+    .execute();
+  return byMember;
+}
+
+export const byOutdated = (
+  userIds: number[],
+  outdated: Map<number, Outdated>
+): Map<Outdated, number[]> =>
+  outdated.size
+    ? groupBy(userIds, (userId) => outdated.get(userId) ?? NOTHING)
+    : new Map([[NOTHING, userIds]]);
+
+/** Takes back what is unread about a record that members can no longer open. */
+export async function withdraw(work: Work, subjectId: string): Promise<void> {
+  const outdated = await takeUnread(work, subjectId, NOTICE_TYPES);
+  await signalMembers(work, [...outdated.keys()]);
+}
+
+/**
+ * Keeps a standing notice true without sending it again. Devices that show it
+ * are told to look again: all of them, or only those of `among`.
+ */
+export async function reword(
+  work: Work,
+  subjectId: string,
+  type: NoticeType,
+  { title, body }: Pick<Content, 'title' | 'body'>,
+  among?: number[]
+): Promise<void> {
+  const { db, service } = work;
+  const threads = db
+    .selectFrom('threads')
+    .select('id')
+    .where('subjectId', '=', subjectId)
+    .where('type', '=', type);
+  const { numUpdatedRows } = await db
+    .updateTable('notices')
+    .set({ title, body })
+    .where('threadId', 'in', threads)
+    .where((eb) => eb('title', '!=', title).or('body', '!=', body))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows) {
+    const showing = await db
+      .selectFrom('unread')
+      .select('userId')
+      .where('threadId', 'in', threads)
+      .$if(among !== undefined, (all) =>
+        all.where('userId', 'in', service.engine.integers(among ?? []))
+      )
+      .execute();
+    await signalMembers(
+      work,
+      showing.map(({ userId }) => userId)
+    );
+  }
+}
