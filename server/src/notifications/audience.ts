@@ -3,6 +3,7 @@
 import { kindOf, timeOf } from '@agenda/contract';
 import { type RawBuilder, sql } from 'kysely';
 
+import { groupBy } from '../platform/batch';
 import { idList, parseIdList } from '../platform/database/queries';
 import type { Scope } from '../platform/service';
 
@@ -25,45 +26,82 @@ export function subjectIdOf({
   return (opens && subject[opens]) ?? null;
 }
 
-export async function findCohorts(
+type Standing = Omit<Cohort, 'run' | 'userIds'>;
+
+const USUAL: Standing = { wanted: true, mine: 0, quiet: 0 };
+
+/** Only the members who differ from the usual, who are few. */
+async function unusualStandings(
   { db, now, service }: Scope,
+  announcement: Announcement,
+  isAsked: RawBuilder<boolean>
+): Promise<Map<number, Standing>> {
+  const { type, onlyFor, attendees = [], authorId = 0 } = announcement;
+  const isMine: RawBuilder<boolean> = onlyFor
+    ? sql`true`
+    : sql`"userId" in ${service.engine.integers(attendees)}`;
+  const hasMuted = sql<boolean>`"userId" in (
+    select "userId" from mutes where "eventId" = ${subjectIdOf(announcement)})`;
+  const isWanted = sql<boolean>`("userId" != ${authorId} and ${wantsType(type, isMine, hasMuted)})`;
+  const isQuiet = isQuietAt(timeOf(now));
+  const groups = await db
+    .selectFrom('prefs')
+    .select([
+      asFlag(isWanted).as('wanted'),
+      asFlag(isMine).as('mine'),
+      asFlag(isQuiet).as('quiet'),
+      idList('userId').as('userIds'),
+    ])
+    .where(isAsked)
+    .where(sql<boolean>`(${isMine} or ${isQuiet} or not ${isWanted})`)
+    .groupBy(['wanted', 'mine', 'quiet'])
+    .execute();
+  const standings = new Map<number, Standing>();
+  for (const { wanted, mine, quiet, userIds } of groups) {
+    const standing = { wanted: wanted === 1, mine, quiet };
+    parseIdList(userIds).forEach((userId) => standings.set(userId, standing));
+  }
+  return standings;
+}
+
+export async function findCohorts(
+  scope: Scope,
   announcement: Announcement,
   threadId = 0
 ): Promise<Cohort[]> {
-  const { type, onlyFor, attendees = [], authorId = 0 } = announcement;
-  const { integers } = service.engine;
-  const among = onlyFor ? [onlyFor] : announcement.among;
-  const isMine: RawBuilder<boolean> = onlyFor
-    ? sql`true`
-    : sql`prefs."userId" in ${integers(attendees)}`;
-  const hasMuted = sql<boolean>`prefs."userId" in (
-    select "userId" from mutes where "eventId" = ${subjectIdOf(announcement)})`;
-  const groups = await db
-    .selectFrom('prefs')
-    .leftJoin('unread', (join) =>
-      join
-        .on('threadId', '=', threadId)
-        .onRef('unread.userId', '=', 'prefs.userId')
-    )
-    .select([
-      asFlag(
-        sql`prefs."userId" != ${authorId} and ${wantsType(type, isMine, hasMuted)}`
-      ).as('wanted'),
-      asFlag(isMine).as('attends'),
-      asFlag(isQuietAt(timeOf(now))).as('quiet'),
-      idList('prefs.userId').as('userIds'),
-      ...RUN_COLUMNS,
-    ])
-    .$if(among !== undefined, (all) =>
-      all.where('prefs.userId', 'in', integers(among ?? []))
-    )
-    .groupBy(['wanted', 'attends', 'quiet', ...RUN_COLUMNS])
+  const { db, service } = scope;
+  const { onlyFor, among = onlyFor && [onlyFor] } = announcement;
+  const isAsked: RawBuilder<boolean> = among
+    ? sql`"userId" in ${service.engine.integers(among)}`
+    : sql`true`;
+  const positions = db
+    .selectFrom('unread')
+    .where('threadId', '=', threadId)
+    .where(isAsked);
+  const runs = await positions
+    .select([...RUN_COLUMNS, idList('userId').as('ids')])
+    .groupBy(RUN_COLUMNS)
     .execute();
-  return groups.map(({ wanted, attends, quiet, userIds, ...run }) => ({
-    wanted: wanted === 1,
-    mine: attends,
-    quiet,
-    run: run.noticeId ? (run as Run) : undefined,
-    userIds: parseIdList(userIds),
-  }));
+  const groups: Pick<Cohort, 'run' | 'userIds'>[] = runs.map(
+    ({ ids, ...run }) => ({ run, userIds: parseIdList(ids) })
+  );
+  const { ids } = await db
+    .selectFrom('prefs')
+    .select(idList('userId').as('ids'))
+    .where(isAsked)
+    .executeTakeFirstOrThrow();
+  const placed: true[] = [];
+  for (const { userIds } of groups) {
+    userIds.forEach((userId) => (placed[userId] = true));
+  }
+  groups.push({
+    userIds: parseIdList(ids ?? '').filter((userId) => !placed[userId]),
+  });
+  const standings = await unusualStandings(scope, announcement, isAsked);
+  return groups.flatMap(({ run, userIds }) =>
+    Array.from(
+      groupBy(userIds, (userId) => standings.get(userId) ?? USUAL),
+      ([standing, members]) => ({ ...standing, run, userIds: members })
+    )
+  );
 }

@@ -26,16 +26,26 @@ export async function takeUnread(
   types: NoticeType[]
 ): Promise<Map<number, Outdated>> {
   const { db } = work;
-  const isOutdated = sql<boolean>`"subjectId" = ${subjectId} and type in (${sql.join(types)})`;
-  const threads = db.selectFrom('threads').select('id').where(isOutdated);
+  const threads = db
+    .selectFrom('threads')
+    .select('id')
+    .where('subjectId', '=', subjectId)
+    .where('type', 'in', types);
   const alike = ['threadId', 'mailDueAt', ...RUN_COLUMNS] as const;
+  const byMember = new Map<number, Outdated>();
+  // There may be one for each member, and none merges or waits for a mail.
+  const personal = await db
+    .deleteFrom('unread')
+    .where('threadId', 'in', threads.where('userId', 'is not', null))
+    .returning(['userId', 'noticeId'])
+    .execute();
+  const shared = threads.where('userId', 'is', null);
   const groups = await db
     .selectFrom('unread')
     .select([...alike, idList('userId').as('userIds')])
-    .where('threadId', 'in', threads)
+    .where('threadId', 'in', shared)
     .groupBy(alike)
     .execute();
-  const byMember = new Map<number, Outdated>();
   for (const [threadId, runs] of groupBy(groups, (run) => run.threadId)) {
     const log = runs.some(({ firstId, noticeId }) => firstId < noticeId)
       ? await loadLog(work, threadId, runs)
@@ -57,12 +67,15 @@ export async function takeUnread(
       }
     }
   }
-  await db.deleteFrom('unread').where('threadId', 'in', threads).execute();
+  for (const { userId, noticeId } of personal) {
+    const { ids, mailDueAt } = byMember.get(userId) ?? NOTHING;
+    byMember.set(userId, { ids: latestIds([...ids, noticeId]), mailDueAt });
+  }
+  await db.deleteFrom('unread').where('threadId', 'in', shared).execute();
   await db
     .updateTable('threads')
     .set({ ended: 1 })
-    .where('userId', 'is', null)
-    .where(isOutdated)
+    .where('id', 'in', shared)
     .execute();
   return byMember;
 }

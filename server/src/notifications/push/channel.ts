@@ -12,17 +12,24 @@ import { ParallelWriter } from './parallelWrite';
 
 const writer = new ParallelWriter();
 
+/** One notice, in the words that each group of sockets gets. */
 export function sendNotice(
   service: Service,
-  connections: Connection[],
-  notice: Notice
+  id: number,
+  groups: { connections: Connection[]; notice: Notice }[]
 ): void {
-  const id = Number(notice.id);
-  const targets = connections.filter((one) => one.accept(id));
-  writer.writeToAll(
-    targets.map(({ stream }) => stream),
-    encodeFrame(notice)
+  const targets: Connection[] = [];
+  writer.writeAll(
+    groups.map(({ connections, notice }) => {
+      const waiting = connections.filter((one) => one.wants(id));
+      waiting.forEach((one) => targets.push(one));
+      return {
+        streams: waiting.map(({ stream }) => stream),
+        frame: encodeFrame(notice),
+      };
+    })
   );
+  targets.forEach((target) => target.markSent(id));
   sightingsOf(service).note({
     noticeIds: [id],
     userIds: targets.map(({ userId }) => userId),
@@ -34,13 +41,17 @@ export const socketChannel: Channel = async (work, dispatch) => {
   const { service, now } = work;
   const { announcement, notice, deliveries } = dispatch;
   work.afterCommit(() => {
-    for (const delivery of deliveries) {
-      const connections = listenersOf(service).ofAll(delivery.userIds);
-      if (connections.length) {
-        const told = presentNotice(notice, delivery, delivery, now);
-        sendNotice(service, connections, told);
-      }
-    }
+    const listeners = listenersOf(service);
+    const groups = deliveries.flatMap((delivery) => {
+      const connections = listeners.ofAll(delivery.userIds);
+      return connections.length
+        ? {
+            connections,
+            notice: presentNotice(notice, delivery, delivery, now),
+          }
+        : [];
+    });
+    sendNotice(service, notice.id, groups);
   });
   if (deliveries.length) {
     await signalNotices(work, notice.id, announcement.onlyFor);

@@ -48,13 +48,13 @@ export class Connection extends WebSocket {
     }
   }
 
-  /** True if the notice is to be sent here, which it is only once. */
-  accept(id: number): boolean {
-    const isNew = this.ready && !this.#inFlight?.has(id) && this.#hasRoom();
-    if (isNew) {
-      (this.#inFlight ??= new Map()).set(id, false);
-    }
-    return isNew;
+  /** A notice is sent here only once. */
+  wants(id: number): boolean {
+    return this.ready && !this.#inFlight?.has(id) && this.#hasRoom();
+  }
+
+  markSent(id: number): void {
+    (this.#inFlight ??= new Map()).set(id, false);
   }
 
   /** True the first time that the device acknowledges what it was sent. */

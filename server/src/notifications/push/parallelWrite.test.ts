@@ -43,7 +43,7 @@ test('every socket gets every frame whole and in order, beside a full and a clos
     randomBytes(1 + 500 * index)
   );
   const writer = new ParallelWriter();
-  frames.forEach((frame) => writer.writeToAll(streams, frame));
+  frames.forEach((frame) => writer.writeAll([{ streams, frame }]));
   streams.forEach((stream) => stream.end());
 
   const [nothing, delayed, ...others] = await Promise.all(clients.map(buffer));
@@ -62,7 +62,7 @@ test('a frame that only partly fits is finished by the stream', async () => {
   );
 
   const frame = randomBytes(16 * 1024 * 1024);
-  new ParallelWriter().writeToAll([...streams, ...sinks], frame);
+  new ParallelWriter().writeAll([{ streams: [...streams, ...sinks], frame }]);
   streams[0].end();
   expect((await buffer(clients[0])).equals(frame)).toBe(true);
 });
@@ -72,30 +72,34 @@ function writerWhoseThread(act) {
   const taken = new Int32Array(new SharedArrayBuffer(4));
   setEnvironmentData('taken', taken);
   const start = () =>
-    startThread(`(descriptor, frame) => {
+    startThread(`(...args) => {
       const taken = require('node:worker_threads').getEnvironmentData('taken');
       Atomics.add(taken, 0, 1);
       Atomics.notify(taken, 0);
       ${act}
     }`);
-  const writer = new ParallelWriter(start, (descriptor, frame) => {
+  const writer = new ParallelWriter(start, (...args) => {
     Atomics.wait(taken, 0, 0, 50);
-    return writeSync(descriptor, frame);
+    return writeSync(...args);
   });
   return { writer, taken };
 }
 
-test('the second thread does its share', async () => {
+test('the second thread does its share, also when each socket has its own frame', async () => {
   const { streams, clients } = await socketPairs(MIN_SHARED_WRITES);
   const { writer, taken } = writerWhoseThread(
-    "return require('node:fs').writeSync(descriptor, frame);"
+    "return require('node:fs').writeSync(...args);"
   );
-  writer.writeToAll(streams, Buffer.from('olá'));
+  const texts = streams.map((_, index) => `olá ${index}`);
+  writer.writeAll(
+    streams.map((stream, index) => ({
+      streams: [stream],
+      frame: Buffer.from(texts[index]),
+    }))
+  );
   streams.forEach((stream) => stream.end());
   expect(taken[0]).toBeGreaterThan(0);
-  expect((await Promise.all(clients.map(buffer))).map(String)).toEqual(
-    Array(MIN_SHARED_WRITES).fill('olá')
-  );
+  expect((await Promise.all(clients.map(buffer))).map(String)).toEqual(texts);
 });
 
 test.each([
@@ -106,8 +110,8 @@ test.each([
   async (_how, act) => {
     const { streams, clients } = await socketPairs(MIN_SHARED_WRITES);
     const { writer } = writerWhoseThread(act);
-    writer.writeToAll(streams, Buffer.from('um '));
-    writer.writeToAll(streams, Buffer.from('dois'));
+    writer.writeAll([{ streams, frame: Buffer.from('um ') }]);
+    writer.writeAll([{ streams, frame: Buffer.from('dois') }]);
     await until(() => expect(streams.some((one) => one.destroyed)).toBe(true));
     streams.forEach((stream) => stream.end());
     expect((await Promise.all(clients.map(buffer))).map(String).sort()).toEqual(

@@ -17,7 +17,11 @@ const UNSETTLED = -1;
 
 /** The arrays are in memory that both threads see. */
 interface Job {
-  frame: Uint8Array;
+  /** Every frame, one after another. */
+  frames: Uint8Array;
+  /** Where each socket's frame is in them. */
+  offsets: Int32Array;
+  lengths: Int32Array;
   descriptors: Int32Array;
   bytesWritten: Int32Array;
   claimed: Int32Array;
@@ -26,7 +30,8 @@ interface Job {
 
 /** Sent to the thread as text, so it may use nothing from outside itself. */
 function writeShare(job: Job, write: typeof writeSync): void {
-  const { frame, descriptors, bytesWritten, claimed, finished } = job;
+  const { frames, offsets, lengths, descriptors } = job;
+  const { bytesWritten, claimed, finished } = job;
   let count = 0;
   for (
     let at;
@@ -34,7 +39,12 @@ function writeShare(job: Job, write: typeof writeSync): void {
     count++
   ) {
     try {
-      bytesWritten[at] = write(descriptors[at] ?? -1, frame);
+      bytesWritten[at] = write(
+        descriptors[at] ?? -1,
+        frames,
+        offsets[at],
+        lengths[at]
+      );
     } catch {
       // Full or broken: the stream takes over, and queues or reports it.
       bytesWritten[at] = 0;
@@ -79,28 +89,40 @@ export class ParallelWriter {
   ) {}
 
   /** Has the effect of `stream.write(frame)` on each. None may be listed twice. */
-  writeToAll(streams: Duplex[], frame: Buffer): void {
-    if (streams.length < MIN_SHARED_WRITES || !this.start) {
-      streams.forEach((stream) => stream.write(frame));
+  writeAll(batches: { streams: Duplex[]; frame: Buffer }[]): void {
+    const count = batches.reduce((sum, { streams }) => sum + streams.length, 0);
+    if (count < MIN_SHARED_WRITES || !this.start) {
+      for (const { streams, frame } of batches) {
+        streams.forEach((stream) => stream.write(frame));
+      }
       return;
     }
-    const direct: Duplex[] = [];
-    const descriptors = sharedIntegers(streams.length);
-    for (const stream of streams) {
-      const descriptor = idleDescriptor(stream);
-      if (descriptor < 0) {
-        stream.write(frame);
-      } else {
-        descriptors[direct.push(stream) - 1] = descriptor;
-      }
-    }
     const job: Job = {
-      frame,
-      descriptors: descriptors.subarray(0, direct.length),
-      bytesWritten: sharedIntegers(direct.length).fill(UNSETTLED),
+      frames: Buffer.concat(batches.map(({ frame }) => frame)),
+      offsets: sharedIntegers(count),
+      lengths: sharedIntegers(count),
+      descriptors: sharedIntegers(count),
+      bytesWritten: sharedIntegers(count).fill(UNSETTLED),
       claimed: sharedIntegers(1),
       finished: sharedIntegers(1),
     };
+    const direct: Duplex[] = [];
+    let offset = 0;
+    for (const { streams, frame } of batches) {
+      const first = direct.length;
+      for (const stream of streams) {
+        const descriptor = idleDescriptor(stream);
+        if (descriptor < 0) {
+          stream.write(frame);
+        } else {
+          job.descriptors[direct.push(stream) - 1] = descriptor;
+        }
+      }
+      job.offsets.fill(offset, first, direct.length);
+      job.lengths.fill(frame.length, first, direct.length);
+      offset += frame.length;
+    }
+    job.descriptors = job.descriptors.subarray(0, direct.length);
     const thread = (this.#thread ??= this.start());
     thread.postMessage(job);
     writeShare(job, this.write);
@@ -110,10 +132,12 @@ export class ParallelWriter {
     }
     direct.forEach((stream, at) => {
       const bytes = Atomics.load(job.bytesWritten, at);
+      const start = job.offsets[at] ?? 0;
+      const length = job.lengths[at] ?? 0;
       if (bytes === UNSETTLED) {
         this.#abandon(thread, stream);
-      } else if (bytes < frame.length) {
-        stream.write(frame.subarray(bytes));
+      } else if (bytes < length) {
+        stream.write(job.frames.subarray(start + bytes, start + length));
       }
     });
   }

@@ -148,12 +148,15 @@ async function sendBacklog(
     .groupBy(['notices.id', ...RUN_COLUMNS, 'mine', 'quiet'])
     .orderBy('notices.id')
     .execute();
-  for (const [group, wording] of await withWording(work, groups)) {
-    const targets = parseIdList(group.sessionIds).flatMap(
-      (id) => bySession.get(id) ?? []
-    );
-    const notice = presentNotice(group, wording, group, work.now);
-    work.afterCommit(() => sendNotice(work.service, targets, notice));
+  const worded = await withWording(work, groups);
+  for (const [id, alike] of groupBy(worded, ([group]) => group.id)) {
+    const sendings = alike.map(([group, wording]) => ({
+      connections: parseIdList(group.sessionIds).flatMap(
+        (sessionId) => bySession.get(sessionId) ?? []
+      ),
+      notice: presentNotice(group, wording, group, work.now),
+    }));
+    work.afterCommit(() => sendNotice(work.service, id, sendings));
   }
 }
 
