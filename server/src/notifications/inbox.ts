@@ -144,7 +144,7 @@ export async function receiveNotices(
 
 export async function readNotices(
   work: Work,
-  userId: number,
+  { userId, sessionId }: { userId: number; sessionId?: number },
   { ids = [], through = '' }: ReadInput
 ): Promise<{ unreadCount: number }> {
   const named = work.service.engine.integers(ids.map(noticeNumber));
@@ -159,6 +159,8 @@ export async function readNotices(
   for (const { noticeId } of unread) {
     await markRead(work, noticeId, userId);
   }
-  await signalMembers(work, unread.length ? [userId] : []);
+  await signalMembers(work, unread.length ? [userId] : [], {
+    exceptSessionId: sessionId,
+  });
   return { unreadCount: await unreadCountOf(work, userId) };
 }

@@ -1,6 +1,5 @@
 // Notices that no longer hold: replaced, withdrawn or reworded.
 import { NOTICE_TYPES, type NoticeType } from '@agenda/contract';
-import { sql } from 'kysely';
 
 import { groupBy } from '../platform/batch';
 import { idList, parseIdList } from '../platform/database/queries';

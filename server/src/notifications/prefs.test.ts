@@ -128,12 +128,15 @@ test('two devices change different preferences at once, and keep their own token
   });
 });
 
-test('a signal says whether the preferences changed', async () => {
+test('a signal says whether the preferences changed, and skips the device that read', async () => {
   const world = await startWorld();
   const event = await world.publish();
+  await world.publish();
+  const tablet = await world.secondDevice();
   const phone = await world.connect();
   for (const act of [
-    () => world.member.post('/notifications/read', { through: '999' }),
+    () => world.member.post('/notifications/read', { through: '1' }),
+    () => tablet.post('/notifications/read', { through: '2' }),
     () => setPrefs(world.member, { news: false }),
     () => world.member.put(`/events/${event.id}/mute`),
   ]) {

@@ -17,7 +17,7 @@ export const notificationRoutes: Routes = (api, service) => {
 
   handle(api, notices.markRead, (request) =>
     writeAs(service, request, (work) =>
-      readNotices(work, request.viewer.userId, request.body)
+      readNotices(work, request.viewer, request.body)
     )
   );
 

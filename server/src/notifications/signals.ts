@@ -6,6 +6,8 @@ import { listenersOf } from './push/listeners';
 export interface Signal {
   /** Everyone, if left out. */
   userIds?: number[];
+  /** The sign-in that caused it, which knows already. */
+  exceptSessionId?: number;
   /** Set when the only news is notices from this id on. */
   sinceId?: number;
   /** Their preferences changed. */
@@ -22,16 +24,16 @@ const tellPeers = (work: Work, signal: Signal): Promise<void> =>
 export async function signalMembers(
   work: Work,
   userIds: number[],
-  { prefs }: Pick<Signal, 'prefs'> = {}
+  details: Pick<Signal, 'prefs' | 'exceptSessionId'> = {}
 ): Promise<void> {
   for (let start = 0; start < userIds.length; start += IDS_PER_SIGNAL) {
     await tellPeers(work, {
       userIds: userIds.slice(start, start + IDS_PER_SIGNAL),
-      prefs,
+      ...details,
     });
   }
   work.afterCommit(() =>
-    listenersOf(work.service).emit('signal', { userIds, prefs })
+    listenersOf(work.service).emit('signal', { userIds, ...details })
   );
 }
 

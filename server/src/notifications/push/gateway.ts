@@ -76,9 +76,16 @@ export async function openGateway(
     TASKS_PER_WRITE
   );
 
-  function onSignal({ userIds, sinceId, prefs }: Signal): void {
+  function onSignal({
+    userIds,
+    exceptSessionId,
+    sinceId,
+    prefs,
+  }: Signal): void {
     for (const connection of listeners.ofAll(userIds)) {
-      tasks.add({ kind: 'resync', connection, sinceId, prefs });
+      if (connection.sessionId !== exceptSessionId) {
+        tasks.add({ kind: 'resync', connection, sinceId, prefs });
+      }
     }
   }
 

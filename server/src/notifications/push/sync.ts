@@ -26,7 +26,7 @@ interface Ack {
   connection: Connection;
   noticeId: number;
 }
-interface Resync extends Omit<Signal, 'userIds'> {
+interface Resync extends Pick<Signal, 'sinceId' | 'prefs'> {
   kind: 'resync';
   connection: Connection;
 }
