@@ -24,6 +24,8 @@ export const profile = z.object({
   id: z.string(),
   email: z.string(),
   emailConfirmed: z.boolean(),
+  /** Why no notice is mailed. `taken`: the address's owner has another account. */
+  emailProblem: z.enum(['unconfirmed', 'refused', 'taken']).nullable(),
   name: z.string(),
   role: z.enum(ROLES).nullable(),
   state: z.enum(STATES).nullable(),

@@ -39,3 +39,11 @@ export type Acknowledgement = z.output<typeof acknowledgement>;
 
 export const storedFile = z.object({ id: z.string() });
 export type StoredFile = z.output<typeof storedFile>;
+
+export const mailStatus = z.object({
+  size: z.int(),
+  oldestAgeSeconds: z.int(),
+  /** Mail waits, and SMTP took none at the last try. */
+  paused: z.boolean(),
+});
+export type MailStatus = z.output<typeof mailStatus>;

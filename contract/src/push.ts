@@ -22,7 +22,7 @@ export type ControlFrame =
   | { type: 'pong' }
   /** Everything missed while away has been sent. */
   | { type: 'caught_up' }
-  /** Notices were read, reworded or withdrawn; with `prefs`, those may differ too. */
+  /** Notices were read, reworded or withdrawn; with `prefs`, those or the address may differ. */
   | { type: 'inbox_changed'; prefs?: true };
 
 export type ServerFrame = ControlFrame | Notice;

@@ -48,6 +48,12 @@ export const typedPhone = typed((text) => {
 export const formatPhone = (phone: string): string =>
   parsePhoneNumberFromString(phone)?.formatNational() ?? phone;
 
+/** Mail programs and people put spaces or a dash in the middle. */
+export const typedCode = typed((text) => {
+  const digits = text.normalize('NFKC').replace(/[\s.-]/g, '');
+  return /^\d{6}$/.test(digits) ? digits : refuse('O código tem 6 dígitos.');
+});
+
 const WHOLE = String.raw`\d+|[1-9]\d{0,2}(?:\.\d{3})+`;
 const withoutDots = (text: string): number => Number(text.replace(/\./g, ''));
 

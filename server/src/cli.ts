@@ -7,21 +7,27 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 
 import { inviteStaff, revokeStaff } from './accounts/staff';
+import { sendTestMail } from './operations/mailTest';
 import { readConfig, requireSafeExposure } from './platform/config';
 import { OperatorError } from './platform/errors';
 import { openService, type Work } from './platform/service';
 import { exitOnError, say, serve } from './run';
 
-async function forAccount<Result>(
-  typed: string,
-  job: (work: Work, address: string) => Promise<Result>
-): Promise<Result> {
+function addressFrom(typed: string): string {
   const address = email.safeParse(typed).data;
   if (!address) {
     throw new OperatorError(
       `${JSON.stringify(typed)} is not an e-mail address`
     );
   }
+  return address;
+}
+
+async function forAccount<Result>(
+  typed: string,
+  job: (work: Work, address: string) => Promise<Result>
+): Promise<Result> {
+  const address = addressFrom(typed);
   const service = await openService(readConfig(process.env));
   return service.write((work) => job(work, address)).finally(service.close);
 }
@@ -57,6 +63,15 @@ staff
     await forAccount(address, revokeStaff);
     say(`${address} is no longer staff.`);
   });
+
+program
+  .command('mail')
+  .description('check the mail settings')
+  .command('test <address>')
+  .description("send one mail and print the SMTP server's answer")
+  .action(async (address: string) =>
+    say(await sendTestMail(readConfig(process.env), addressFrom(address)))
+  );
 
 // Loaded on demand, to keep SQLite out of a PostgreSQL service's memory.
 program

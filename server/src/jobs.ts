@@ -1,14 +1,17 @@
 // Timed work. Each job acts on what is due inside a write, so it happens once
 // however many instances run, and catches up after the service was down.
+import { markRefusing } from './accounts/loginEmail';
 import { endSessions } from './accounts/sessions';
 import { lapseRegistrations } from './events/registrations';
 import { removeAbandonedFiles } from './files/store';
 import { settleReservations } from './lodging/reservations';
 import { removeExpiredNotices } from './notifications/expiry';
 import { checkIn, checkOut } from './notifications/instances';
-import { fallbackMail } from './notifications/mailFallback';
-import { deliverMail } from './platform/mail/courier';
-import { outboxMail } from './platform/mail/outbox';
+import {
+  composeNoticeMail,
+  queueDueNotices,
+} from './notifications/mail/fallback';
+import { Courier } from './platform/mail/courier';
 import { openTransport } from './platform/mail/transport';
 import type { Service, Work } from './platform/service';
 
@@ -19,7 +22,8 @@ async function removeExpired(work: Work): Promise<void> {
   for (const table of [
     'links',
     'attempts',
-    'outbox',
+    'mailQueue',
+    'signUps',
     'storedAnswers',
   ] as const) {
     await work.db
@@ -70,6 +74,7 @@ export async function startJobs(service: Service): Promise<Jobs> {
     service.write(async (work) => {
       await lapseRegistrations(work);
       await settleReservations(work);
+      await queueDueNotices(work);
       const now = Date.parse(work.now);
       if (now - tidiedAt >= TIDY_EVERY_MS) {
         tidiedAt = now;
@@ -78,8 +83,12 @@ export async function startJobs(service: Service): Promise<Jobs> {
     })
   );
   const report = serially('check-in', () => checkIn(service));
+  const courier = new Courier(service, transport, {
+    composers: { notice: composeNoticeMail },
+    onRefused: markRefusing,
+  });
   const sendMail = serially('mail delivery', () =>
-    deliverMail(service, transport, [fallbackMail, outboxMail], stopping.signal)
+    courier.deliver(stopping.signal)
   );
   const runDue = async (): Promise<void> => {
     await Promise.all([report(), settle()]);

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import { guardRoutes } from './accounts/access';
-import { accountPages, servePages } from './accounts/pages/routes';
+import { accountPages } from './accounts/pages/routes';
 import { accountRoutes } from './accounts/routes';
 import { agendaRoutes } from './agenda/routes';
 import { mergeUpdates } from './events/notices';
@@ -10,7 +10,8 @@ import { fileRoutes } from './files/routes';
 import { type Jobs, startJobs } from './jobs';
 import { reservationRoutes, stayRoutes } from './lodging/routes';
 import { newsRoutes } from './news/routes';
-import { mailChannel } from './notifications/mailFallback';
+import { mailChannel } from './notifications/mail/fallback';
+import { unsubscribePage } from './notifications/mail/unsubscribe';
 import { socketChannel } from './notifications/push/channel';
 import { type GatewayTiming, openGateway } from './notifications/push/gateway';
 import { notificationRoutes } from './notifications/routes';
@@ -20,6 +21,7 @@ import { errorCode, OperatorError } from './platform/errors';
 import type { Api } from './platform/http/api';
 import { createApi, serviceRoutes } from './platform/http/app';
 import { serveWebApp } from './platform/http/webApp';
+import { servePages } from './platform/pages/serve';
 import {
   openService,
   type Service,
@@ -78,6 +80,7 @@ async function buildApi(
     await servePages(pages, service.config);
     accountPages(pages, service);
     privacyNotice(pages, service);
+    unsubscribePage(pages, service);
   });
   const { webRoot } = options;
   if (webRoot) {

@@ -56,20 +56,36 @@ export async function ok(request) {
 
 export const items = async (client, path) => (await ok(client.get(path))).items;
 
-/** Opens a hosted page and submits its form, as a browser would. */
+/** A hosted page in a browser, which keeps its cookie from step to step. */
+export async function openPage(address) {
+  const first = await http.get(address);
+  const [, _csrf] = /name="_csrf" value="([^"]+)"/.exec(first.data) ?? [];
+  const headers = { cookie: first.headers['set-cookie']?.[0].split(';')[0] };
+  return {
+    first,
+    reload: () => http.get(address, { headers }),
+    submit: (fields, to = address) =>
+      http.post(to, new URLSearchParams({ _csrf, ...fields }).toString(), {
+        headers,
+      }),
+  };
+}
+
 export async function submitPage(address, fields) {
-  const page = await http.get(address);
-  const [, _csrf] = /name="_csrf" value="([^"]+)"/.exec(page.data) ?? [];
-  if (!_csrf) {
-    return page;
-  }
-  return http.post(
-    address,
-    new URLSearchParams({ _csrf, ...fields }).toString(),
-    {
-      headers: { cookie: page.headers['set-cookie'][0].split(';')[0] },
-    }
-  );
+  const { first, submit } = await openPage(address);
+  return first.data.includes('<form') ? submit(fields) : first;
+}
+
+/** In a mail, or on the page of a server that sends none. */
+export const signUpCodeIn = (text) => /(?:\n|<b>)(\d{6})(?:\n|<)/.exec(text)[1];
+
+/** Signs in or up, to the redirect. `readMail` gives the mail with the code. */
+export async function enterThroughPage(address, fields, readMail?) {
+  const page = await openPage(address);
+  const answer = await page.submit(fields);
+  return answer.data.includes('name="code"')
+    ? page.submit({ code: signUpCodeIn((await readMail?.()) ?? answer.data) })
+    : answer;
 }
 
 export function signInRequest(url, page = 'sign-in') {
@@ -91,7 +107,7 @@ export async function signInThroughPage(
   password = PASSWORD
 ) {
   const { verifier, address } = signInRequest(url, page);
-  const code = codeIn(await submitPage(address, { email, password }));
+  const code = codeIn(await enterThroughPage(address, { email, password }));
   const grant = await ok(
     clientOf(url).post('/auth/token', { code, codeVerifier: verifier })
   );
@@ -167,3 +183,8 @@ export const reserve = (
     { roomTypeId: room.id, checkIn, checkOut, guests: 1, ...fields },
     headers
   );
+
+/** For `people`: an account from before sign-up proved the address. */
+export const UNCONFIRMED = {
+  columns: { emailConfirmed: 0, addressDoubt: 'neverProven' },
+};

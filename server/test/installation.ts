@@ -63,6 +63,16 @@ export async function install({
         ...person,
       }));
       const added = await site.write((work) => addPeople(work, people));
+      if (person.columns) {
+        const ids = added.map(({ userId }) => userId);
+        await site.write(({ db }) =>
+          db
+            .updateTable('users')
+            .set(person.columns)
+            .where('id', 'in', ids)
+            .execute()
+        );
+      }
       return added.map(({ userId, token }, index) => ({
         ...clientOf(site.url, token),
         userId,

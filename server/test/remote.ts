@@ -1,6 +1,6 @@
 // A real server for the app's tests, in a process of its own, with a few extra
 // routes that set the scene. It prints its address and ends with its input.
-import { rmSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { install } from './installation';
@@ -18,6 +18,11 @@ function prepare(api, site) {
   control('person', async (person) => (await site.people(1, person))[0]);
   control('advance', ({ ms }) => site.advance(ms));
   control('mails', () => site.mails());
+  control('run-due', () => site.runDue());
+  // A file where the mail folder should be.
+  control('break-mail', () =>
+    writeFileSync(`${site.settings.DATA_DIR}/mail`, '')
+  );
   control('rows', ({ table }) => site.rows(table));
   control('fault', (next) => void (fault = next));
 

@@ -7,12 +7,14 @@ import {
   editEvent,
   eventAt,
   items,
+  MINUTE,
   ok,
   setPrefs,
   signInThroughPage,
 } from './client';
 import { connectDevice } from './device';
 import { install } from './installation';
+import { startSmtp } from './smtp';
 
 /** Monday 03/05/2027, 12:00 in Brasília. */
 export const START = Date.parse('2027-05-03T12:00:00-03:00');
@@ -51,4 +53,20 @@ export async function startWorld(options?) {
   const world = await createWorld(options);
   onTestFinished(world.remove);
   return world;
+}
+
+/** The same, with a real SMTP server. `smtpOptions` is a query string. */
+export async function startMailWorld({ smtpOptions = '', ...options } = {}) {
+  const smtp = await startSmtp();
+  onTestFinished(smtp.close);
+  const env = { SMTP_URL: smtp.url + smtpOptions };
+  const world = await startWorld({ env, ...options });
+  return Object.assign(world, {
+    smtp,
+    async mailsAfter(minutes) {
+      world.advance(minutes * MINUTE);
+      await world.runDue();
+      return smtp.mails.splice(0);
+    },
+  });
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { storedFile } from '../http';
+import { mailStatus, storedFile } from '../http';
 
 import { route } from './route';
 
@@ -12,8 +12,7 @@ export const service = {
   }),
   health: route('GET', '/health', {
     access: 'public',
-    response: z.object({ status: z.string() }),
-    opaque: true,
+    response: z.object({ status: z.string(), mail: mailStatus }),
   }),
 };
 

@@ -1,6 +1,6 @@
 // Limits on guessing and on causing mail. They live in the database, so every
 // instance counts together.
-import { HOUR_MS, MINUTE_MS, shift } from '@agenda/contract';
+import { DAY_MS, HOUR_MS, MINUTE_MS, shift } from '@agenda/contract';
 
 import { Refusal } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
@@ -12,6 +12,8 @@ const LIMITS = {
   failuresPerAddress: { max: 1000, windowMs: 15 * MINUTE_MS },
   formsPerAddress: { max: 5000, windowMs: HOUR_MS },
   mailsPerRecipient: { max: 5, windowMs: HOUR_MS },
+  codeGuessesPerRecipient: { max: 10, windowMs: HOUR_MS },
+  phoneGuessesPerAccount: { max: 5, windowMs: DAY_MS },
   emailChangesPerAccount: { max: 10, windowMs: HOUR_MS },
 };
 type Limit = keyof typeof LIMITS;
@@ -39,10 +41,16 @@ export async function requireRoom(
   who: string
 ): Promise<void> {
   if (!(await hasRoom(scope, limit, who))) {
-    const minutes = LIMITS[limit].windowMs / MINUTE_MS;
+    const { windowMs } = LIMITS[limit];
+    const wait =
+      windowMs > HOUR_MS
+        ? `${windowMs / HOUR_MS} horas`
+        : `${windowMs / MINUTE_MS} minutos`;
     throw new Refusal(
       429,
-      `Muitas tentativas. Aguarde até ${minutes} minutos e tente de novo.`
+      limit === 'mailsPerRecipient'
+        ? `Já foram pedidos muitos e-mails para este endereço. Use o último que chegou, ou aguarde até ${wait}.`
+        : `Muitas tentativas. Aguarde até ${wait} e tente de novo.`
     );
   }
 }

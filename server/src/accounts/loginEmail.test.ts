@@ -39,3 +39,27 @@ test('asking for an address that has an account gets the same answer, and no lin
   expect(await mails()).toEqual([]);
   expect(await ok(change(member, 'livre@example.org'))).toEqual(taken);
 });
+
+test('a sixth mail in an hour is refused with a reason, and the earlier links live', async () => {
+  const { member, mails } = await startWorld();
+  for (let n = 0; n < 5; n++) {
+    await ok(change(member, 'nova@example.org'));
+    await ok(member.post('/auth/password-reset'));
+  }
+  for (const sixth of [
+    change(member, 'nova@example.org'),
+    member.post('/auth/password-reset'),
+    member.post('/auth/email-confirmation'),
+  ]) {
+    expect(await sixth).toMatchObject({
+      status: 429,
+      body: { message: expect.stringContaining('aguarde') },
+    });
+  }
+  const sent = await mails();
+  expect(sent).toHaveLength(10);
+  const link = linkIn(sent.find((mail) => mail.includes('To: nova@')));
+  for (let tap = 0; tap < 2; tap++) {
+    expect((await submitPage(link, {})).data).toContain('E-mail confirmado');
+  }
+});

@@ -1,8 +1,11 @@
-import { queueMail } from '../platform/mail/outbox';
+import { DAY_MS, MINUTE_MS } from '@agenda/contract';
+
+import { queueMail } from '../platform/mail/queue';
 import type { Work } from '../platform/service';
 
-import { countAttempt, hasRoom } from './attempts';
-import { issueLink } from './links';
+import { issueLink, LIFETIMES } from './links';
+
+export const CODE_MINUTES = 30;
 
 const IGNORE = 'Se não foi você que pediu, ignore esta mensagem.';
 
@@ -21,25 +24,35 @@ const LINK_MAILS = {
   },
 };
 
-/** Past the recipient's limit it sends nothing, and tells no one so. */
 export async function mailLink(
   work: Work,
   userId: number,
   purpose: keyof typeof LINK_MAILS,
   to: string
 ): Promise<void> {
-  if (!(await hasRoom(work, 'mailsPerRecipient', to))) {
-    return;
-  }
-  await countAttempt(work, 'mailsPerRecipient', to);
   const link = await issueLink(work, { userId, purpose, payload: to });
   const { subject, lead } = LINK_MAILS[purpose];
-  await queueMail(work, userId, {
-    to,
-    subject: `Agenda Legislativa: ${subject}`,
-    text: `${lead}\n\n${link}\n\n${IGNORE}`,
-  });
+  await queueMail(
+    work,
+    {
+      to,
+      subject: `Agenda Legislativa: ${subject}`,
+      text: `${lead}\n\n${link}\n\n${IGNORE}`,
+    },
+    { userId, rank: 'awaited', lifetimeMs: LIFETIMES[purpose] }
+  );
 }
+
+export const mailCode = (work: Work, to: string, code: string): Promise<void> =>
+  queueMail(
+    work,
+    {
+      to,
+      subject: 'Agenda Legislativa: O seu código',
+      text: `Digite este código na página Criar conta. Ele vale por ${CODE_MINUTES} minutos:\n\n${code}\n\nNão o informe a ninguém. ${IGNORE}`,
+    },
+    { rank: 'awaited', lifetimeMs: CODE_MINUTES * MINUTE_MS }
+  );
 
 export const mailEmailChanged = (
   work: Work,
@@ -47,8 +60,12 @@ export const mailEmailChanged = (
   oldAddress: string,
   newAddress: string
 ): Promise<void> =>
-  queueMail(work, userId, {
-    to: oldAddress,
-    subject: 'Agenda Legislativa: O e-mail da sua conta mudou',
-    text: `A sua conta agora entra com ${newAddress}.\n\nSe não foi você que fez a troca, avise imediatamente: ${work.service.config.ASSOCIATION_NAME}.`,
-  });
+  queueMail(
+    work,
+    {
+      to: oldAddress,
+      subject: 'Agenda Legislativa: O e-mail da sua conta mudou',
+      text: `A sua conta agora entra com ${newAddress}.\n\nSe não foi você que fez a troca, avise imediatamente: ${work.service.config.ASSOCIATION_NAME}.`,
+    },
+    { userId, rank: 'other', lifetimeMs: 3 * DAY_MS }
+  );

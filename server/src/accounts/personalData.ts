@@ -9,7 +9,14 @@ import { emailOf, loadUser } from './users';
 // Links, queued mail and stored answers hold secrets or copies of what is
 // exported elsewhere, so they are only erased.
 export const accountData: PersonalData = {
-  tables: ['users', 'sessions', 'links', 'outbox', 'storedAnswers'],
+  tables: [
+    'users',
+    'sessions',
+    'links',
+    'signUps',
+    'mailQueue',
+    'storedAnswers',
+  ],
   export: async (scope, userId) => ({
     profile: presentProfile(scope, await loadUser(scope, userId)),
     signIns: await scope.db
@@ -23,12 +30,21 @@ export const accountData: PersonalData = {
     for (const limit of [
       'guessesPerAccount',
       'mailsPerRecipient',
+      'codeGuessesPerRecipient',
+      'phoneGuessesPerAccount',
       'emailChangesPerAccount',
     ] as const) {
       await forgetAttempts(work, limit, email);
     }
     await endSessions(work, 'userId', '=', userId);
-    await deleteOwned(work.db, userId, 'links', 'outbox', 'storedAnswers');
+    await deleteOwned(
+      work.db,
+      userId,
+      'links',
+      'signUps',
+      'mailQueue',
+      'storedAnswers'
+    );
     await work.db.deleteFrom('users').where('id', '=', userId).execute();
     await removeMailFiles(work.service.config, userId);
   },

@@ -17,10 +17,21 @@ export const CONSENT_VERSION = '2027-01-06';
 
 const NO_DETAILS = { name: '', role: null, state: null, office: '', phone: '' };
 
+function emailProblemOf(user: User): Profile['emailProblem'] {
+  if (user.addressDoubt === 'taken') {
+    return 'taken';
+  }
+  if (user.emailRefused) {
+    return 'refused';
+  }
+  return user.emailConfirmed ? null : 'unconfirmed';
+}
+
 export const presentProfile = ({ cipher }: Scope, user: User): Profile => ({
   id: user.subject,
   email: cipher.open(user.email),
   emailConfirmed: user.emailConfirmed === 1,
+  emailProblem: emailProblemOf(user),
   ...(user.details ? cipher.open(user.details) : NO_DETAILS),
   photoFileId: user.photoFileId,
   isStaff: user.isStaff === 1,

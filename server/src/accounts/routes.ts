@@ -3,9 +3,9 @@ import { routes } from '@agenda/contract';
 import { handle, type Routes, writeAs } from '../platform/http/api';
 
 import { authenticate } from './access';
-import { requestEmailChange, resendConfirmation } from './loginEmail';
-import { requestPasswordReset, RESET_SENT } from './passwords';
+import { mailOwnLink, requestEmailChange } from './loginEmail';
 import { presentProfile, saveProfile } from './profile';
+import { requestOwnReset, requestPasswordReset, RESET_SENT } from './resets';
 import { endSessions, prolongSession } from './sessions';
 import { exchangeCode } from './signIn';
 import { emailOf, loadUser } from './users';
@@ -22,13 +22,16 @@ export const accountRoutes: Routes = (api, service) => {
   );
 
   handle(api, auth.resetPassword, async (request) => {
-    const address =
-      request.body?.email ??
-      (await emailOf(
-        service.read(),
-        (await authenticate(service, request)).userId
-      ));
-    await requestPasswordReset(service, address, request.ip);
+    const email = request.body?.email;
+    const viewer = await authenticate(service, request).catch((error: Error) =>
+      email ? undefined : Promise.reject(error)
+    );
+    const own = viewer && (await emailOf(service.read(), viewer.userId));
+    if (email && email !== own) {
+      await requestPasswordReset(service, email, request.ip);
+    } else if (viewer) {
+      await service.write((work) => requestOwnReset(work, viewer.userId));
+    }
     return { message: RESET_SENT };
   });
 
@@ -42,7 +45,7 @@ export const accountRoutes: Routes = (api, service) => {
 
   handle(api, auth.resendConfirmation, async (request) => {
     await writeAs(service, request, (work) =>
-      resendConfirmation(work, request.viewer.userId)
+      mailOwnLink(work, request.viewer.userId, 'confirm')
     );
     return { message: 'Enviamos um link de confirmação para o seu e-mail.' };
   });

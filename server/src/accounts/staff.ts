@@ -5,13 +5,12 @@ import { dropLinks, issueLink } from './links';
 import { createUser, findUserByEmail, updateUser } from './users';
 
 /**
- * The flag is granted only when the link is used, since anyone could have
- * signed up with the address first.
+ * The flag is granted only when the address is proven, since the account
+ * that names it may be someone else's.
  */
 export async function inviteStaff(work: Work, email: string): Promise<string> {
   const user =
-    (await findUserByEmail(work, email)) ??
-    (await createUser(work, email, null));
+    (await findUserByEmail(work, email)) ?? (await createUser(work, email));
   await dropLinks(work, user.id);
   return issueLink(work, {
     userId: user.id,

@@ -27,6 +27,26 @@ export const findUserByEmail = (
     .where('emailHash', '=', cipher.fingerprint(email))
     .executeTakeFirst();
 
+/** Where an account is filed once its address turns out to be another's. */
+export const takenHash = ({ cipher }: Scope, email: string): string =>
+  cipher.fingerprint(`taken ${email}`);
+
+/** Such an account still signs in with that address, until it has a new one. */
+export async function usersSigningInAs(
+  scope: Scope,
+  email: string
+): Promise<User[]> {
+  return scope.db
+    .selectFrom('users')
+    .selectAll()
+    .where('emailHash', 'in', [
+      scope.cipher.fingerprint(email),
+      takenHash(scope, email),
+    ])
+    .orderBy('emailConfirmed', 'desc')
+    .execute();
+}
+
 export const loadUser = async ({ db }: Scope, id: number): Promise<User> =>
   found(
     await db
@@ -40,17 +60,12 @@ export const loadUser = async ({ db }: Scope, id: number): Promise<User> =>
 export const emailOf = async (scope: Scope, id: number): Promise<string> =>
   scope.cipher.open((await loadUser(scope, id)).email);
 
-export const createUser = (
-  work: Work,
-  email: string,
-  passwordHash: string | null
-): Promise<User> =>
+export const createUser = (work: Work, email: string): Promise<User> =>
   work.db
     .insertInto('users')
     .values({
       subject: randomUUID(),
       ...emailColumns(work, email),
-      passwordHash,
       createdAt: work.now,
     })
     .returningAll()

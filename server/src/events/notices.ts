@@ -37,22 +37,30 @@ const publication = (event: Event): Content => ({
 });
 
 function update(
-  { title, urgentFrom }: Pick<Content, 'title' | 'urgentFrom'>,
+  {
+    title,
+    urgentFrom,
+    endsAt,
+  }: Pick<Content, 'title' | 'urgentFrom' | 'endsAt'>,
   edits: Edit[]
 ): Content | null {
   const changes = edits.map(changeOf);
-  const start = edits.find(({ field }) => field === 'startAt');
-  // A member may still be planning for an earlier start.
-  const eves = [start?.from, start?.seen]
-    .filter((at) => typeof at === 'string')
-    .map(dayBefore);
+  // A member may still be planning for an earlier date.
+  const earlier = (name: 'startAt' | 'endAt'): Instant[] =>
+    edits
+      .flatMap(({ field, from, seen }) => (field === name ? [from, seen] : []))
+      .filter((at) => typeof at === 'string');
   return changes.length
     ? {
         title,
         body: describeChanges(changes),
         important: changes.some(isImportant),
         affectsTravel: changes.some(movesEvent),
-        urgentFrom: [urgentFrom, ...eves].sort()[0],
+        urgentFrom: [
+          urgentFrom,
+          ...earlier('startAt').map(dayBefore),
+        ].sort()[0],
+        endsAt: [endsAt, ...earlier('endAt')].sort().at(-1),
         changes,
       }
     : null;
@@ -92,6 +100,7 @@ export async function announcementFor(
     {
       title: `Evento alterado: ${after.title}`,
       urgentFrom: dayBefore(after.startAt),
+      endsAt: after.endAt,
     },
     edits
   );
@@ -111,6 +120,7 @@ export async function announcementFor(
         important: true,
         affectsTravel: true,
         urgentFrom: content.urgentFrom,
+        endsAt: content.endsAt,
       },
     };
   }

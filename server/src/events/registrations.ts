@@ -16,6 +16,7 @@ import type { Scope, Work } from '../platform/service';
 
 import { announceRegistration } from './notices';
 import { loadEvent, touchEvents } from './store';
+import { noteLeaving } from './travellers';
 
 type StoredRegistration = Registration & { memberId: number | null };
 
@@ -64,11 +65,15 @@ async function setStatus(
   { id, eventId }: Pick<Registration, 'id' | 'eventId'>,
   status: RegistrationStatus
 ): Promise<void> {
-  await work.db
+  const changed = await work.db
     .updateTable('registrations')
     .set({ status })
     .where('id', '=', id)
-    .execute();
+    .returning(['eventId', 'userId'])
+    .executeTakeFirstOrThrow();
+  if (!isActive({ status })) {
+    await noteLeaving(work, changed);
+  }
   await recountSeats(work, eventId);
 }
 

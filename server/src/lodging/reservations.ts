@@ -17,6 +17,7 @@ import {
 } from '@agenda/contract';
 
 import { loadEvent } from '../events/store';
+import { noteLeaving } from '../events/travellers';
 import { announce } from '../notifications/dispatcher';
 import {
   alreadyDecided,
@@ -99,16 +100,19 @@ export async function book(
 }
 
 export async function setReservationStatus(
-  { db }: Work,
+  work: Work,
   id: string,
   status: Outcome
 ): Promise<void> {
-  await db
+  const { db } = work;
+  const changed = await db
     .updateTable('reservations')
     .set({ status })
     .where('id', '=', id)
-    .execute();
+    .returning(['eventId', 'userId'])
+    .executeTakeFirstOrThrow();
   if (status !== 'confirmed') {
+    await noteLeaving(work, changed);
     await db
       .updateTable('serviceRequests')
       .set({ status: 'declined' })

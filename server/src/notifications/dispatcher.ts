@@ -29,6 +29,8 @@ async function append(
       body: content.body,
       important: flag(content.important),
       urgentFrom: content.urgentFrom,
+      endsAt: content.endsAt,
+      affectsTravel: flag(content.affectsTravel ?? false),
       version: step?.version,
       detail: JSON.stringify(step?.detail),
       createdAt: now,

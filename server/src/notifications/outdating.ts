@@ -131,3 +131,25 @@ export async function reword(
     );
   }
 }
+
+/** The subject is no longer the member's own. */
+export async function release(
+  { db }: Work,
+  subjectId: string,
+  userId: number
+): Promise<void> {
+  await db
+    .updateTable('unread')
+    .set({ mine: 0, mailDueAt: null })
+    .where(
+      'threadId',
+      'in',
+      db
+        .selectFrom('threads')
+        .select('id')
+        .where('subjectId', '=', subjectId)
+        .where('userId', 'is', null)
+    )
+    .where('userId', '=', userId)
+    .execute();
+}

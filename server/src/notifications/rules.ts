@@ -3,6 +3,8 @@
 import { kindOf, NOTICE_TYPES, type NoticeType } from '@agenda/contract';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
+import type { MailSwitch } from './tables';
+
 type Condition = RawBuilder<boolean>;
 
 export function wantsType(
@@ -47,3 +49,7 @@ export const isQuietAt = (
 
 export const asFlag = (condition: Expression<boolean>): RawBuilder<number> =>
   sql`case when ${condition} then 1 else 0 end`;
+
+/** Also expects `users`. */
+export const takesMail = (kind: MailSwitch): Condition =>
+  sql`(${sql.ref(kind)} = 1 and "emailConfirmed" = 1 and "emailRefused" = 0)`;

@@ -34,6 +34,8 @@ export const contentOf = (row: NoticeRow): Content => ({
   body: row.body,
   important: row.important === 1,
   urgentFrom: row.urgentFrom,
+  endsAt: row.endsAt,
+  affectsTravel: row.affectsTravel === 1,
 });
 
 /** As much of the thread as these runs cover. */

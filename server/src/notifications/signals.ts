@@ -10,7 +10,7 @@ export interface Signal {
   exceptSessionId?: number;
   /** Set when the only news is notices from this id on. */
   sinceId?: number;
-  /** Their preferences changed. */
+  /** Their preferences changed, or what is known of their address. */
   prefs?: true;
 }
 

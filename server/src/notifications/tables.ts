@@ -3,8 +3,9 @@ import type { Generated, Selectable } from 'kysely';
 
 import type { Flag } from '../platform/database/queries';
 
-export type PrefFlag =
-  SwitchName | 'onlyMyEvents' | 'emailFallback' | 'quietHours';
+export type MailSwitch = 'emailFallback';
+
+export type PrefFlag = SwitchName | 'onlyMyEvents' | MailSwitch | 'quietHours';
 
 /** The run of a thread's notices that a member gets as one. */
 interface Position {
@@ -68,6 +69,8 @@ export interface NotificationTables {
     important: Flag;
     /** From then on it breaks the attendees' quiet hours. */
     urgentFrom: string | null;
+    affectsTravel: Flag;
+    endsAt: string | null;
     createdAt: string;
     title: string;
     body: string;
@@ -83,8 +86,6 @@ export interface NotificationTables {
     shown: Generated<Flag>;
     received: Generated<Flag>;
     mailDueAt: string | null;
-    /** Set while SMTP may or may not have taken the mail. */
-    mailLeaseUntil: string | null;
   };
   readNotices: Position & { readAt: string };
   /** The latest notice of a thread that a device has confirmed. */

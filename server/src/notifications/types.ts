@@ -11,6 +11,8 @@ export interface Content {
   body: string;
   important: boolean;
   urgentFrom?: string | null;
+  /** From then on it matters to no traveller. */
+  endsAt?: string | null;
   changes?: FieldChange[];
   /** It tells of a move or a cancellation, so an unheard one is e-mailed. */
   affectsTravel?: boolean;

@@ -98,7 +98,7 @@ test('with SMTP down, nothing waits for it and the mail leaves on its return', a
   world.advance(10 * MINUTE);
   await world.runDue();
   expect(smtp.mails).toEqual([]);
-  expect(world.logs.join()).toContain('mail not accepted; will retry');
+  expect(world.logs.join()).toContain('mail not accepted');
   expect(world.logs.join()).not.toContain(world.member.email);
 
   down = false;

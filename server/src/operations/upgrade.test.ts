@@ -288,3 +288,12 @@ test('a stored account can be erased', async () => {
     registeredCount: 0,
   });
 });
+
+test('an account stored unconfirmed is not handed over by a reset', async () => {
+  const site = await startOnFormat6();
+  expect((await ok(site.gil.get('/me'))).emailProblem).toBe('unconfirmed');
+  await ok(site.ana.post('/auth/password-reset', { email: 'gil@example.org' }));
+  const [{ text }] = await mailsAfter(site, 0);
+  await submitPage(linkIn(text), { password: 'outra senha comprida' });
+  expect((await ok(site.gil.get('/me'))).emailProblem).toBe('taken');
+});

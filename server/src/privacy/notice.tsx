@@ -1,9 +1,11 @@
 import { formatDay, NOTICE_RETENTION_DAYS } from '@agenda/contract';
 
-import { sendPage } from '../accounts/pages/parts';
+import { appRequestIn, searchOf } from '../accounts/pages/hosting';
 import { CONSENT_VERSION } from '../accounts/profile';
+import { redirectAddresses } from '../accounts/signIn';
 import type { Config } from '../platform/config';
 import { PUBLIC_PAGE, type Routes } from '../platform/http/api';
+import { type PageContent, sendPage } from '../platform/pages/page';
 
 const sections = (config: Config): Record<string, string[]> => ({
   'Quem cuida dos seus dados': [
@@ -41,11 +43,27 @@ const sections = (config: Config): Record<string, string[]> => ({
   ],
 });
 
+function wayBack(config: Config, query: unknown): PageContent['other'] {
+  const signUp = appRequestIn(config, query);
+  const { redirect_uri: asked } = query as Record<string, unknown>;
+  return signUp
+    ? {
+        label: 'Voltar para Criar conta',
+        href: `/auth/sign-up${searchOf(signUp)}`,
+      }
+    : {
+        label: 'Voltar ao aplicativo',
+        href:
+          redirectAddresses(config).find((known) => known === asked) ?? '/app/',
+      };
+}
+
 export const privacyNotice: Routes = (api, { config }) => {
-  api.get('/privacy', PUBLIC_PAGE, (_request, reply) =>
+  api.get('/privacy', PUBLIC_PAGE, ({ query }, reply) =>
     sendPage(reply, config, {
       title: 'Aviso de privacidade',
       wide: true,
+      other: wayBack(config, query),
       body: (
         <>
           <small>Versão de {formatDay(CONSENT_VERSION)}</small>

@@ -158,6 +158,7 @@ test('what a member wrote is in the export, and nowhere in storage or the log', 
   });
   expect(text).not.toMatch(/argon2|token/i);
 
+  await ok(world.member.post('/auth/password-reset'));
   const link = linkIn((await world.mails())[0]);
   await fetch(link);
   const kept = `${await everythingStored(world, { withMail: false })}${world.logs}`;

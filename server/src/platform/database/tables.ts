@@ -9,7 +9,7 @@ import type { NewsTables } from '../../news/tables';
 import type { NotificationTables } from '../../notifications/tables';
 import type { SupportTables } from '../../support/tables';
 import type { Sealed } from '../cipher';
-import type { Mail } from '../mail/transport';
+import type { MailTables } from '../mail/tables';
 
 export interface Tables
   extends
@@ -18,6 +18,7 @@ export interface Tables
     EventTables,
     FileTables,
     LodgingTables,
+    MailTables,
     NewsTables,
     NotificationTables,
     SupportTables {
@@ -26,13 +27,6 @@ export interface Tables
     keyCheck: string;
     /** Changes with every write to events or registrations. */
     eventsRevision: Generated<string>;
-  };
-  outbox: {
-    id: Generated<number>;
-    userId: number;
-    mail: Sealed<Mail>;
-    dueAt: string;
-    expiresAt: string;
   };
   /** What a request with an `Idempotency-Key` was answered. */
   storedAnswers: {

@@ -10,6 +10,7 @@ import type { ZodType } from 'zod';
 import { version } from '../../../../package.json';
 import { type Config, publicUrl } from '../config';
 import { invalid, Refusal } from '../errors';
+import { mailStatus } from '../mail/queue';
 import type { Service } from '../service';
 
 import { type Api, handle } from './api';
@@ -129,6 +130,6 @@ export function serviceRoutes(api: Api, service: Service): void {
   handle(api, routes.service.openApi, async () => api.swagger());
   handle(api, routes.service.health, async () => {
     await sql`select version from meta`.execute(service.read().db);
-    return { status: 'ok' };
+    return { status: 'ok', mail: await mailStatus(service.read()) };
   });
 }

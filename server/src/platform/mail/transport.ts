@@ -6,35 +6,42 @@ import { createTransport } from 'nodemailer';
 
 import { type Config, isLoopback, publicUrl } from '../config';
 
+import { htmlOf } from './html';
+
 export interface Mail {
   to: string;
   subject: string;
+  /** Paragraphs, with a blank line between them. */
   text: string;
+  /** Why it was sent, and the address that stops mail of its kind. */
+  subscription?: { reason: string; unsubscribeUrl: string };
 }
 
 export interface Transport {
-  /** Resolves only once the mail is accepted. */
-  send(userId: number, mail: Mail): Promise<void>;
+  /** Resolves to the server's answer, only once the mail is accepted. */
+  send(mail: Mail, userId?: number | null): Promise<string>;
   close(): void;
 }
 
-/** Ample for one send, given the timeouts below. */
-export const SEND_LEASE_MS = 3 * 60_000;
-export const RETRY_MS = 60_000;
 export const PARALLEL_SENDS = 5;
 const SMTP_TIMEOUT_MS = 20_000;
 
 export const mailFolder = (config: Config): string =>
   join(config.DATA_DIR, 'mail');
 
-const folderOf = (config: Config, userId: number): string =>
-  join(mailFolder(config), String(userId));
+const folderOf = (config: Config, userId?: number | null): string =>
+  join(mailFolder(config), String(userId ?? 0));
 
 export const removeMailFiles = (
   config: Config,
   userId: number
 ): Promise<void> =>
   rm(folderOf(config, userId), { recursive: true, force: true });
+
+const footerOf = ({ subscription }: Mail): string =>
+  subscription
+    ? `\n\n${subscription.reason}\n\nNão receber mais e-mails como este: ${subscription.unsubscribeUrl}`
+    : '';
 
 export function openTransport(config: Config): Transport {
   const from = {
@@ -47,6 +54,8 @@ export function openTransport(config: Config): Transport {
     const options = {
       pool: true,
       maxConnections: PARALLEL_SENDS,
+      // The queue decides when to try again.
+      maxRequeues: 0,
       requireTLS: !isLoopback(url.hostname),
       ignoreTLS: isLoopback(url.hostname),
       connectionTimeout: SMTP_TIMEOUT_MS,
@@ -60,21 +69,38 @@ export function openTransport(config: Config): Transport {
     }
     const smtp = createTransport(url.href);
     return {
-      async send(_userId, mail) {
-        await smtp.sendMail({ from, ...mail });
+      async send(mail) {
+        const { to, subject, text, subscription } = mail;
+        const footer = footerOf(mail);
+        const { response } = await smtp.sendMail({
+          from,
+          to,
+          subject,
+          text: text + footer,
+          html: htmlOf(config, { subject, text, footer }),
+          list: subscription && { unsubscribe: subscription.unsubscribeUrl },
+          headers: {
+            'Auto-Submitted': 'auto-generated',
+            ...(subscription && {
+              'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+            }),
+          },
+        });
+        return String(response);
       },
       close: () => smtp.close(),
     };
   }
   return {
     // Plain text rather than MIME, whose line folding would break the links.
-    async send(userId, { to, subject, text }) {
+    async send(mail, userId) {
       const folder = folderOf(config, userId);
       await mkdir(folder, { recursive: true, mode: 0o700 });
       await writeFile(
         join(folder, `${Date.now()}-${randomUUID()}.txt`),
-        `To: ${to}\nSubject: ${subject}\n\n${text}\n`
+        `To: ${mail.to}\nSubject: ${mail.subject}\n\n${mail.text}${footerOf(mail)}\n`
       );
+      return `written to ${folder}`;
     },
     close: () => undefined,
   };

@@ -5,6 +5,7 @@ import { lodging } from './004-lodging';
 import { news } from './005-news';
 import { agendaAndSupport } from './006-agenda-and-support';
 import { noticeThreads } from './007-notice-threads';
+import { mail } from './008-mail';
 import type { Migration } from './migration';
 
 /** Append only: a database's format version is how many of these it has had. */
@@ -16,4 +17,5 @@ export const MIGRATIONS: Migration[] = [
   news,
   agendaAndSupport,
   noticeThreads,
+  mail,
 ];

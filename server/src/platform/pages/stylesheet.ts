@@ -24,5 +24,12 @@ small { display: block; margin-top: 5px; font-size: 14px; color: var(--soft) }
 [role='alert']::before { content: '⚠︎ ' }
 p[role='alert'] { padding: 10px 15px; border-radius: 12px; background: var(--alert) }
 .aside { display: block; margin-top: 10px; padding: 10px; text-align: center }
+button.aside { min-height: 44px; margin-top: 5px; background: none; color: var(--link); font-weight: 400; text-decoration: underline }
+p { white-space: pre-line }
+.box { position: relative }
+.box:has(.eye) input { padding-right: 55px }
+.eye { position: absolute; top: 0; right: 0; width: 55px; margin: 0; line-height: 0; background: none !important; color: var(--soft) }
+.eye[aria-pressed='false'] line { display: none }
+#code { font-size: 24px; letter-spacing: 6px; text-align: center }
 nav a { display: inline-block; min-width: 150px; padding: 10px 20px; border: 1px solid #fff9; border-radius: 25px; color: #fff; font-weight: 600; text-decoration: none }
 `;
