@@ -53,6 +53,12 @@ export async function openStage(root) {
     edit: (event, fields) => editEvent(staff, event, fields),
     advance: (ms) => control('advance', { ms }),
     mails: () => control('mails'),
+    async stallMail() {
+      await control('break-mail');
+      await ok(staff.post('/auth/password-reset'));
+      await control('run-due');
+    },
+    runDue: () => control('run-due'),
     rows: (table) => control('rows', { table }),
     fault: (fault) => control('fault', fault),
     async close() {

@@ -128,13 +128,16 @@ export async function openTab(
       control(button).click(),
     ]);
     await popup.getByLabel('E-mail').fill(email);
-    await popup.getByLabel('Senha').fill(password);
+    let last = popup.getByLabel('Senha', { exact: true });
+    await last.fill(password);
+    if (button === 'Criar conta') {
+      await last.press('Enter');
+      last = popup.getByLabel('Código');
+      await last.fill(await popup.getByText(/^\d{6}$/).textContent());
+    }
     await Promise.all([
       popup.waitForEvent('close'),
-      popup
-        .getByLabel('Senha')
-        .press('Enter')
-        .catch(() => undefined),
+      last.press('Enter').catch(() => undefined),
     ]);
   }
 

@@ -4,7 +4,12 @@ import axe from 'axe-core';
 import sharp from 'sharp';
 
 import { addSamples } from '../../server/demo/samples';
-import { signInRequest } from '../../server/test/client';
+import {
+  linkIn,
+  PASSWORD,
+  signInRequest,
+  UNCONFIRMED,
+} from '../../server/test/client';
 import { tapThrough } from '../stage';
 
 import { journey } from './journey';
@@ -155,9 +160,26 @@ for (const [look, options] of Object.entries({
     await newcomer.signUp('nova@example.org');
     await newcomer.see('Nome completo');
     await inspect(newcomer, look, 'complete-profile');
-    for (const page of ['sign-in', 'sign-up', 'forgot']) {
+    for (const page of ['sign-in', 'forgot', 'sign-up']) {
       await newcomer.page.goto(signInRequest(stage.url, page).address);
       await inspect(newcomer, look, page);
+    }
+    await newcomer.fill('E-mail', 'outra@example.org');
+    await newcomer.fill('Senha', PASSWORD);
+    await newcomer.tap('Mostrar senha');
+    await newcomer.page.locator('#password[type=text]').press('Enter');
+    await newcomer.see('Reenviar código');
+    await inspect(newcomer, look, 'sign-up-code');
+
+    const unproven = await stage.person(UNCONFIRMED);
+    const app = await open();
+    await app.signIn(unproven.email);
+    await app.see('Corrigir e-mail');
+    await inspect(app, look, 'home-unconfirmed');
+    for (const name of ['email-confirmation', 'password-reset']) {
+      await unproven.post(`/auth/${name}`);
+      await app.page.goto(linkIn((await stage.mails()).at(-1)));
+      await inspect(app, look, name);
     }
     await newcomer.page.goto(`${stage.url}/privacy`);
     await inspect(newcomer, look, 'privacy-notice');

@@ -9,7 +9,7 @@ import {
   openStage,
   zoneLabeller,
 } from '../../e2e/stage';
-import { PASSWORD, submitPage } from '../../server/test/client';
+import { enterThroughPage, PASSWORD } from '../../server/test/client';
 
 import { startProcess } from './process';
 
@@ -141,7 +141,8 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
   async function enter(button, email, password) {
     device.signInSheet = async (address) => ({
       type: 'success',
-      url: (await submitPage(address, { email, password })).headers.location,
+      url: (await enterThroughPage(address, { email, password })).headers
+        .location,
     });
     await tap(button);
   }

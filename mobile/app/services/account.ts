@@ -5,11 +5,11 @@ import {
   type ProfileInput,
   routes,
 } from '@agenda/contract';
-import { openBrowserAsync } from 'expo-web-browser';
+import { openAuthSessionAsync } from 'expo-web-browser';
 
-import { serverUrl } from './device/address';
+import { serverUrl, signInRedirect } from './device/address';
 import { shareExport } from './device/localFiles';
-import { call, source, TRANSFER_TIMEOUT_MS } from './http';
+import { call, source, TRANSFER_TIMEOUT_MS, withQuery } from './http';
 
 const { account, auth } = routes;
 
@@ -21,8 +21,13 @@ export const saveProfile = (input: ProfileInput): Promise<Profile> =>
 export const resendConfirmation = (): Promise<Acknowledgement> =>
   call(auth.resendConfirmation);
 
+/** In the sign-in sheet, which the page's own way back can close. */
 export const openPrivacyNotice = (): Promise<unknown> =>
-  openBrowserAsync(`${serverUrl()}/privacy`);
+  openAuthSessionAsync(
+    withQuery(`${serverUrl()}/privacy`, { redirect_uri: signInRedirect() }),
+    signInRedirect(),
+    { preferEphemeralSession: true }
+  );
 
 export const requestPasswordReset = (): Promise<Acknowledgement> =>
   call(auth.resetPassword);

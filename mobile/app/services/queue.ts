@@ -25,3 +25,5 @@ export async function decide(
 ): Promise<void> {
   await call(REQUESTS[kind][decision], { params: { id } });
 }
+
+export const serviceHealth = source(routes.service.health);

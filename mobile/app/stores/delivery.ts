@@ -1,6 +1,7 @@
 // The push link: its permission, its token and what the server signals on it.
 import { create } from 'zustand';
 
+import { myProfile } from '@app/services/account';
 import { setBackgroundTask } from '@app/services/device/background';
 import { isInForeground } from '@app/services/device/foreground';
 import { tray } from '@app/services/device/tray';
@@ -55,6 +56,7 @@ export async function connectPush(onCaughtUp: () => void): Promise<boolean> {
       runSoon('tray', syncInbox, { evenInBackground: true });
       if (prefs) {
         refreshSoon(myPrefs, { evenInBackground: true });
+        refreshSoon(myProfile);
       }
     },
     onCaughtUp,

@@ -37,6 +37,22 @@ export const account = {
     signOutNow: 'Sim, sair',
     version: 'Versão {{version}}',
   },
+  email: {
+    unconfirmed: {
+      title: 'Confirme o seu e-mail',
+      text: 'Enquanto {{email}} não for confirmado, você não recebe e-mail quando um evento seu muda.',
+    },
+    refused: {
+      title: 'O seu e-mail não está recebendo',
+      text: 'Uma mensagem para {{email}} foi recusada. Até resolver, você não recebe e-mail quando um evento seu muda.',
+    },
+    taken: {
+      title: 'Informe outro e-mail',
+      text: '{{email}} pertence a outra pessoa. Os seus dados continuam só seus, mas você não recebe e-mails nem pode recuperar a senha.',
+    },
+    correct: 'Corrigir e-mail',
+    confirm: 'Está certo: enviar link',
+  },
   privacy: {
     access: 'Acesso',
     data: 'Seus dados',

@@ -60,9 +60,6 @@ export const notices = {
     updatesOff:
       'Você não receberá aviso nem e-mail se um evento mudar ou for cancelado.',
     quietRange: 'Das {{start}} às {{end}}',
-    unconfirmed:
-      'Para receber esses e-mails, confirme {{email}} pelo link que enviamos.',
-    resend: 'Reenviar link',
     test: 'Enviar notificação de teste',
   },
 } as const;

@@ -2,6 +2,13 @@ export const staff = {
   title: 'Gestão da associação',
   emptyHint: 'Use o botão abaixo para começar.',
   deletedAccount: 'Conta excluída',
+  mail: {
+    title: 'Os e-mails não estão saindo',
+    waiting_one:
+      '1 mensagem espera o servidor de e-mail. Se isto durar, avise quem cuida do servidor.',
+    waiting_other:
+      '{{amount}} mensagens esperam o servidor de e-mail. Se isto durar, avise quem cuida do servidor.',
+  },
   areas: {
     Queue: 'Inscrições, reservas e serviços a decidir',
     StaffEvents: 'Publicar, alterar e cancelar',

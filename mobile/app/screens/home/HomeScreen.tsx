@@ -10,6 +10,7 @@ import { myReservations } from '@app/services/lodging';
 import { newsFeed } from '@app/services/news';
 import { Heading } from '@components/Details';
 
+import { EmailCard } from '../common/EmailCard';
 import { PermissionCard } from '../common/PermissionCard';
 import { RemotePage } from '../common/RemoteViews';
 import { EventRow } from '../events/EventParts';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
           <Heading
             title={t('home.greeting', { name: name.split(' ')[0] ?? name })}
           />
+          <EmailCard />
           <PermissionCard />
           <HomeSection
             icon='people-outline'

@@ -15,6 +15,7 @@ import { LinkRow, Panel, ValueRow } from '@components/Panel';
 import { withZone } from '@localization/phrases';
 
 import { ActionButton } from '../common/ActionButton';
+import { EmailCard } from '../common/EmailCard';
 import { RemotePage } from '../common/RemoteViews';
 
 export function PrivacyScreen(): ReactElement {
@@ -23,6 +24,7 @@ export function PrivacyScreen(): ReactElement {
     <RemotePage remote={useRemote(myProfile)}>
       {({ email, consentAt }) => (
         <>
+          <EmailCard />
           <Panel title={t('privacy.access')}>
             <ValueRow label={t('profile.email')} value={email} />
             <LinkRow

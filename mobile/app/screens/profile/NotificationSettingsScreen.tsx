@@ -9,13 +9,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useRemote } from '@app/hooks/useRemote';
 import { goTo } from '@app/navigation/routes';
-import { myProfile, resendConfirmation } from '@app/services/account';
 import { myPrefs, patchPrefs, sendTestNotice } from '@app/services/notices';
 import { Callout } from '@components/Callout';
 import { LinkRow, Panel } from '@components/Panel';
 import { withZone } from '@localization/phrases';
 
 import { ActionButton } from '../common/ActionButton';
+import { EmailCard } from '../common/EmailCard';
 import { PermissionCard } from '../common/PermissionCard';
 import { PrefSwitch } from '../common/PrefSwitch';
 import { RemotePage } from '../common/RemoteViews';
@@ -24,7 +24,6 @@ type Toggle = SwitchName | 'onlyMyEvents' | 'quietHours' | 'emailFallback';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const profile = useRemote(myProfile).data;
   const toggle = (prefs: NotificationPrefs, name: Toggle): ReactElement => (
     <PrefSwitch
       key={name}
@@ -65,19 +64,7 @@ export function NotificationSettingsScreen(): ReactElement {
           </Panel>
           <Panel title={t('notifications.whenClosed')}>
             {toggle(prefs, 'emailFallback')}
-            {prefs.emailFallback && profile?.emailConfirmed === false && (
-              <Callout
-                tone='warning'
-                text={t('notifications.unconfirmed', { email: profile.email })}
-              >
-                <ActionButton
-                  kind='outline'
-                  label={t('notifications.resend')}
-                  perform={resendConfirmation}
-                  done={({ message }) => message}
-                />
-              </Callout>
-            )}
+            <EmailCard />
           </Panel>
           <ActionButton
             kind='outline'

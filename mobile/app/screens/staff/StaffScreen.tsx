@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRemote } from '@app/hooks/useRemote';
 import { goTo } from '@app/navigation/routes';
+import { serviceHealth } from '@app/services/queue';
+import { Callout } from '@components/Callout';
 import { Heading } from '@components/Details';
 import { Page } from '@components/Page';
 import { LinkRow, Panel } from '@components/Panel';
+import { countOf } from '@localization/phrases';
 
 const AREAS = [
   ['Queue', 'file-tray-full-outline'],
@@ -16,9 +20,17 @@ const AREAS = [
 
 export function StaffScreen(): ReactElement {
   const { t } = useTranslation();
+  const mail = useRemote(serviceHealth).data?.mail;
   return (
     <Page>
       <Heading title={t('staff.title')} />
+      {mail?.paused && (
+        <Callout
+          tone='warning'
+          title={t('staff.mail.title')}
+          text={t('staff.mail.waiting', countOf(mail.size))}
+        />
+      )}
       <Panel>
         {AREAS.map(([screen, icon]) => (
           <LinkRow

@@ -1,0 +1,5 @@
+import { mailJourneys } from '../journeys/mail';
+
+import { journey } from './journey';
+
+mailJourneys(journey);

@@ -1,0 +1,5 @@
+import { mailJourneys } from '../../e2e/journeys/mail';
+
+import { journey } from './phone';
+
+mailJourneys(journey);
