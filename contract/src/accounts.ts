@@ -35,6 +35,10 @@ export const profile = z.object({
   isStaff: z.boolean(),
   consentAt: z.string().nullable(),
   consentVersion: z.string().nullable(),
+  /** A newer privacy notice than the accepted one, and what it changes. */
+  newConsent: z
+    .object({ version: z.string(), changes: z.array(z.string()) })
+    .nullable(),
   createdAt: z.string(),
 });
 export type Profile = z.output<typeof profile>;

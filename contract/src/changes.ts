@@ -1,11 +1,5 @@
 // What a change to an event means, and how it reads.
-import {
-  dayOf,
-  formatInstant,
-  formatPeriod,
-  timeOf,
-  ZONE_LABEL,
-} from './dates';
+import { dayOf, formatInstant, formatPeriod, timeOf } from './dates';
 import {
   type EventContent,
   type EventField,
@@ -13,8 +7,9 @@ import {
   formatPlace,
   isActive,
 } from './events';
-import { formatCount } from './fields';
+import { foldText, formatCount } from './fields';
 import type { FieldChange, FieldValue, Notice } from './notices';
+import { bothTimes, zoneNote } from './zones';
 
 const isTime = (field: EventField): boolean =>
   field === 'startAt' || field === 'endAt';
@@ -36,12 +31,39 @@ export const movesEvent = ({ field, from, to }: FieldChange): boolean =>
   from !== to &&
   // Filling in or clearing the map point leaves the venue where it was.
   from !== null &&
-  to !== null;
+  to !== null &&
+  // Nor does mending an accent or a capital move it.
+  (typeof to !== 'string' || foldText(String(from)) !== foldText(to));
+
+export const opensRegistrations = ({ field, to }: FieldChange): boolean =>
+  field === 'status' && to === 'open';
 
 export const isImportant = (change: FieldChange): boolean =>
-  movesEvent(change) || (change.field === 'status' && change.to === 'open');
+  movesEvent(change) || opensRegistrations(change);
 
-function quote(label: string, change: FieldChange): string {
+const keepsDay = ({ from, to }: FieldChange): boolean =>
+  dayOf(String(from)) === dayOf(String(to));
+
+/** What happened, in the words that a title starts with. */
+export function headlineOf(changes: FieldChange[]): string {
+  const moves = changes.filter(movesEvent);
+  if (!moves.length) {
+    return changes.some(opensRegistrations)
+      ? 'Inscrições abertas'
+      : 'Evento alterado';
+  }
+  if (moves.every(({ reverted }) => reverted)) {
+    return 'Mudança desfeita';
+  }
+  const times = moves.filter(({ field }) => isTime(field));
+  if (!times.length) {
+    return 'Novo local';
+  }
+  const when = times.every(keepsDay) ? 'Novo horário' : 'Nova data';
+  return times.length < moves.length ? `${when} e local` : when;
+}
+
+function quote(label: string, change: FieldChange, state?: string): string {
   const { field, from, to, reverted } = change;
   const show = (value: FieldValue): string => {
     if (isTime(field)) {
@@ -49,12 +71,12 @@ function quote(label: string, change: FieldChange): string {
     }
     return typeof value === 'number' ? formatCount(value) : String(value);
   };
-  const zone = isTime(field) ? ` (${ZONE_LABEL})` : '';
+  const zone = isTime(field) ? ` (${zoneNote(String(to), state)})` : '';
   if (reverted) {
     return `${label}: voltou a ser ${show(to)}${zone}; desconsidere ${show(from)}`;
   }
-  const sameDay = isTime(field) && dayOf(String(from)) === dayOf(String(to));
-  const next = sameDay ? timeOf(String(to)) : show(to);
+  const next =
+    isTime(field) && keepsDay(change) ? timeOf(String(to)) : show(to);
   return `${label}: ${show(from)} → ${next}${zone}`;
 }
 
@@ -62,11 +84,14 @@ const mapPoint = ({ reverted }: FieldChange): string =>
   reverted ? 'Ponto no mapa voltou ao anterior' : 'Ponto no mapa atualizado';
 
 // In reading order: a tray shows only the first lines.
-const WORDING: Record<EventField, (change: FieldChange) => string> = {
-  startAt: (change) => quote('Início', change),
-  endAt: (change) => quote('Término', change),
-  venue: (change) => quote('Local', change),
+const WORDING: Record<
+  EventField,
+  (change: FieldChange, state?: string) => string
+> = {
   city: (change) => quote('Cidade', change),
+  startAt: (change, state) => quote('Início', change, state),
+  endAt: (change, state) => quote('Término', change, state),
+  venue: (change) => quote('Local', change),
   state: (change) => quote('UF', change),
   latitude: mapPoint,
   longitude: mapPoint,
@@ -84,15 +109,28 @@ const WORDING: Record<EventField, (change: FieldChange) => string> = {
     reverted ? 'Descrição voltou à versão anterior' : 'Descrição atualizada',
 };
 
-export function describeChanges(changes: FieldChange[]): string {
+/** `event` is as it stands after the changes. */
+export function describeChanges(
+  changes: FieldChange[],
+  { state, startAt }: { state?: string; startAt?: string } = {}
+): string {
+  const has = (name: EventField): boolean =>
+    changes.some(({ field }) => field === name);
   const lines = Object.entries(WORDING).flatMap(([field, word]) =>
-    changes.filter((change) => change.field === field).map(word)
+    changes
+      .filter((change) => change.field === field)
+      .map((change) => word(change, state))
   );
-  return [...new Set(lines)].join('\n');
+  const onNewClock =
+    startAt && has('state') && !has('startAt') && bothTimes(startAt, state);
+  return [
+    ...new Set(lines),
+    ...(onNewClock ? [`Início: ${onNewClock}`] : []),
+  ].join('\n');
 }
 
 export const whenAndWhere = (event: EventContent): string =>
-  `${formatPeriod(event.startAt, event.endAt)} (${ZONE_LABEL})\n${formatPlace(event)}`;
+  `${formatPeriod(event.startAt, event.endAt)} (${zoneNote(event.startAt, event.state)})\n${formatPlace(event)}`;
 
 /** The text of an event's publication, which follows its edits. */
 export const describePublication = (

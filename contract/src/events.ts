@@ -7,9 +7,11 @@ import {
   count,
   instant,
   line,
+  MAX_MESSAGE_LENGTH,
   paragraphs,
   periodProblems,
   type Problems,
+  staffMessage,
   state,
   STATES,
 } from './fields';
@@ -46,8 +48,14 @@ export const eventInput = eventContent.extend({
   status: eventContent.shape.status.default('draft'),
 });
 
-export const eventPatch = eventContent.partial().extend({ version: z.int() });
+export const eventPatch = eventContent
+  .partial()
+  .extend({ version: z.int(), message: staffMessage });
 export type EventPatch = z.output<typeof eventPatch>;
+
+export const messageInput = z.object({
+  message: paragraphs(MAX_MESSAGE_LENGTH),
+});
 
 export const eventProblems = (event: EventContent): Problems => ({
   ...periodProblems(event),
@@ -143,3 +151,6 @@ export const registrationsCanChange = (
 export const formatPlace = (
   event: Pick<EventContent, 'venue' | 'city' | 'state'>
 ): string => `${event.venue}, ${event.city}/${event.state}`;
+
+/** An event's address, under the web build's folder or the app's scheme. */
+export const eventPath = (id: string): string => `eventos/${id}`;

@@ -19,6 +19,8 @@ export const STATES = [
   'TO',
 ] as const; // prettier-ignore
 
+export type State = (typeof STATES)[number];
+
 // Controls, lone surrogates and the marks that come along with pasted text.
 // The zero-width joiner stays, since emoji need it.
 const INVISIBLE =
@@ -29,6 +31,15 @@ const cleanText = (text: string): string =>
 
 export const cleanLine = (text: string): string =>
   cleanText(text).replace(/\s+/g, ' ');
+
+/** What is left to compare once accents, case and punctuation are gone. */
+export const foldText = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[\p{P}\s]+/gu, ' ')
+    .trim()
+    .toLowerCase();
 
 export const formatCount = (count: number): string =>
   String(count).replace(/\B(?=(\d{3})+$)/g, '.');
@@ -49,6 +60,11 @@ export const line = (max: number, min = 1): z.ZodString =>
 
 export const paragraphs = (max: number, min = 1): z.ZodString =>
   limitedText(cleanText, max, min);
+
+export const MAX_MESSAGE_LENGTH = 500;
+
+/** Staff's optional words on a change or a decision. */
+export const staffMessage = paragraphs(MAX_MESSAGE_LENGTH, 0).optional();
 
 export const count = (min: number, max: number): z.ZodInt =>
   z

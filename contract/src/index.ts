@@ -15,3 +15,5 @@ export type { InputOf, Parsed, ResponseOf, Route } from './routes/route';
 export * as routes from './routes/table';
 export * from './support';
 export * from './typed';
+export * from './participants';
+export * from './zones';

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
 import { EVENT_FIELDS } from './events';
-import { recordId } from './fields';
+import { recordId, state, STATES } from './fields';
 import { pageOf, pageQuery } from './http';
 import { typedTime } from './typed';
 
 export const NOTICE_RETENTION_DAYS = 90;
 export const MAIL_FALLBACK_MINUTES = 10;
+export const UNREAD_MAIL_HOURS = 2;
 export const MAX_IDS_PER_REQUEST = 500;
 
 export const SWITCHES = [
@@ -34,6 +35,8 @@ export interface NoticeKind {
   opens: keyof NoticeSubject | null;
   /** Also obeys "only my events" and the event's mute. */
   followsEvent?: true;
+  /** It tells of a new version of the event. */
+  changesEvent?: true;
 }
 
 /** Every notice type. A domain adds its own here and nowhere else. */
@@ -43,12 +46,20 @@ export const NOTICE_KINDS = {
     switch: 'eventUpdates',
     opens: 'eventId',
     followsEvent: true,
+    changesEvent: true,
   },
   event_cancelled: {
     switch: 'eventUpdates',
     opens: 'eventId',
     followsEvent: true,
+    changesEvent: true,
   },
+  event_message: {
+    switch: 'eventUpdates',
+    opens: 'eventId',
+    followsEvent: true,
+  },
+  event_reminder: { switch: 'reminders', opens: 'eventId' },
   registration_status: { switch: 'eventUpdates', opens: 'eventId' },
   reservation_status: { switch: 'reservations', opens: 'reservationId' },
   news_published: { switch: 'news', opens: 'newsId' },
@@ -81,9 +92,15 @@ export const notice = noticeSubject.extend({
   important: z.boolean(),
   /** False for silent notices and during the member's quiet hours. */
   sound: z.boolean(),
+  /** A traveller has to confirm it, which only reading it by id does. */
+  pinned: z.literal(true).optional(),
+  /** About other people's event: it raises no banner. */
+  passive: z.literal(true).optional(),
   createdAt: z.string(),
   readAt: z.string().optional(),
   changes: z.array(fieldChange).optional(),
+  /** What staff wrote with the changes. The body has it too. */
+  messages: z.array(z.string()).optional(),
   /** The event's version once these changes are made. */
   version: z.int().optional(),
   replaces: z.array(z.string()).optional(),
@@ -96,7 +113,11 @@ export const inboxQuery = pageQuery.extend({
 });
 export type InboxQuery = z.output<typeof inboxQuery>;
 
-export const inboxPage = pageOf(notice).extend({ unreadCount: z.int() });
+export const inboxPage = pageOf(notice).extend({
+  unreadCount: z.int(),
+  /** Pinned notices that a switch or a mute keeps out of the inbox. */
+  withheld: z.array(notice).optional(),
+});
 export type InboxPage = z.output<typeof inboxPage>;
 
 export const noticeIds = z.array(z.string().max(64)).max(MAX_IDS_PER_REQUEST);
@@ -126,6 +147,9 @@ const storedPrefs = z.object({
   reminders: z.boolean(),
   onlyMyEvents: z.boolean(),
   emailFallback: z.boolean(),
+  emailDigest: z.boolean(),
+  /** Empty for all. */
+  newEventStates: z.array(z.enum(STATES)),
   quietHours: z.boolean(),
   quietStart: z.string(),
   quietEnd: z.string(),
@@ -142,7 +166,11 @@ export const notificationPrefs = storedPrefs.extend({
 export type NotificationPrefs = z.output<typeof notificationPrefs>;
 
 export const prefsPatch = storedPrefs
-  .extend({ quietStart: typedTime, quietEnd: typedTime })
+  .extend({
+    quietStart: typedTime,
+    quietEnd: typedTime,
+    newEventStates: z.array(state).max(STATES.length),
+  })
   .partial();
 export type PrefsPatch = z.output<typeof prefsPatch>;
 
@@ -162,17 +190,23 @@ export const noticePreview = z.object({
     .pick({ type: true, title: true, body: true, important: true })
     .nullable(),
   recipients: z.int(),
+  /** Of a notice that is pinned: those it can reach, and those it cannot. */
+  travellers: z.object({ told: z.int(), untold: z.int() }).optional(),
   combined: combinedNotices.optional(),
 });
 export type NoticePreview = z.output<typeof noticePreview>;
 
-export const noticeReport = notice
+export const historyEntry = notice
   .pick({ id: true, type: true, title: true, body: true, createdAt: true })
-  .extend({
-    addressed: z.int(),
-    received: z.int(),
-    read: z.int(),
-    emailed: z.int(),
-    combined: combinedNotices.optional(),
-  });
+  /** Only staff are told who sent it. */
+  .extend({ author: z.string().optional() });
+export type HistoryEntry = z.output<typeof historyEntry>;
+
+export const noticeReport = historyEntry.extend({
+  addressed: z.int(),
+  received: z.int(),
+  read: z.int(),
+  emailed: z.int(),
+  combined: combinedNotices.optional(),
+});
 export type NoticeReport = z.output<typeof noticeReport>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { recordId } from './fields';
+import { recordId, staffMessage } from './fields';
 import { pageQuery } from './http';
 
 /** Named after the routes that decide them. */
@@ -21,6 +21,8 @@ export type QueueStatus = (typeof QUEUE_STATUSES)[number];
 
 export const DECISIONS = ['approve', 'decline'] as const;
 export type Decision = (typeof DECISIONS)[number];
+
+export const decisionInput = z.object({ message: staffMessage }).nullish();
 
 export const queueQuery = pageQuery.extend({
   status: z.enum(QUEUE_STATUSES).default('pending'),

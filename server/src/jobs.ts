@@ -2,15 +2,15 @@
 // however many instances run, and catches up after the service was down.
 import { markRefusing } from './accounts/loginEmail';
 import { endSessions } from './accounts/sessions';
+import { composeDigest, describeEvent, queueDigests } from './events/mails';
 import { lapseRegistrations } from './events/registrations';
+import { sendReminders } from './events/reminders';
 import { removeAbandonedFiles } from './files/store';
 import { settleReservations } from './lodging/reservations';
 import { removeExpiredNotices } from './notifications/expiry';
 import { checkIn, checkOut } from './notifications/instances';
-import {
-  composeNoticeMail,
-  queueDueNotices,
-} from './notifications/mail/fallback';
+import { queueDueNotices } from './notifications/mail/escalation';
+import { pinMail } from './notifications/mail/pinMail';
 import { Courier } from './platform/mail/courier';
 import { openTransport } from './platform/mail/transport';
 import type { Service, Work } from './platform/service';
@@ -74,7 +74,9 @@ export async function startJobs(service: Service): Promise<Jobs> {
     service.write(async (work) => {
       await lapseRegistrations(work);
       await settleReservations(work);
+      await sendReminders(work);
       await queueDueNotices(work);
+      await queueDigests(work);
       const now = Date.parse(work.now);
       if (now - tidiedAt >= TIDY_EVERY_MS) {
         tidiedAt = now;
@@ -84,7 +86,12 @@ export async function startJobs(service: Service): Promise<Jobs> {
   );
   const report = serially('check-in', () => checkIn(service));
   const courier = new Courier(service, transport, {
-    composers: { notice: composeNoticeMail },
+    composers: {
+      notice: pinMail('notice', describeEvent),
+      reminder: pinMail('reminder', describeEvent),
+      resend: pinMail('resend', describeEvent),
+      digest: composeDigest,
+    },
     onRefused: markRefusing,
   });
   const sendMail = serially('mail delivery', () =>

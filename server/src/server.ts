@@ -4,13 +4,15 @@ import { guardRoutes } from './accounts/access';
 import { accountPages } from './accounts/pages/routes';
 import { accountRoutes } from './accounts/routes';
 import { agendaRoutes } from './agenda/routes';
-import { mergeUpdates } from './events/notices';
+import { reachRoutes } from './events/reachRoutes';
 import { eventRoutes, staffEventRoutes } from './events/routes';
+import { mergeUpdates } from './events/wording';
 import { fileRoutes } from './files/routes';
 import { type Jobs, startJobs } from './jobs';
 import { reservationRoutes, stayRoutes } from './lodging/routes';
 import { newsRoutes } from './news/routes';
-import { mailChannel } from './notifications/mail/fallback';
+import { awarePage } from './notifications/mail/aware';
+import { mailChannel } from './notifications/mail/escalation';
 import { unsubscribePage } from './notifications/mail/unsubscribe';
 import { socketChannel } from './notifications/push/channel';
 import { type GatewayTiming, openGateway } from './notifications/push/gateway';
@@ -38,6 +40,7 @@ const ROUTES = [
   fileRoutes,
   eventRoutes,
   staffEventRoutes,
+  reachRoutes,
   notificationRoutes,
   queueRoutes,
   stayRoutes,
@@ -80,6 +83,7 @@ async function buildApi(
     await servePages(pages, service.config);
     accountPages(pages, service);
     privacyNotice(pages, service);
+    awarePage(pages, service);
     unsubscribePage(pages, service);
   });
   const { webRoot } = options;

@@ -35,6 +35,20 @@ export async function createWorld(options = {}) {
     connect: (person = member, how?) =>
       connectDevice(site.url, person.token, how),
     inbox: (person = member) => items(person, '/notifications'),
+    /** "Estou ciente" on everything pinned, muted or not. */
+    async confirm(person = member) {
+      const { items: listed, withheld = [] } = await ok(
+        person.get('/notifications')
+      );
+      const ids = [...listed, ...withheld].flatMap(({ id, pinned }) =>
+        pinned ? id : []
+      );
+      await ok(person.post('/notifications/read', { ids }));
+    },
+    tell: (event, message) =>
+      ok(staff.post(`/staff/events/${event.id}/messages`, { message })),
+    participants: (event, query = '') =>
+      ok(staff.get(`/staff/events/${event.id}/participants${query}`)),
     async secondDevice(person = member) {
       const device = await signInThroughPage(site.url, person.email);
       await setPrefs(device, { pushToken: randomUUID() });

@@ -41,6 +41,10 @@ export const account = {
     body: profileInput,
     response: profile,
   }),
+  consent: route('POST', '/me/consent', {
+    body: z.object({ version: z.string().max(20) }),
+    response: profile,
+  }),
   /** Each domain adds its own sections. */
   export: route('GET', '/export', {
     response: z.looseObject({ exportedAt: z.string() }),

@@ -3,10 +3,22 @@ import {
   eventPatch,
   eventQuery,
   eventRecord,
+  messageInput,
   registration,
 } from '../events';
-import { pageOf, pageQuery } from '../http';
-import { noticePreview, noticeReport, notificationPrefs } from '../notices';
+import { acknowledgement, pageOf, pageQuery } from '../http';
+import {
+  historyEntry,
+  noticePreview,
+  noticeReport,
+  notificationPrefs,
+} from '../notices';
+import {
+  participantPage,
+  participantQuery,
+  phonedInput,
+} from '../participants';
+import { decisionInput } from '../queue';
 
 import { route } from './route';
 
@@ -16,6 +28,10 @@ export const events = {
     response: pageOf(eventRecord),
   }),
   read: route('GET', '/events/:id', { response: eventRecord }),
+  history: route('GET', '/events/:id/history', {
+    query: pageQuery,
+    response: pageOf(historyEntry),
+  }),
   mute: route('PUT', '/events/:id/mute', { response: notificationPrefs }),
   unmute: route('DELETE', '/events/:id/mute', { response: notificationPrefs }),
   listForStaff: route('GET', '/staff/events', {
@@ -39,6 +55,22 @@ export const events = {
     body: eventPatch,
     response: noticePreview,
   }),
+  sendMessage: route('POST', '/staff/events/:id/messages', {
+    body: messageInput,
+    response: historyEntry,
+  }),
+  previewMessage: route('POST', '/staff/events/:id/messages/preview', {
+    body: messageInput,
+    response: noticePreview,
+  }),
+  listParticipants: route('GET', '/staff/events/:id/participants', {
+    query: participantQuery,
+    response: participantPage,
+  }),
+  markPhoned: route('POST', '/staff/events/:id/phoned', { body: phonedInput }),
+  resend: route('POST', '/staff/events/:id/resend', {
+    response: acknowledgement,
+  }),
   listNotices: route('GET', '/staff/events/:id/notices', {
     query: pageQuery,
     response: pageOf(noticeReport),
@@ -51,9 +83,11 @@ export const registrations = {
   }),
   cancel: route('DELETE', '/registrations/:id', { response: registration }),
   approve: route('POST', '/staff/registrations/:id/approve', {
+    body: decisionInput,
     response: registration,
   }),
   decline: route('POST', '/staff/registrations/:id/decline', {
+    body: decisionInput,
     response: registration,
   }),
 };

@@ -12,6 +12,7 @@ import {
   stayInput,
   stayQuery,
 } from '../lodging';
+import { decisionInput } from '../queue';
 
 import { route } from './route';
 
@@ -66,18 +67,22 @@ export const reservations = {
   }),
   cancel: route('POST', '/reservations/:id/cancel', { response: reservation }),
   approve: route('POST', '/staff/reservations/:id/approve', {
+    body: decisionInput,
     response: reservation,
   }),
   decline: route('POST', '/staff/reservations/:id/decline', {
+    body: decisionInput,
     response: reservation,
   }),
 };
 
 export const serviceRequests = {
   approve: route('POST', '/staff/service-requests/:id/approve', {
+    body: decisionInput,
     response: serviceRequest,
   }),
   decline: route('POST', '/staff/service-requests/:id/decline', {
+    body: decisionInput,
     response: serviceRequest,
   }),
 };

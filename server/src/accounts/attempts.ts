@@ -14,6 +14,7 @@ const LIMITS = {
   mailsPerRecipient: { max: 5, windowMs: HOUR_MS },
   codeGuessesPerRecipient: { max: 10, windowMs: HOUR_MS },
   phoneGuessesPerAccount: { max: 5, windowMs: DAY_MS },
+  resendsPerNotice: { max: 1, windowMs: HOUR_MS },
   emailChangesPerAccount: { max: 10, windowMs: HOUR_MS },
 };
 type Limit = keyof typeof LIMITS;

@@ -7,13 +7,11 @@ import {
 
 import { removeFile, requireOwnFile } from '../files/store';
 import { createPrefs } from '../notifications/prefs';
-import { invalid } from '../platform/errors';
+import { conflict, invalid } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
 
+import { CONSENT_VERSION, newConsentFor } from './consent';
 import { loadUser, updateUser, type User } from './users';
-
-/** The privacy notice's date. Change it whenever the notice's terms change. */
-export const CONSENT_VERSION = '2027-01-06';
 
 const NO_DETAILS = { name: '', role: null, state: null, office: '', phone: '' };
 
@@ -37,6 +35,7 @@ export const presentProfile = ({ cipher }: Scope, user: User): Profile => ({
   isStaff: user.isStaff === 1,
   consentAt: user.consentAt,
   consentVersion: user.consentVersion,
+  newConsent: newConsentFor(user),
   createdAt: user.createdAt,
 });
 
@@ -52,6 +51,31 @@ export function presentRequester(
   return { name, office, state };
 }
 
+async function touchProfiles({ db }: Work): Promise<void> {
+  await db
+    .updateTable('meta')
+    .set((eb) => ({ profilesRevision: eb('profilesRevision', '+', 1) }))
+    .execute();
+}
+
+export async function acceptConsent(
+  work: Work,
+  userId: number,
+  version: string
+): Promise<Profile> {
+  if (version !== CONSENT_VERSION) {
+    throw conflict('O aviso de privacidade mudou. Leia a versão atual.');
+  }
+  await touchProfiles(work);
+  return presentProfile(
+    work,
+    await updateUser(work, userId, {
+      consentAt: work.now,
+      consentVersion: version,
+    })
+  );
+}
+
 export async function saveProfile(
   work: Work,
   userId: number,
@@ -64,6 +88,8 @@ export async function saveProfile(
       throw invalid({ consent: CONSENT_REQUIRED });
     }
     await createPrefs(work, userId);
+  } else {
+    await touchProfiles(work);
   }
   if (photoFileId !== user.photoFileId) {
     await requireOwnFile(work, userId, photoFileId, 'photoFileId');

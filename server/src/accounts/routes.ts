@@ -4,7 +4,7 @@ import { handle, type Routes, writeAs } from '../platform/http/api';
 
 import { authenticate } from './access';
 import { mailOwnLink, requestEmailChange } from './loginEmail';
-import { presentProfile, saveProfile } from './profile';
+import { acceptConsent, presentProfile, saveProfile } from './profile';
 import { requestOwnReset, requestPasswordReset, RESET_SENT } from './resets';
 import { endSessions, prolongSession } from './sessions';
 import { exchangeCode } from './signIn';
@@ -55,6 +55,12 @@ export const accountRoutes: Routes = (api, service) => {
     const scope = service.read();
     return presentProfile(scope, await loadUser(scope, viewer.userId));
   });
+
+  handle(api, account.consent, (request) =>
+    writeAs(service, request, (work) =>
+      acceptConsent(work, request.viewer.userId, request.body.version)
+    )
+  );
 
   handle(api, account.save, (request) =>
     writeAs(service, request, (work) =>

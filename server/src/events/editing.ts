@@ -36,11 +36,18 @@ export async function planEdit(
   scope: Scope,
   authorId: number,
   id: string,
-  { version, ...fields }: EventPatch
+  { version, message, ...fields }: EventPatch
 ): Promise<EventChange | null> {
   const before = await loadEvent(scope, id, STAFF);
   const changes = changedFields<EventContent>(before, fields);
   if (!Object.keys(changes).length) {
+    // With an older version it is a repeat, whose message has gone.
+    if (message && version === before.version) {
+      requireValid({
+        message:
+          'Nada mudou no evento. Para mandar só a mensagem, use Enviar aviso aos inscritos.',
+      });
+    }
     return null;
   }
   if (version !== before.version) {
@@ -58,6 +65,12 @@ export async function planEdit(
   if (changes.status === 'cancelled' && before.status === 'draft') {
     throw conflict('Um rascunho não é cancelado: exclua-o.', 'status');
   }
+  if (changes.status === 'cancelled' && before.endAt <= scope.now) {
+    throw conflict(
+      'Este evento já terminou e não pode ser cancelado. Se a data está errada, corrija-a primeiro.',
+      'status'
+    );
+  }
   const after = { ...before, ...changes };
   requireValid(eventProblems(after));
   if (after.capacity < before.registeredCount) {
@@ -66,7 +79,7 @@ export async function planEdit(
       'capacity'
     );
   }
-  return { before, after, authorId };
+  return { before, after, authorId, message };
 }
 
 export async function saveEvent(
@@ -93,7 +106,7 @@ export async function saveEvent(
   if (after.status === 'cancelled') {
     await work.db
       .updateTable('registrations')
-      .set({ status: 'cancelled' })
+      .set({ status: 'cancelled', endedBy: 'event' })
       .where('eventId', '=', after.id)
       .where('status', 'in', ACTIVE_STATUSES)
       .execute();

@@ -1,10 +1,6 @@
 // Which events a list holds, and in what order.
-import {
-  ACTIVE_STATUSES,
-  type EventFilter,
-  type Page,
-  type PageQuery,
-} from '@agenda/contract';
+import { type EventFilter, type Page, type PageQuery } from '@agenda/contract';
+import { sql } from 'kysely';
 
 import {
   cutPage,
@@ -52,7 +48,15 @@ export async function selectPage(
           .selectFrom('registrations')
           .select('eventId')
           .where('userId', '=', userId)
-          .where('status', 'in', ACTIVE_STATUSES)
+          .where((eb) =>
+            eb('status', '!=', 'cancelled').or('endedBy', '=', 'event')
+          )
+          .where(
+            sql<boolean>`not exists (select 1 from registrations as later
+              where later."userId" = registrations."userId"
+              and later."eventId" = registrations."eventId"
+              and later.attempt > registrations.attempt)`
+          )
       )
     );
   const inPast = cursor.startsWith(PAST);

@@ -1,24 +1,18 @@
 // What members are told about an event.
-import {
-  DAY_MS,
-  describeChanges,
-  describePublication,
-  type EventContent,
-  type Instant,
-  isImportant,
-  movesEvent,
-  shift,
-  whenAndWhere,
-} from '@agenda/contract';
+import { type EventContent, HOUR_MS, movesEvent } from '@agenda/contract';
 
 import { announce } from '../notifications/dispatcher';
-import { reword } from '../notifications/outdating';
+import { withMessages } from '../notifications/messages';
+import { reword, withdraw } from '../notifications/outdating';
 import { noteSubjectsShown } from '../notifications/sightings';
-import type { Announcement, Content, Merge } from '../notifications/types';
+import type { Announcement } from '../notifications/types';
+import { invalid } from '../platform/errors';
+import type { Ruling } from '../platform/queueSource';
 import type { Scope, Work } from '../platform/service';
 
-import { changeOf, type Edit, editsBetween, mergeEdits } from './edits';
+import { editsBetween } from './edits';
 import { travellersOf } from './travellers';
+import { cancellation, publication, spanOf, update } from './wording';
 
 type Event = EventContent & { id: string };
 
@@ -27,52 +21,8 @@ export interface EventChange {
   before?: Event & { version: number };
   after: Event;
   authorId: number;
+  message?: string;
 }
-
-const dayBefore = (start: Instant): Instant => shift(start, -DAY_MS);
-
-const publication = (event: Event): Content => ({
-  ...describePublication(event),
-  important: event.status === 'open',
-});
-
-function update(
-  {
-    title,
-    urgentFrom,
-    endsAt,
-  }: Pick<Content, 'title' | 'urgentFrom' | 'endsAt'>,
-  edits: Edit[]
-): Content | null {
-  const changes = edits.map(changeOf);
-  // A member may still be planning for an earlier date.
-  const earlier = (name: 'startAt' | 'endAt'): Instant[] =>
-    edits
-      .flatMap(({ field, from, seen }) => (field === name ? [from, seen] : []))
-      .filter((at) => typeof at === 'string');
-  return changes.length
-    ? {
-        title,
-        body: describeChanges(changes),
-        important: changes.some(isImportant),
-        affectsTravel: changes.some(movesEvent),
-        urgentFrom: [
-          urgentFrom,
-          ...earlier('startAt').map(dayBefore),
-        ].sort()[0],
-        endsAt: [endsAt, ...earlier('endAt')].sort().at(-1),
-        changes,
-      }
-    : null;
-}
-
-export const mergeUpdates: Merge = (steps) => {
-  const edits = mergeEdits(
-    steps.map(({ detail, seen }) => ({ edits: (detail ?? []) as Edit[], seen }))
-  );
-  const latest = steps.at(-1);
-  return latest ? update(latest.content, edits) : null;
-};
 
 export const noteEventsShown = (
   scope: Scope,
@@ -83,29 +33,32 @@ export const noteEventsShown = (
 /** The notice that a change causes, if any. */
 export async function announcementFor(
   scope: Scope,
-  { before, after, authorId }: EventChange
+  { before, after, authorId, message }: EventChange
 ): Promise<Announcement | null> {
-  const { now } = scope;
+  const { db, now } = scope;
   const about = { subject: { eventId: after.id }, authorId };
-  if (after.status === 'draft') {
-    return null;
-  }
-  if (!before || before.status === 'draft') {
-    return after.endAt > now
-      ? { ...about, type: 'event_created', content: publication(after) }
+  const announced = await db
+    .selectFrom('announcedEvents')
+    .select('plannedEnd')
+    .where('eventId', '=', after.id)
+    .executeTakeFirst();
+  const isAhead = after.endAt > now;
+  // An event that a slip put in the past is not over for those who plan on it.
+  if (!before || !announced || !(isAhead || announced.plannedEnd > now)) {
+    if (message) {
+      throw invalid({
+        message: 'Esta mudança não gera um aviso que leve a mensagem.',
+      });
+    }
+    return isAhead && ['open', 'closed'].includes(after.status)
+      ? {
+          ...about,
+          type: 'event_created',
+          content: publication(after),
+          state: after.state,
+          ringsOnceInMs: HOUR_MS,
+        }
       : null;
-  }
-  const edits = editsBetween(before, after);
-  const content = update(
-    {
-      title: `Evento alterado: ${after.title}`,
-      urgentFrom: dayBefore(after.startAt),
-      endsAt: after.endAt,
-    },
-    edits
-  );
-  if (!content || (before.endAt <= now && after.endAt <= now)) {
-    return null;
   }
   const attendees = await travellersOf(scope, after.id);
   if (after.status === 'cancelled') {
@@ -113,24 +66,44 @@ export async function announcementFor(
       ...about,
       attendees,
       type: 'event_cancelled',
-      outdates: ['event_created', 'event_updated', 'registration_status'],
-      content: {
-        title: `Evento cancelado: ${after.title}`,
-        body: `O evento não vai acontecer. Estava marcado para:\n${whenAndWhere(before)}`,
-        important: true,
-        affectsTravel: true,
-        urgentFrom: content.urgentFrom,
-        endsAt: content.endsAt,
-      },
+      outdates: [
+        'event_created',
+        'event_updated',
+        'event_message',
+        'event_reminder',
+        'registration_status',
+      ],
+      content: cancellation(before, message),
     };
   }
-  return {
-    ...about,
-    attendees,
-    type: 'event_updated',
-    step: { version: before.version + 1, detail: edits },
-    content,
+  const { content, detail } = update(
+    after,
+    editsBetween(before, after),
+    message
+  );
+  const step = { version: before.version + 1, detail };
+  return (
+    content && { ...about, attendees, type: 'event_updated', step, content }
+  );
+}
+
+async function noteAnnounced(
+  { db, now }: Work,
+  { before, after }: EventChange
+): Promise<void> {
+  const { urgentFrom } = spanOf(after);
+  // News of a start that is this near does for a reminder.
+  const isReminder =
+    after.startAt !== before?.startAt && (urgentFrom ?? '') <= now;
+  const state = {
+    plannedEnd: after.endAt,
+    ...(isReminder && { remindedFor: after.startAt }),
   };
+  await db
+    .insertInto('announcedEvents')
+    .values({ eventId: after.id, ...state })
+    .onConflict((clash) => clash.column('eventId').doUpdateSet(state))
+    .execute();
 }
 
 /** Call it before registrations change, so that "my event" still holds. */
@@ -143,6 +116,12 @@ export async function announceEventChange(
   // Whoever is told of the change rewords the publication from that.
   const untold = announcement ? await announce(work, announcement) : undefined;
   await reword(work, after.id, 'event_created', publication(after), untold);
+  if (announcement?.content.changes?.some(movesEvent)) {
+    await withdraw(work, after.id, ['event_reminder']);
+  }
+  if (announcement && after.endAt > work.now) {
+    await noteAnnounced(work, change);
+  }
 }
 
 const REGISTRATION_OUTCOMES = {
@@ -159,7 +138,7 @@ export async function announceRegistration(
   event: Event,
   registration: { id: string; userId: number | null },
   outcome: keyof typeof REGISTRATION_OUTCOMES,
-  authorId?: number
+  { authorId, message }: Partial<Ruling> = {}
 ): Promise<void> {
   const [heading, body = ''] = REGISTRATION_OUTCOMES[outcome];
   if (registration.userId) {
@@ -170,9 +149,10 @@ export async function announceRegistration(
       authorId,
       content: {
         title: `${heading}: ${event.title}`,
-        body,
+        body: withMessages(body, [message]),
+        message,
         important: true,
-        urgentFrom: dayBefore(event.startAt),
+        ...spanOf(event),
       },
     });
   }

@@ -3,6 +3,7 @@ import { ACTIVE_STATUSES } from '@agenda/contract';
 import type { PersonalData } from '../platform/personalData';
 
 import { recountSeats } from './registrations';
+import { touchEvents } from './store';
 
 export const registrationData: PersonalData = {
   tables: ['registrations'],
@@ -40,6 +41,7 @@ export const registrationData: PersonalData = {
       .set({ userId: null })
       .where('userId', '=', userId)
       .execute();
+    await touchEvents(work);
     for (const { eventId } of freed) {
       await recountSeats(work, eventId);
     }

@@ -1,4 +1,4 @@
-import { formatCount, formatPeriod, ZONE_LABEL } from '@agenda/contract';
+import { formatCount, formatPeriod } from '@agenda/contract';
 
 import { presentRequester } from '../accounts/profile';
 import { seek } from '../platform/database/queries';
@@ -34,7 +34,7 @@ export const registrationQueue: QueueSource = async (scope, query) => {
     member: presentRequester(scope, row.details),
     title: row.title,
     details: [
-      `${formatPeriod(row.startAt, row.endAt)} (${ZONE_LABEL})`,
+      formatPeriod(row.startAt, row.endAt),
       `${formatCount(row.registeredCount)}/${formatCount(row.capacity)} inscritos`,
     ],
   }));

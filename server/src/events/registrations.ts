@@ -1,17 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  type Decision,
+  DAY_MS,
   isActive,
   type Registration,
   registrationObstacle,
   registrationsCanChange,
   type RegistrationStatus,
+  shift,
   SOLD_OUT,
 } from '@agenda/contract';
 
 import { rowCount } from '../platform/database/queries';
 import { alreadyDecided, conflict, found } from '../platform/errors';
+import type { Ruling } from '../platform/queueSource';
 import type { Scope, Work } from '../platform/service';
 
 import { announceRegistration } from './notices';
@@ -138,10 +140,10 @@ export async function cancelRegistration(
 
 export async function decideRegistration(
   work: Work,
-  authorId: number,
   id: string,
-  decision: Decision
+  ruling: Ruling
 ): Promise<Registration> {
+  const { decision } = ruling;
   const registration = await loadRegistration(work, id);
   const event = await loadEvent(work, registration.eventId);
   if (registration.status !== 'pending') {
@@ -160,7 +162,7 @@ export async function decideRegistration(
     event,
     { id, userId: registration.memberId },
     status,
-    authorId
+    ruling
   );
   return { ...present(registration), status };
 }
@@ -173,6 +175,14 @@ export async function lapseRegistrations(work: Work): Promise<void> {
     .select(['registrations.id', 'eventId', 'userId'])
     .where('registrations.status', '=', 'pending')
     .where('startAt', '<=', work.now)
+    // A start that was already past when saved may be a slip, and gets a day.
+    .where((eb) =>
+      eb('updatedAt', '<', eb.ref('startAt')).or(
+        'updatedAt',
+        '<=',
+        shift(work.now, -DAY_MS)
+      )
+    )
     .execute();
   for (const registration of overdue) {
     await setStatus(work, registration, 'cancelled');

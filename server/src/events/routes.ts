@@ -1,9 +1,9 @@
 import { DECISIONS, routes } from '@agenda/contract';
 
-import { previewAnnouncement } from '../notifications/plan';
 import { setMuted } from '../notifications/prefs';
-import { listReports } from '../notifications/reports';
+import { previewAnnouncement } from '../notifications/preview';
 import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
+import { rulingIn } from '../platform/queueSource';
 
 import { deleteDraft, planCreation, planEdit, saveEvent } from './editing';
 import { listSender } from './listSender';
@@ -95,19 +95,10 @@ export const staffEventRoutes: Routes = (api, service) => {
     );
   });
 
-  handle(api, events.listNotices, ({ params, query }) =>
-    listReports(service.read(), params.id, query)
-  );
-
   for (const decision of DECISIONS) {
     handle(api, registrations[decision], (request) =>
       writeAs(service, request, (work) =>
-        decideRegistration(
-          work,
-          request.viewer.userId,
-          request.params.id,
-          decision
-        )
+        decideRegistration(work, request.params.id, rulingIn(request, decision))
       )
     );
   }

@@ -64,7 +64,7 @@ export async function readEvent(
   return { ...event, myRegistration: mine.get(id) ?? null };
 }
 
-/** Outdates every cached list. Each write to events or registrations calls it. */
+/** Outdates every cached list. Each write to events or their travellers calls it. */
 export async function touchEvents({ db }: Work): Promise<void> {
   await db.updateTable('meta').set({ eventsRevision: randomUUID() }).execute();
 }

@@ -19,6 +19,16 @@ export interface EventTables {
     /** 1 for a member's first registration for the event, and so on. */
     attempt: number;
     status: RegistrationStatus;
+    /** Set when it was cancelled with its event. */
+    endedBy: 'event' | null;
     createdAt: string;
+  };
+  /** The events that members have been told of. */
+  announcedEvents: {
+    eventId: string;
+    /** The last end that was saved while still ahead. */
+    plannedEnd: string;
+    /** The start that needs no further reminder. */
+    remindedFor: Generated<string>;
   };
 }

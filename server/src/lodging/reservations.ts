@@ -6,7 +6,6 @@ import {
   bookingProblems,
   canCancelReservation,
   dayOf,
-  type Decision,
   formatNights,
   isActive,
   NO_VACANCY,
@@ -16,15 +15,17 @@ import {
   type ServiceRequest,
 } from '@agenda/contract';
 
-import { loadEvent } from '../events/store';
+import { loadEvent, touchEvents } from '../events/store';
 import { noteLeaving } from '../events/travellers';
 import { announce } from '../notifications/dispatcher';
+import { withMessages } from '../notifications/messages';
 import {
   alreadyDecided,
   conflict,
   found,
   requireValid,
 } from '../platform/errors';
+import type { Ruling } from '../platform/queueSource';
 import type { Scope, Work } from '../platform/service';
 
 import { withRoomsFree } from './availability';
@@ -96,6 +97,9 @@ export async function book(
       })
       .execute();
   }
+  if (event) {
+    await touchEvents(work);
+  }
   return id;
 }
 
@@ -126,7 +130,7 @@ async function tell(
   work: Work,
   row: ReservationRow,
   heading: string,
-  authorId?: number
+  { authorId, message }: Partial<Ruling> = {}
 ): Promise<void> {
   if (row.userId) {
     await announce(work, {
@@ -136,7 +140,7 @@ async function tell(
       authorId,
       content: {
         title: heading,
-        body: `${row.name}, ${formatNights(row)}`,
+        body: withMessages(`${row.name}, ${formatNights(row)}`, [message]),
         important: heading !== HEADINGS.completed,
       },
     });
@@ -175,22 +179,20 @@ function requireUndecided(
 
 export async function decideReservation(
   work: Work,
-  authorId: number,
   id: string,
-  decision: Decision
+  ruling: Ruling
 ): Promise<void> {
   const row = await loadReservation(work, id);
   requireUndecided(work, row, row.status === 'pending');
-  const status = decision === 'approve' ? 'confirmed' : 'declined';
+  const status = ruling.decision === 'approve' ? 'confirmed' : 'declined';
   await setReservationStatus(work, id, status);
-  await tell(work, row, HEADINGS[status], authorId);
+  await tell(work, row, HEADINGS[status], ruling);
 }
 
 export async function decideService(
   work: Work,
-  authorId: number,
   id: string,
-  decision: Decision
+  ruling: Ruling
 ): Promise<ServiceRequest> {
   const request = found(
     await work.db
@@ -202,7 +204,7 @@ export async function decideService(
   );
   const row = await loadReservation(work, request.reservationId);
   requireUndecided(work, row, request.status === 'requested');
-  const status = decision === 'approve' ? 'approved' : 'declined';
+  const status = ruling.decision === 'approve' ? 'approved' : 'declined';
   await work.db
     .updateTable('serviceRequests')
     .set({ status })
@@ -212,7 +214,7 @@ export async function decideService(
     work,
     row,
     `${SERVICE_NAMES[request.type]}: pedido ${status === 'approved' ? 'aprovado' : 'recusado'}`,
-    authorId
+    ruling
   );
   return presentService(work, { ...request, status });
 }

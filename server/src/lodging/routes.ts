@@ -9,6 +9,7 @@ import type * as z from 'zod';
 
 import { invalid } from '../platform/errors';
 import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
+import { rulingIn } from '../platform/queueSource';
 import type { Scope } from '../platform/service';
 
 import { listReservations, readReservation } from './reading';
@@ -147,14 +148,14 @@ export const reservationRoutes: Routes = (api, service) => {
   for (const decision of DECISIONS) {
     handle(api, reservations[decision], (request) =>
       writeAs(service, request, async (work) => {
-        const { viewer, params } = request;
-        await decideReservation(work, viewer.userId, params.id, decision);
+        const { params } = request;
+        await decideReservation(work, params.id, rulingIn(request, decision));
         return readReservation(work, params.id);
       })
     );
     handle(api, serviceRequests[decision], (request) =>
       writeAs(service, request, (work) =>
-        decideService(work, request.viewer.userId, request.params.id, decision)
+        decideService(work, request.params.id, rulingIn(request, decision))
       )
     );
   }

@@ -1,6 +1,6 @@
 // Splits the members into cohorts that are all told the same thing, so the
 // work per member is a list entry rather than a query.
-import { kindOf, timeOf } from '@agenda/contract';
+import { kindOf, shift, timeOf } from '@agenda/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import { groupBy } from '../platform/batch';
@@ -28,7 +28,7 @@ export function subjectIdOf({
 
 type Standing = Omit<Cohort, 'run' | 'userIds'>;
 
-const USUAL: Standing = { wanted: true, mine: 0, quiet: 0 };
+const USUAL: Standing = { wanted: true, mine: 0, quiet: 0, hushed: 0 };
 
 /** Only the members who differ from the usual, who are few. */
 async function unusualStandings(
@@ -37,12 +37,19 @@ async function unusualStandings(
   isAsked: RawBuilder<boolean>
 ): Promise<Map<number, Standing>> {
   const { type, onlyFor, attendees = [], authorId = 0 } = announcement;
+  const { state, ringsOnceInMs } = announcement;
   const isMine: RawBuilder<boolean> = onlyFor
     ? sql`true`
-    : sql`"userId" in ${service.engine.integers(attendees)}`;
+    : sql`"userId" in ${service.engine.integers(attendees.filter((id) => id !== authorId))}`;
   const hasMuted = sql<boolean>`"userId" in (
     select "userId" from mutes where "eventId" = ${subjectIdOf(announcement)})`;
-  const isWanted = sql<boolean>`("userId" != ${authorId} and ${wantsType(type, isMine, hasMuted)})`;
+  const followsState = state
+    ? sql`("newEventStates" = '' or "newEventStates" like ${`%${state}%`})`
+    : sql`true`;
+  const isHushed: RawBuilder<boolean> = ringsOnceInMs
+    ? sql`"rangAt" > ${shift(now, -ringsOnceInMs)}`
+    : sql`false`;
+  const isWanted = sql<boolean>`("userId" != ${authorId} and ${wantsType(type, isMine, hasMuted)} and ${followsState})`;
   const isQuiet = isQuietAt(timeOf(now));
   const groups = await db
     .selectFrom('prefs')
@@ -50,15 +57,18 @@ async function unusualStandings(
       asFlag(isWanted).as('wanted'),
       asFlag(isMine).as('mine'),
       asFlag(isQuiet).as('quiet'),
+      asFlag(isHushed).as('hushed'),
       idList('userId').as('userIds'),
     ])
     .where(isAsked)
-    .where(sql<boolean>`(${isMine} or ${isQuiet} or not ${isWanted})`)
-    .groupBy(['wanted', 'mine', 'quiet'])
+    .where(
+      sql<boolean>`(${isMine} or ${isQuiet} or ${isHushed} or not ${isWanted})`
+    )
+    .groupBy(['wanted', 'mine', 'quiet', 'hushed'])
     .execute();
   const standings = new Map<number, Standing>();
-  for (const { wanted, mine, quiet, userIds } of groups) {
-    const standing = { wanted: wanted === 1, mine, quiet };
+  for (const { wanted, userIds, ...circumstances } of groups) {
+    const standing = { wanted: wanted === 1, ...circumstances };
     parseIdList(userIds).forEach((userId) => standings.set(userId, standing));
   }
   return standings;

@@ -4,6 +4,7 @@ import { flag } from '../platform/database/queries';
 import type { Work } from '../platform/service';
 
 import { subjectIdOf } from './audience';
+import { pinForAttendees } from './pins';
 import { membersOf, type Plan, planFor } from './plan';
 import { movePositions } from './positions';
 import { recordDispatch } from './reports';
@@ -29,6 +30,7 @@ async function append(
       body: content.body,
       important: flag(content.important),
       urgentFrom: content.urgentFrom,
+      message: content.message || null,
       endsAt: content.endsAt,
       affectsTravel: flag(content.affectsTravel ?? false),
       version: step?.version,
@@ -67,6 +69,15 @@ export async function announce(
   const plan = await planFor(work, announcement);
   const notice = await append(work, announcement, plan);
   const deliveries = await movePositions(work, announcement, notice, plan);
+  await pinForAttendees(work, announcement, notice, plan);
+  if (announcement.ringsOnceInMs && announcement.content.important) {
+    const rung = deliveries.filter(({ quiet, hushed }) => !quiet && !hushed);
+    await work.db
+      .updateTable('prefs')
+      .set({ rangAt: work.now })
+      .where('userId', 'in', work.service.engine.integers(membersOf(rung)))
+      .execute();
+  }
   for (const channel of noticeSetupOf(work.service).channels) {
     await channel(work, { announcement, notice, deliveries });
   }

@@ -1,8 +1,11 @@
 import { DAY_MS, NOTICE_RETENTION_DAYS, shift } from '@agenda/contract';
+import { sql } from 'kysely';
 
 import type { Work } from '../platform/service';
 
-/** A thread's log stays for as long as its latest notice, which may merge it. */
+import { isPinnedAt } from './rules';
+
+/** A thread's log stays for as long as its latest notice, or a pin, needs it. */
 export async function removeExpiredNotices({ db, now }: Work): Promise<void> {
   const cutoff = shift(now, -NOTICE_RETENTION_DAYS * DAY_MS);
   await db
@@ -13,12 +16,26 @@ export async function removeExpiredNotices({ db, now }: Work): Promise<void> {
       db.selectFrom('notices').select('id').where('createdAt', '<', cutoff)
     )
     .execute();
-  const expired = db
+  const old = db
     .selectFrom('threads')
     .select('id')
     .where('updatedAt', '<', cutoff);
-  for (const table of ['confirmations', 'unread', 'notices'] as const) {
+  await db
+    .deleteFrom('unread')
+    .where('threadId', 'in', old)
+    .where((eb) => eb.not(isPinnedAt(now)))
+    .execute();
+  const expired = old.where(
+    sql<boolean>`not exists (select 1 from unread where "threadId" = threads.id)`
+  );
+  for (const table of ['confirmations', 'notices'] as const) {
     await db.deleteFrom(table).where('threadId', 'in', expired).execute();
   }
-  await db.deleteFrom('threads').where('updatedAt', '<', cutoff).execute();
+  await db.deleteFrom('threads').where('id', 'in', expired).execute();
+  await db
+    .deleteFrom('awareness')
+    .where(
+      sql<boolean>`not exists (select 1 from notices where id = "noticeId")`
+    )
+    .execute();
 }

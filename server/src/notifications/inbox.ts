@@ -1,11 +1,12 @@
 import {
   type InboxPage,
   type InboxQuery,
-  type ReadInput,
+  type Notice,
   timeOf,
 } from '@agenda/contract';
 import { sql } from 'kysely';
 
+import { groupBy } from '../platform/batch';
 import {
   cutPage,
   type Flag,
@@ -13,15 +14,13 @@ import {
   prepared,
   rowCount,
 } from '../platform/database/queries';
-import type { Viewer } from '../platform/http/api';
-import type { Scope, Work } from '../platform/service';
+import type { Scope } from '../platform/service';
 
-import { idBefore, noticeNumber, presentNotice } from './present';
-import { markRead, markReceived, unreadOfMembers } from './progress';
-import { asFlag, isInInbox, isQuietAt } from './rules';
+import { idBefore, presentNotice } from './present';
+import { unreadOfMembers } from './progress';
+import { asFlag, isInInbox, isPinnedAt, isQuietAt } from './rules';
 import { RUN_COLUMNS, withWording } from './runs';
 import { sightingsOf } from './sightings';
-import { signalMembers } from './signals';
 import type { Wording } from './types';
 
 const POSITION = [...RUN_COLUMNS, 'mine', 'emailedAt'] as const;
@@ -33,6 +32,7 @@ const selectPage = prepared(
       userId: number;
       before: number;
       limit: number;
+      now: string;
       time: string;
       about: string;
       heldBackToo: Flag;
@@ -46,6 +46,7 @@ const selectPage = prepared(
         ...POSITION,
         sql.lit<number>(1).as('shown'),
         sql.lit<number>(1).as('received'),
+        sql.lit<number>(0).as('hushed'),
         'readAt',
       ])
       .whereRef('threads.id', '=', 'threadId')
@@ -56,11 +57,13 @@ const selectPage = prepared(
         ...POSITION,
         'shown',
         'received',
+        'hushed',
         sql<string | null>`null`.as('readAt'),
       ])
       .where('prefs.userId', '=', by.userId)
       .where(isAsked)
       .where(sql<boolean>`(${isInInbox} or ${by.heldBackToo} = 1)`)
+      .where((eb) => eb.not(isPinnedAt(by.now)))
       .unionAll(read)
       .orderBy('noticeId', 'desc')
       .limit(by.limit);
@@ -79,7 +82,32 @@ const selectPage = prepared(
       .orderBy('noticeId', 'desc');
   }
 );
-type InboxRow = Awaited<ReturnType<typeof selectPage>>[number];
+type InboxRow = Awaited<ReturnType<typeof selectPage>>[number] & {
+  inInbox?: Flag;
+};
+
+const selectPinned = prepared(
+  (db, by: { userId: number; now: string; time: string; about: string }) =>
+    db
+      .selectFrom('unread')
+      .innerJoin('threads', 'threads.id', 'unread.threadId')
+      .innerJoin('prefs', 'prefs.userId', 'unread.userId')
+      .innerJoin('notices', 'notices.id', 'noticeId')
+      .selectAll('notices')
+      .select([
+        ...POSITION,
+        'shown',
+        'received',
+        'hushed',
+        sql<string | null>`null`.as('readAt'),
+        asFlag(isQuietAt(by.time)).as('quiet'),
+        asFlag(isInInbox).as('inInbox'),
+      ])
+      .where('unread.userId', '=', by.userId)
+      .where('pinnedUntil', '>', by.now)
+      .where(sql<boolean>`${by.about} in ('', "subjectId")`)
+      .orderBy('noticeId', 'desc')
+);
 
 const countUnread = prepared((db, by: { userId: number }) =>
   unreadOfMembers(db)
@@ -88,33 +116,42 @@ const countUnread = prepared((db, by: { userId: number }) =>
     .where(isInInbox)
 );
 
-async function unreadCountOf({ db }: Scope, userId: number): Promise<number> {
+export async function unreadCountOf(
+  { db }: Scope,
+  userId: number
+): Promise<number> {
   const [unread] = await countUnread(db, { userId });
   return unread?.count ?? 0;
 }
 
-/** A page of the member's notices, which count as shown from here on. */
+/** A page of the member's notices, which count as shown from here on. All pinned ones lead the first. */
 export async function showNotices(
   scope: Scope,
   userId: number,
   { cursor, limit, about = '' }: InboxQuery,
   heldBackToo = false
 ): Promise<{ rows: [InboxRow, Wording][]; nextCursor: string | null }> {
-  const rows = await selectPage(scope.db, {
-    userId,
+  const { db, now, service } = scope;
+  const by = { userId, now, time: timeOf(now), about };
+  const pinned = cursor ? [] : await selectPinned(db, by);
+  const room = Math.max(1, limit - pinned.length);
+  const rows = await selectPage(db, {
+    ...by,
     before: idBefore(cursor),
-    limit: limit + 1,
-    time: timeOf(scope.now),
-    about,
+    limit: room + 1,
     heldBackToo: flag(heldBackToo),
   });
-  const { items, nextCursor } = cutPage(rows, limit, ({ id }) => String(id));
-  sightingsOf(scope.service).note({
-    noticeIds: items.filter(({ shown }) => !shown).map(({ id }) => id),
-    userIds: [userId],
-    of: heldBackToo ? 'subject' : 'notice',
-  });
-  return { rows: await withWording(scope, items), nextCursor };
+  const { items, nextCursor } = cutPage(rows, room, ({ id }) => String(id));
+  const all: InboxRow[] = [...pinned, ...items];
+  const unshown = groupBy(
+    all.filter(({ shown }) => !shown),
+    ({ inInbox }) => (heldBackToo || inInbox === 0 ? 'subject' : 'notice')
+  );
+  for (const [of, notices] of unshown) {
+    const noticeIds = notices.map(({ id }) => id);
+    sightingsOf(service).note({ noticeIds, userIds: [userId], of });
+  }
+  return { rows: await withWording(scope, all), nextCursor };
 }
 
 export async function fetchInbox(
@@ -123,44 +160,17 @@ export async function fetchInbox(
   query: InboxQuery
 ): Promise<InboxPage> {
   const { rows, nextCursor } = await showNotices(scope, userId, query);
-  return {
-    items: rows.map(([row, wording]) =>
+  const items: Notice[] = [];
+  const withheld: Notice[] = [];
+  for (const [row, wording] of rows) {
+    (row.inInbox === 0 ? withheld : items).push(
       presentNotice(row, wording, row, scope.now)
-    ),
+    );
+  }
+  return {
+    items,
     nextCursor,
     unreadCount: await unreadCountOf(scope, userId),
+    withheld: withheld.length ? withheld : undefined,
   };
-}
-
-export async function receiveNotices(
-  work: Work,
-  { userId }: Viewer,
-  ids: string[]
-): Promise<void> {
-  for (const id of ids) {
-    await markReceived(work, noticeNumber(id), [userId]);
-  }
-}
-
-export async function readNotices(
-  work: Work,
-  { userId, sessionId }: { userId: number; sessionId?: number },
-  { ids = [], through = '' }: ReadInput
-): Promise<{ unreadCount: number }> {
-  const named = work.service.engine.integers(ids.map(noticeNumber));
-  const unread = await unreadOfMembers(work.db)
-    .select('noticeId')
-    .where('prefs.userId', '=', userId)
-    .where(isInInbox)
-    .where((eb) =>
-      eb('noticeId', 'in', named).or('noticeId', '<=', noticeNumber(through))
-    )
-    .execute();
-  for (const { noticeId } of unread) {
-    await markRead(work, noticeId, userId);
-  }
-  await signalMembers(work, unread.length ? [userId] : [], {
-    exceptSessionId: sessionId,
-  });
-  return { unreadCount: await unreadCountOf(work, userId) };
 }

@@ -87,9 +87,13 @@ export const byOutdated = (
     ? groupBy(userIds, (userId) => outdated.get(userId) ?? NOTHING)
     : new Map([[NOTHING, userIds]]);
 
-/** Takes back what is unread about a record that members can no longer open. */
-export async function withdraw(work: Work, subjectId: string): Promise<void> {
-  const outdated = await takeUnread(work, subjectId, NOTICE_TYPES);
+/** Takes back what is unread about a record. */
+export async function withdraw(
+  work: Work,
+  subjectId: string,
+  types = NOTICE_TYPES
+): Promise<void> {
+  const outdated = await takeUnread(work, subjectId, types);
   await signalMembers(work, [...outdated.keys()]);
 }
 
@@ -134,13 +138,20 @@ export async function reword(
 
 /** The subject is no longer the member's own. */
 export async function release(
-  { db }: Work,
+  work: Work,
   subjectId: string,
   userId: number
 ): Promise<void> {
+  const { db } = work;
+  const { numDeletedRows } = await db
+    .deleteFrom('awareness')
+    .where('subjectId', '=', subjectId)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  await signalMembers(work, numDeletedRows ? [userId] : []);
   await db
     .updateTable('unread')
-    .set({ mine: 0, mailDueAt: null })
+    .set({ mine: 0, pinnedUntil: null, mailDueAt: null })
     .where(
       'threadId',
       'in',

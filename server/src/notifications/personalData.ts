@@ -15,11 +15,29 @@ export const notificationData: PersonalData = {
     'unread',
     'readNotices',
     'confirmations',
+    'awareness',
+    'dispatches',
   ],
   async export(scope, userId) {
     const { rows } = await showNotices(scope, userId, EVERYTHING, true);
     return {
       notificationPrefs: await readSharedPrefs(scope, userId),
+      awareness: (
+        await scope.db
+          .selectFrom('awareness')
+          .selectAll()
+          .where('userId', '=', userId)
+          .execute()
+      ).map(({ subjectId, confirmed, phoned }) => ({
+        eventId: subjectId,
+        confirmed: confirmed === 1,
+        phoned: phoned === 1,
+      })),
+      sentNotices: await scope.db
+        .selectFrom('dispatches')
+        .select(['title', 'body', 'createdAt'])
+        .where('authorId', '=', userId)
+        .execute(),
       notices: rows.reverse().map(([row, { content }]) => ({
         type: row.type,
         title: content.title,
@@ -51,6 +69,19 @@ export const notificationData: PersonalData = {
       .deleteFrom('notices')
       .where('threadId', 'in', threads.where('userId', '=', userId))
       .execute();
-    await deleteOwned(db, userId, 'readNotices', 'threads', 'mutes', 'prefs');
+    await db
+      .updateTable('dispatches')
+      .set({ authorId: null })
+      .where('authorId', '=', userId)
+      .execute();
+    await deleteOwned(
+      db,
+      userId,
+      'awareness',
+      'readNotices',
+      'threads',
+      'mutes',
+      'prefs'
+    );
   },
 };

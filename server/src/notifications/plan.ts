@@ -1,5 +1,5 @@
 // Who would be told what. It writes nothing, so a preview shares it.
-import type { CombinedNotices, NoticePreview } from '@agenda/contract';
+import type { CombinedNotices } from '@agenda/contract';
 
 import { groupBy } from '../platform/batch';
 import type { Scope } from '../platform/service';
@@ -15,6 +15,8 @@ export interface Plan {
   /** The thread that the notice continues. */
   threadId?: number;
   deliveries: Delivery[];
+  /** Attendees who want no notices. It is pinned for them, and not sent. */
+  withheld: Delivery[];
   /** With what they had unread, it comes to nothing. */
   undone: Cohort[];
   leftOut: Cohort[];
@@ -49,16 +51,23 @@ export async function planFor(
   const plan: Plan = {
     threadId: thread?.id,
     deliveries: [],
+    withheld: [],
     undone: [],
-    leftOut: cohorts.filter(({ wanted }) => !wanted),
+    leftOut: [],
   };
-  for (const cohort of cohorts.filter(({ wanted }) => wanted)) {
-    const { run, mine, quiet, userIds } = cohort;
+  for (const cohort of cohorts) {
+    const { run, wanted, ...members } = cohort;
     const earlier = run ? stepsOf(log, run) : [];
     const told = run && merge ? merge([...earlier, latest]) : content;
-    if (told) {
+    if (!wanted && !(cohort.mine && (told?.affectsTravel ?? !told))) {
+      plan.leftOut.push(cohort);
+    } else if (told) {
       const replaces = run ? idsBehind(run, earlier) : [];
-      plan.deliveries.push({ content: told, replaces, mine, quiet, userIds });
+      (wanted ? plan.deliveries : plan.withheld).push({
+        content: told,
+        replaces,
+        ...members,
+      });
     } else {
       plan.undone.push(cohort);
     }
@@ -83,20 +92,4 @@ export function combinedIn(
     .sort((a, b) => b.recipients - a.recipients)
     .slice(0, MAX_COMBINED_TEXTS);
   return others.length ? { recipients: headCount(others), texts } : undefined;
-}
-
-export async function previewAnnouncement(
-  scope: Scope,
-  announcement: Announcement | null
-): Promise<NoticePreview> {
-  if (!announcement) {
-    return { notice: null, recipients: 0 };
-  }
-  const { title, body, important } = announcement.content;
-  const { deliveries } = await planFor(scope, announcement);
-  return {
-    notice: { type: announcement.type, title, body, important },
-    recipients: headCount(deliveries),
-    combined: combinedIn(announcement, deliveries),
-  };
 }

@@ -9,6 +9,7 @@ import { subjectIdOf } from './audience';
 import { byOutdated, NOTHING, type Outdated, takeUnread } from './outdating';
 import { membersOf, type Plan } from './plan';
 import { asFlag } from './rules';
+import { messageCarrier } from './runs';
 import { signalMembers } from './signals';
 import type { NoticeRow } from './tables';
 import type { Announcement, Delivery } from './types';
@@ -20,7 +21,7 @@ const hasRun = ({ replaces }: Delivery): boolean => replaces.length > 0;
 /** They lose what the notice outdates, rather than keep something wrong. */
 async function dropRuns(
   work: Work,
-  { threadId = 0, leftOut }: Plan,
+  { threadId = 0, leftOut, withheld }: Plan,
   outdated: Map<number, Outdated>
 ): Promise<void> {
   const behind = membersOf(leftOut.filter(({ run }) => run));
@@ -33,13 +34,14 @@ async function dropRuns(
   }
   await signalMembers(work, [
     ...behind,
+    ...membersOf(withheld),
     ...membersOf(leftOut).filter((userId) => outdated.has(userId)),
   ]);
 }
 
 async function extendRuns(
   { db, service }: Work,
-  { attendees = [], among }: Announcement,
+  { attendees = [], among, content }: Announcement,
   { id, threadId }: NoticeRow,
   undone: number[]
 ): Promise<void> {
@@ -56,15 +58,13 @@ async function extendRuns(
       undone: 0,
       shown: 0,
       received: 0,
-      emailedAt: null,
+      pinnedUntil: null,
+      ...(content.affectsTravel && { delivered: 0, emailedAt: null }),
     })
     .where(among ? isAmong(among) : sql<boolean>`true`)
     .execute();
   if (undone.length) {
-    await runs
-      .set({ undone: 1, mailDueAt: null })
-      .where(isAmong(undone))
-      .execute();
+    await runs.set({ undone: 1 }).where(isAmong(undone)).execute();
   }
 }
 
@@ -85,20 +85,22 @@ async function startRuns(
   const { integers, pairs } = service.engine;
   const kinds = groupBy(
     starts,
-    ({ mine, outdated }) =>
-      `${mine},${outdated.mailDueAt},${outdated === NOTHING}`
+    ({ mine, hushed, outdated }) =>
+      `${mine},${hushed},${outdated.mailDueAt},${outdated === NOTHING}`
   );
   for (const alike of kinds.values()) {
-    const [{ mine, outdated }] = alike;
+    const [{ mine, hushed, outdated }] = alike;
     const members =
       outdated === NOTHING
         ? sql`value, null from ${integers(membersOf(alike))}`
         : sql`key, value from ${pairs(replacedByMember(alike))}`;
     await sql`
       insert into unread ("threadId", "noticeId", "firstId", "unseenSince",
-        mine, "mailDueAt", "userId", replaces)
+        mine, hushed, "mailDueAt", "userId", replaces)
       select ${threadId}, ${id}, ${id}, ${id},
-        ${mine}, ${outdated.mailDueAt}, ${members} as members`.execute(db);
+        ${mine}, ${hushed}, ${outdated.mailDueAt}, ${members} as members`.execute(
+      db
+    );
   }
 }
 
@@ -116,18 +118,25 @@ export async function movePositions(
   if (plan.threadId) {
     await extendRuns(work, announcement, notice, membersOf(plan.undone));
   }
-  const starts = plan.deliveries
-    .filter((delivery) => !hasRun(delivery))
-    .flatMap(({ content, mine, quiet, userIds }) =>
-      Array.from(byOutdated(userIds, outdated), ([theirs, members]) => ({
-        content,
-        replaces: theirs.ids,
-        mine,
-        quiet,
-        outdated: theirs,
-        userIds: members,
-      }))
-    );
-  await startRuns(work, notice, starts);
+  const carry = await messageCarrier(
+    work,
+    [...new Set(outdated.values())].flatMap(({ ids }) => ids)
+  );
+  const startsAmong = (deliveries: Delivery[]): Start[] =>
+    deliveries
+      .filter((delivery) => !hasRun(delivery))
+      .flatMap(({ content, mine, quiet, hushed, userIds }) =>
+        Array.from(byOutdated(userIds, outdated), ([theirs, members]) => ({
+          content: carry({ content, replaces: theirs.ids }),
+          replaces: theirs.ids,
+          mine,
+          quiet,
+          hushed,
+          outdated: theirs,
+          userIds: members,
+        }))
+      );
+  const starts = startsAmong(plan.deliveries);
+  await startRuns(work, notice, [...starts, ...startsAmong(plan.withheld)]);
   return [...plan.deliveries.filter(hasRun), ...starts];
 }

@@ -1,4 +1,8 @@
-import type { NotificationPrefs, PrefsPatch } from '@agenda/contract';
+import {
+  type NotificationPrefs,
+  type PrefsPatch,
+  STATES,
+} from '@agenda/contract';
 
 import { flag } from '../platform/database/queries';
 import { invalid } from '../platform/errors';
@@ -35,6 +39,10 @@ export async function readSharedPrefs(
     reminders: prefs.reminders === 1,
     onlyMyEvents: prefs.onlyMyEvents === 1,
     emailFallback: prefs.emailFallback === 1,
+    emailDigest: prefs.emailDigest === 1,
+    newEventStates: STATES.filter((state) =>
+      prefs.newEventStates.includes(state)
+    ),
     quietHours: prefs.quietHours === 1,
     quietStart: prefs.quietStart,
     quietEnd: prefs.quietEnd,
@@ -69,7 +77,7 @@ export async function patchPrefs(
   }
   const columns = Object.entries(shared).map(([name, value]) => [
     name,
-    typeof value === 'boolean' ? flag(value) : value,
+    typeof value === 'boolean' ? flag(value) : String(value),
   ]);
   if (columns.length) {
     await work.db

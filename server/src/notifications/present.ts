@@ -1,4 +1,9 @@
-import type { Instant, Notice, NoticeSubject } from '@agenda/contract';
+import {
+  type Instant,
+  kindOf,
+  type Notice,
+  type NoticeSubject,
+} from '@agenda/contract';
 
 import { badCursor } from '../platform/database/queries';
 
@@ -8,22 +13,30 @@ import type { Circumstances, Wording } from './types';
 export function presentNotice(
   row: NoticeRow & { readAt?: string | null },
   { content, replaces }: Wording,
-  { mine, quiet }: Circumstances,
+  { mine, quiet, hushed }: Circumstances,
   now: Instant
 ): Notice {
-  const { title, body, important, urgentFrom, changes } = content;
+  const { title, body, important, urgentFrom, endsAt, changes, messages } =
+    content;
   const urgent = Boolean(mine && urgentFrom && urgentFrom <= now);
+  const passive =
+    kindOf(row.type).followsEvent && !mine && !content.concernsAll;
+  const pinned =
+    mine && content.affectsTravel && !row.readAt && now < (endsAt ?? '');
   return {
     id: String(row.id),
     type: row.type,
     title,
     body,
     important,
-    sound: important && (!quiet || urgent),
+    sound: important && !passive && !hushed && (!quiet || urgent),
+    pinned: pinned || undefined,
+    passive: passive || undefined,
     createdAt: row.createdAt,
     readAt: row.readAt ?? undefined,
     version: row.version ?? undefined,
     changes,
+    messages,
     replaces: replaces.length ? replaces.map(String) : undefined,
     ...(JSON.parse(row.subject) as NoticeSubject),
   };

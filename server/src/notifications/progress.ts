@@ -5,6 +5,7 @@ import type { Db } from '../platform/database/engine';
 import type { Tables } from '../platform/database/tables';
 import type { Work } from '../platform/service';
 
+import { noteConfirmed } from './pins';
 import { tally } from './reports';
 import { RUN_COLUMNS } from './runs';
 
@@ -43,7 +44,6 @@ export const AS_SEEN = {
     then missed || "unseenSince" || '-' || "noticeId" || ' ' else missed end`,
 };
 
-/** The members have it, so no e-mail is needed. */
 export async function markReceived(
   work: Work,
   noticeId: number,
@@ -51,7 +51,7 @@ export async function markReceived(
 ): Promise<void> {
   const { numUpdatedRows } = await work.db
     .updateTable('unread')
-    .set({ ...AS_SEEN, shown: 1, received: 1, mailDueAt: null })
+    .set({ ...AS_SEEN, shown: 1, received: 1, delivered: 1 })
     .where(isAt(work, [noticeId], userIds))
     .where('received', '=', 0)
     .where('undone', '=', 0)
@@ -69,18 +69,27 @@ const KEPT_WHEN_READ = [
 
 export async function markRead(
   work: Work,
-  noticeId: number,
+  {
+    noticeId,
+    subjectId,
+    sent,
+  }: { noticeId: number; subjectId: string | null; sent: number },
   userId: number
 ): Promise<void> {
-  const { received, ...position } = await work.db
+  const { received, pinnedUntil, ...position } = await work.db
     .deleteFrom('unread')
     .where(isAt(work, [noticeId], [userId]))
-    .returning(['received', ...KEPT_WHEN_READ])
+    .returning(['received', 'pinnedUntil', ...KEPT_WHEN_READ])
     .executeTakeFirstOrThrow();
   await work.db
     .insertInto('readNotices')
     .values({ ...position, readAt: work.now })
     .execute();
-  await tally(work, noticeId, 'received', 1 - received);
-  await tally(work, noticeId, 'read', 1);
+  if (pinnedUntil) {
+    await noteConfirmed(work, subjectId, userId);
+  }
+  if (sent) {
+    await tally(work, noticeId, 'received', 1 - received);
+    await tally(work, noticeId, 'read', 1);
+  }
 }

@@ -3,8 +3,9 @@ import { routes } from '@agenda/contract';
 import { handle, type Routes, writeAs } from '../platform/http/api';
 
 import { announce } from './dispatcher';
-import { fetchInbox, readNotices, receiveNotices } from './inbox';
+import { fetchInbox } from './inbox';
 import { patchPrefs, readPrefs } from './prefs';
+import { readNotices, receiveNotices } from './reading';
 
 const TEST_NOTICES_PER_MINUTE = 10;
 

@@ -53,3 +53,6 @@ export const asFlag = (condition: Expression<boolean>): RawBuilder<number> =>
 /** Also expects `users`. */
 export const takesMail = (kind: MailSwitch): Condition =>
   sql`(${sql.ref(kind)} = 1 and "emailConfirmed" = 1 and "emailRefused" = 0)`;
+
+export const isPinnedAt = (now: string): Condition =>
+  sql`coalesce("pinnedUntil", '') > ${now}`;

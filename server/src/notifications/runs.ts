@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { groupBy } from '../platform/batch';
 import { perService, type Scope } from '../platform/service';
 
+import { withMessages } from './messages';
 import { noticeSetupOf } from './setup';
 import type { NoticeRow } from './tables';
 import type { Content, Step, Wording } from './types';
@@ -35,6 +36,7 @@ export const contentOf = (row: NoticeRow): Content => ({
   important: row.important === 1,
   urgentFrom: row.urgentFrom,
   endsAt: row.endsAt,
+  message: row.message,
   affectsTravel: row.affectsTravel === 1,
 });
 
@@ -91,6 +93,33 @@ export const idsBehind = (
     ...steps.map(({ id }) => id),
   ]);
 
+/** Gives the function that adds what staff wrote in the notices replaced. */
+export async function messageCarrier(
+  { db, service }: Scope,
+  noticeIds: number[]
+): Promise<(wording: Wording) => Content> {
+  const rows = noticeIds.length
+    ? await db
+        .selectFrom('notices')
+        .select(['id', 'message'])
+        .where('id', 'in', service.engine.integers(noticeIds))
+        .where('message', 'is not', null)
+        .execute()
+    : [];
+  const byId = new Map(rows.map(({ id, message }) => [id, message]));
+  return ({ content, replaces }) =>
+    byId.size
+      ? {
+          ...content,
+          body: withMessages(
+            content.body,
+            replaces.map((id) => byId.get(id)),
+            'Mensagem anterior'
+          ),
+        }
+      : content;
+}
+
 // The log only grows, so what a run says never changes.
 const mergedRuns = perService(
   () => new LRUCache<string, Wording | 'undone'>({ max: CACHED_RUNS })
@@ -106,12 +135,20 @@ export async function withWording<Row extends NoticeRow & Run>(
 ): Promise<[Row, Wording][]> {
   const { merges } = noticeSetupOf(scope.service);
   const cache = mergedRuns(scope.service);
+  const carry = await messageCarrier(
+    scope,
+    rows.flatMap((row) =>
+      row.replaces && !merges[row.type] ? idsBehind(row) : []
+    )
+  );
+  const wordAlone = (row: Row): Wording => {
+    const replaces = idsBehind(row);
+    return { content: carry({ content: contentOf(row), replaces }), replaces };
+  };
   const wordings = new Map(
     rows.map((row) => [
       row,
-      merges[row.type]
-        ? cache.get(keyOf(row))
-        : { content: contentOf(row), replaces: idsBehind(row) },
+      merges[row.type] ? cache.get(keyOf(row)) : wordAlone(row),
     ])
   );
   const unknown = rows.filter((row) => !wordings.get(row));

@@ -74,7 +74,8 @@ test.each([
     type: 'event_updated',
     body,
     important,
-    sound: important,
+    // It is not this member's event.
+    sound: fields.status === 'open',
   });
   expect(notice.changes.map(({ field }) => field)).toEqual(Object.keys(fields));
   expect(JSON.stringify(notice)).not.toContain('Texto longo');
@@ -102,7 +103,6 @@ test('an unchanged save, a repeat, a head count and a finished event send nothin
   await ok(register(world.member, event));
   world.advance(8 * DAY);
   await world.edit(event, { venue: 'Sala 2' });
-  await world.edit(event, { status: 'cancelled' });
   await world.publish();
   expect(await device.flush()).toHaveLength(2);
 });

@@ -3,7 +3,7 @@ import type { Generated, Selectable } from 'kysely';
 
 import type { Flag } from '../platform/database/queries';
 
-export type MailSwitch = 'emailFallback';
+export type MailSwitch = 'emailFallback' | 'emailDigest';
 
 export type PrefFlag = SwitchName | 'onlyMyEvents' | MailSwitch | 'quietHours';
 
@@ -29,6 +29,10 @@ export interface NotificationTables {
     userId: number;
     quietStart: Generated<string>;
     quietEnd: Generated<string>;
+    /** Separated by commas. */
+    newEventStates: Generated<string>;
+    /** When a notice that rings only so often last did. */
+    rangAt: Generated<string>;
   };
   mutes: { userId: number; eventId: string };
   /** One staff action's notice, with the counts that staff see. */
@@ -38,6 +42,7 @@ export interface NotificationTables {
     type: NoticeType;
     title: string;
     body: string;
+    authorId: number | null;
     /** JSON. */
     combined: string | null;
     addressed: number;
@@ -74,6 +79,8 @@ export interface NotificationTables {
     createdAt: string;
     title: string;
     body: string;
+    /** Staff's own words, which the body has too. */
+    message: string | null;
     /** JSON, as is `detail`. */
     subject: string;
     detail: string | null;
@@ -85,6 +92,15 @@ export interface NotificationTables {
     /** The notice itself was pushed, fetched or e-mailed. */
     shown: Generated<Flag>;
     received: Generated<Flag>;
+    /** Another of its kind rang a moment ago. */
+    hushed: Generated<Flag>;
+    /** Set while an attendee has to confirm it. */
+    pinnedUntil: string | null;
+    /** From then on, its e-mail does not wait for it to be read. */
+    pressingFrom: string | null;
+    /** A device got what pinned it. Like `emailedAt`, it outlasts a minor edit. */
+    delivered: Generated<Flag>;
+    /** The earliest that it may be e-mailed. */
     mailDueAt: string | null;
   };
   readNotices: Position & { readAt: string };
@@ -94,6 +110,14 @@ export interface NotificationTables {
     userId: number;
     sessionId: number;
     noticeId: number;
+  };
+  /** The attendees who have something to know about a subject. */
+  awareness: {
+    subjectId: string;
+    userId: number;
+    noticeId: number;
+    confirmed: Generated<Flag>;
+    phoned: Generated<Flag>;
   };
   /** A serving process, and how far it has recorded what it showed. */
   instances: { id: string; aliveAt: string; lastNoticeId: number };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { MINUTE, ok, register, setPrefs } from '../../test/client';
+import { MINUTE, ok, register, setPrefs, submitPage } from '../../test/client';
 import { startSmtp } from '../../test/smtp';
 import { createWorld } from '../../test/world';
 
@@ -12,6 +12,7 @@ const step = (kind, fields = {}) =>
 
 // Few values per field, so that edits often undo each other.
 const edit = step('edit', {
+  withMessage: fc.nat(3).map((draw) => draw === 1),
   fields: fc.record(
     {
       venue: fc.constantFrom('Plenário 2', 'Sala A', 'Sala B'),
@@ -31,8 +32,16 @@ const steps = fc.array(
     { weight: 6, arbitrary: edit },
     { weight: 3, arbitrary: step('toggleLink', { who, acks: fc.boolean() }) },
     { weight: 2, arbitrary: step('fetch', { who, read: fc.boolean() }) },
-    { weight: 2, arbitrary: step('wait', { smtpDown: fc.boolean() }) },
+    {
+      weight: 2,
+      arbitrary: step('wait', {
+        smtpDown: fc.boolean(),
+        long: fc.boolean(),
+        clicks: fc.boolean(),
+      }),
+    },
     step('flipSwitch', { who, stayOff: fc.boolean() }),
+    step('tell'),
     step('restart')
   ),
   { minLength: 10, maxLength: 25 }
@@ -42,6 +51,7 @@ const steps = fc.array(
 class Believer {
   confirmed = new Set();
   applied = new Set();
+  heard = '';
   updatesOn = true;
   missedAnEdit = false;
 
@@ -55,10 +65,11 @@ class Believer {
   apply(notice) {
     if (!this.applied.has(notice.id)) {
       this.applied.add(notice.id);
+      this.heard += notice.body;
       const changes =
         notice.type === 'event_cancelled'
           ? [{ field: 'status', to: 'cancelled' }]
-          : notice.changes;
+          : (notice.changes ?? []);
       for (const { field, to } of changes.filter((change) =>
         TRACKED.includes(change.field)
       )) {
@@ -68,9 +79,20 @@ class Believer {
   }
 
   applyMail({ text }) {
-    const [, venue] =
-      /^Local: (?:.* → |voltou a ser )([^;\n]+)/m.exec(text) ?? [];
-    this.belief.venue = venue ?? this.belief.venue;
+    const [, day, time, venue] =
+      /atuais:\n(\S+), (\S+) .*\n(.*), Bras/.exec(text) ?? [];
+    this.heard += text;
+    Object.assign(
+      this.belief,
+      venue
+        ? {
+            venue,
+            startAt: new Date(
+              `${day.split('/').reverse().join('-')}T${time}-03:00`
+            ).toISOString(),
+          }
+        : { status: 'cancelled' }
+    );
   }
 
   async takePushes() {
@@ -87,8 +109,18 @@ class Believer {
 }
 
 const ACTIONS = {
-  async edit({ world, event, members }, { fields }) {
-    await world.edit(event, fields);
+  async tell({ world, event, messages }) {
+    messages.push(`Recado ${messages.length}.`);
+    await world.tell(event, messages.at(-1));
+  },
+  async edit({ world, event, members, messages }, { fields, withMessage }) {
+    const current = await ok(world.staff.get(`/events/${event.id}`));
+    const changes = Object.keys(fields).some(
+      (name) => fields[name] !== current[name]
+    );
+    const message = withMessage && changes ? `Recado ${messages.length}.` : '';
+    messages.push(message);
+    await world.edit(event, { ...fields, message });
     members.forEach((member) => (member.missedAnEdit ||= !member.updatesOn));
   },
   async toggleLink({ world, member }, { acks }) {
@@ -99,7 +131,10 @@ const ACTIONS = {
       : await world.connect(member.client, { acks });
   },
   async fetch({ world, member }, { read }) {
-    const inbox = (await world.inbox(member.client)).reverse();
+    const { items, withheld = [] } = await ok(
+      member.client.get('/notifications')
+    );
+    const inbox = [...items, ...withheld].sort((a, b) => a.id - b.id);
     inbox.forEach((notice) => member.apply(notice));
     await ok(
       member.client.post('/notifications/read', {
@@ -107,13 +142,14 @@ const ACTIONS = {
       })
     );
   },
-  async wait({ world, smtp, members }, { smtpDown }) {
+  async wait({ world, smtp, members }, { smtpDown, long, clicks }) {
     smtp.refusing = smtpDown;
-    world.advance(11 * MINUTE);
+    world.advance((long ? 121 : 11) * MINUTE);
     await world.runDue();
     smtp.refusing = false;
     for (const mail of smtp.mails.splice(0)) {
       members.find(({ client }) => client.email === mail.to).applyMail(mail);
+      await (clicks && submitPage(/http\S+aware\S+/.exec(mail.text)[0], {}));
     }
   },
   async flipSwitch({ member }, { stayOff }) {
@@ -135,12 +171,13 @@ async function play(smtp, script, cancelAtEnd) {
       (client) => new Believer(client, event)
     );
     await Promise.all(members.map(({ client }) => ok(register(client, event))));
+    const messages = [];
     const ending = cancelAtEnd
       ? [{ kind: 'edit', fields: { status: 'cancelled' } }]
       : [];
     for (const action of [...script, ...ending]) {
       await ACTIONS[action.kind](
-        { world, smtp, event, members, member: members[action.who] },
+        { world, smtp, event, members, messages, member: members[action.who] },
         action
       );
       await world.settle();
@@ -148,6 +185,26 @@ async function play(smtp, script, cancelAtEnd) {
       await world.settle();
     }
     const truth = await ok(world.staff.get(`/events/${event.id}`));
+    async function expectKnownOrListed(knowing) {
+      // Equal names are listed in the order that they joined.
+      const { items } = await world.participants(event);
+      expect(items).toHaveLength(members.length);
+      for (const [index, { belief, heard }] of members.entries()) {
+        if (knowing(items[index], members[index])) {
+          const { status, ...travel } = belief;
+          expect(truth).toMatchObject(cancelAtEnd ? { status } : travel);
+          messages.forEach((message) => expect(heard).toContain(message));
+        }
+      }
+    }
+    await expectKnownOrListed(
+      ({ reach }) => reach === null || reach === 'aware'
+    );
+    await ACTIONS.wait({ world, smtp, members }, { long: true });
+    await expectKnownOrListed(
+      ({ reach }, { updatesOn }) => updatesOn || reach !== 'unreached'
+    );
+
     for (const member of members.filter(({ missedAnEdit }) => !missedAnEdit)) {
       await setPrefs(member.client, { eventUpdates: true });
       await member.device?.leave();
@@ -164,7 +221,7 @@ async function play(smtp, script, cancelAtEnd) {
 }
 
 test(
-  'whatever happens, a member with updates on ends up with the truth, told once',
+  'whatever happens, a member with updates on ends up with the truth, told once, and every other is listed as not knowing',
   { timeout: 300_000 },
   async () => {
     const smtp = await startSmtp();

@@ -14,8 +14,13 @@ export interface Content {
   /** From then on it matters to no traveller. */
   endsAt?: string | null;
   changes?: FieldChange[];
-  /** It tells of a move or a cancellation, so an unheard one is e-mailed. */
+  /** Staff's words with this one notice, and with all that it merges. */
+  message?: string | null;
+  messages?: string[];
+  /** It is pinned for attendees, and e-mailed if they leave it unread. */
   affectsTravel?: boolean;
+  /** Though it follows an event, it is for the others to hear too. */
+  concernsAll?: boolean;
 }
 
 export interface Announcement {
@@ -30,7 +35,11 @@ export interface Announcement {
   among?: number[];
   /** The members for whom the subject is their own. */
   attendees?: number[];
-  /** Never notified. */
+  /** Only for members who want news from this state. */
+  state?: string;
+  /** A member hears at most one such notice in this time. */
+  ringsOnceInMs?: number;
+  /** Never notified. What has one is reported to staff, unless it is personal. */
   authorId?: number;
   /** The types whose unread notices about the subject this one replaces. */
   outdates?: NoticeType[];
@@ -50,6 +59,7 @@ export type Merge = (steps: Step[]) => Content | null;
 export interface Circumstances {
   mine: Flag;
   quiet: Flag;
+  hushed: Flag;
 }
 
 /** A notice in the words that some members get. */

@@ -8,7 +8,7 @@ const TABLE = Object.values(routes).flatMap(Object.values);
 
 /** What a browser opens; every other route is the API's. */
 const PAGES =
-  /^\/(privacy|unsubscribe|auth\/(sign-in|sign-up|forgot|password|confirm))$/;
+  /^\/(privacy|aware|unsubscribe|auth\/(sign-in|sign-up|forgot|password|confirm))$/;
 
 test('the server has a handler for each entry of the table, and for nothing else', async () => {
   const world = await startWorld();

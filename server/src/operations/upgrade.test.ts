@@ -22,6 +22,17 @@ import { recorded, startOnFormat6 } from '../../test/released/format6';
 const { forum, visit, congress } = recorded.events;
 const TRAVELLERS = ['ana', 'bruno', 'carla', 'davi'];
 
+// Two things are deliberately put otherwise now: other people's events are
+// silent, and a request's card leaves the zone to its screen.
+for (const item of recorded.answers.flatMap(({ body }) => body.items ?? [])) {
+  if (/^event_(updated|cancelled)$/.test(item.type)) {
+    delete item.sound;
+  }
+  if (item.kind === 'registrations') {
+    item.details[0] = item.details[0].replace(' (horário de Brasília)', '');
+  }
+}
+
 const answerOf = (who, path) =>
   recorded.answers.find((answer) => answer.who === who && answer.path === path)
     .body;
@@ -54,6 +65,10 @@ test('every answer that the release gave still holds, also after a second start'
   for (let start = 0; start < 2; start++) {
     for (const { who, path, status, body, replaced } of recorded.answers) {
       const answer = await site[who].get(path);
+      if (path === '/notifications') {
+        // Pinned ones come first now.
+        answer.body.items?.sort((a, b) => b.id - a.id);
+      }
       // An export may leave out unread notices that later ones replaced.
       if (replaced) {
         answer.body.notices = answer.body.notices.filter(
@@ -296,4 +311,23 @@ test('an account stored unconfirmed is not handed over by a reset', async () => 
   const [{ text }] = await mailsAfter(site, 0);
   await submitPage(linkIn(text), { password: 'outra senha comprida' });
   expect((await ok(site.gil.get('/me'))).emailProblem).toBe('taken');
+});
+
+test('stored moves that travellers had not read are pinned, and staff see who knows', async () => {
+  const site = await startOnFormat6();
+  const { staff, ana, davi } = site;
+  expect(
+    (await items(davi, '/notifications')).filter(({ pinned }) => pinned)
+  ).toMatchObject([{ eventId: forum.id, sound: true }]);
+  const listed = async (event) =>
+    (await items(staff, `/staff/events/${event.id}/participants`)).map(
+      ({ reach, phone }) => phone && reach
+    );
+  expect(await listed(forum)).toEqual([null, null, null, null]);
+  for (const member of [ana, site.carla, davi]) {
+    const { newConsent } = await ok(member.get('/me'));
+    await ok(member.post('/me/consent', newConsent));
+  }
+  expect(await listed(forum)).toEqual(['aware', null, 'received', 'unreached']);
+  expect(await listed(recorded.events.cancelled)).toEqual(['aware', 'emailed']);
 });

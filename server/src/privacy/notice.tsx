@@ -1,7 +1,7 @@
 import { formatDay, NOTICE_RETENTION_DAYS } from '@agenda/contract';
 
+import { CONSENT_VERSION } from '../accounts/consent';
 import { appRequestIn, searchOf } from '../accounts/pages/hosting';
-import { CONSENT_VERSION } from '../accounts/profile';
 import { redirectAddresses } from '../accounts/signIn';
 import type { Config } from '../platform/config';
 import { PUBLIC_PAGE, type Routes } from '../platform/http/api';
@@ -15,7 +15,7 @@ const sections = (config: Config): Record<string, string[]> => ({
       : 'Esta é uma instalação de teste, sem encarregado de proteção de dados indicado.',
   ],
   'O que guardamos e para quê': [
-    'E-mail e senha, para você entrar e receber mensagens da conta e mudanças urgentes dos seus eventos.',
+    'E-mail e senha, para você entrar e receber mensagens da conta, mudanças dos seus eventos e o resumo de novos eventos.',
     'Nome, função, estado, assembleia ou gabinete, telefone e, se você quiser, foto, para identificar você perante a associação.',
     'Inscrições, reservas e pedidos de serviço, para organizar os eventos e a hospedagem.',
     'Compromissos, para montar a sua agenda, e chamados, para prestar suporte.',
@@ -23,14 +23,15 @@ const sections = (config: Config): Record<string, string[]> => ({
     'Uma agenda pode revelar opinião política, e uma observação de reserva pode revelar dados de saúde. Por isso, tratamos tudo com base no seu consentimento, registrado com a data e a versão deste aviso.',
   ],
   'Quem vê o quê': [
-    'A equipe da associação vê o seu nome, assembleia ou gabinete e estado junto das suas inscrições, reservas (com as observações), pedidos de serviço e chamados.',
+    'A equipe da associação vê o seu nome, função, assembleia ou gabinete e estado junto das suas inscrições, reservas (com as observações), pedidos de serviço e chamados.',
+    'Nos eventos em que você tem inscrição ou reserva, a equipe vê também o seu telefone e se você recebeu e confirmou os avisos importantes, ou por que não os recebeu, e anota se avisou você por telefone.',
     'Só você vê os seus compromissos e a sua foto. Os outros associados veem apenas o total de inscritos.',
     'Não vendemos dados. O serviço não envia nada a hotéis nem a qualquer outro terceiro.',
     'O mapa de um local é desenhado pelo provedor de mapas do seu celular, que recebe a área exibida.',
   ],
   'Por quanto tempo': [
     'Os dados da conta ficam guardados até você excluí-la.',
-    `Os avisos são apagados após ${NOTICE_RETENTION_DAYS} dias.`,
+    `Os avisos, e o registro de quem os confirmou, são apagados após ${NOTICE_RETENTION_DAYS} dias. Um aviso importante sem confirmação fica até o fim do evento.`,
     'Depois da exclusão, inscrições e reservas permanecem apenas como estatística, sem identificação nem textos seus. Cópias de segurança anteriores duram até a associação descartá-las.',
   ],
   'Como protegemos': [

@@ -10,6 +10,7 @@ const PATH = '/unsubscribe';
 
 const KINDS: Record<MailSwitch, string> = {
   emailFallback: 'e-mails sobre mudanças e cancelamentos dos seus eventos',
+  emailDigest: 'o resumo diário de novos eventos',
 };
 
 interface Subscription {

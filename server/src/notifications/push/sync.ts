@@ -117,6 +117,7 @@ async function sendBacklog(
     .select([
       ...RUN_COLUMNS,
       'mine',
+      'hushed',
       asFlag(isQuietAt(timeOf(work.now))).as('quiet'),
       idList('sessions.id').as('sessionIds'),
     ])
@@ -145,7 +146,7 @@ async function sendBacklog(
         and confirmations."sessionId" = sessions.id
         and confirmations."noticeId" >= unread."noticeId")`
     )
-    .groupBy(['notices.id', ...RUN_COLUMNS, 'mine', 'quiet'])
+    .groupBy(['notices.id', ...RUN_COLUMNS, 'mine', 'hushed', 'quiet'])
     .orderBy('notices.id')
     .execute();
   const worded = await withWording(work, groups);

@@ -27,6 +27,10 @@ export interface Tables
     keyCheck: string;
     /** Changes with every write to events or registrations. */
     eventsRevision: Generated<string>;
+    /** Grows when what staff see of a member changes. */
+    profilesRevision: Generated<number>;
+    /** The last day whose mail of new events was queued. */
+    digestDay: Generated<string>;
   };
   /** What a request with an `Idempotency-Key` was answered. */
   storedAnswers: {

@@ -30,5 +30,9 @@ export async function serveWebApp(api: Api, root: string): Promise<void> {
     // The tests build the server alone.
     suppressWarning: true,
   });
+  // A screen's address has no dot, as every file's does.
+  for (const path of ['/app/:area(^[\\w-]+$)', '/app/:area/:id(^[\\w-]+$)']) {
+    api.get(path, (_request, reply) => reply.sendFile('index.html'));
+  }
   api.get('/', (_request, reply) => reply.redirect('/app/'));
 }

@@ -6,6 +6,7 @@ import { news } from './005-news';
 import { agendaAndSupport } from './006-agenda-and-support';
 import { noticeThreads } from './007-notice-threads';
 import { mail } from './008-mail';
+import { travellers } from './009-travellers';
 import type { Migration } from './migration';
 
 /** Append only: a database's format version is how many of these it has had. */
@@ -18,4 +19,5 @@ export const MIGRATIONS: Migration[] = [
   agendaAndSupport,
   noticeThreads,
   mail,
+  travellers,
 ];

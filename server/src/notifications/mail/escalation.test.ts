@@ -4,6 +4,8 @@ import {
   addStay,
   clientOf,
   DAY,
+  eventAt,
+  HOUR,
   items,
   MINUTE,
   ok,
@@ -40,7 +42,7 @@ test('one mail, ten minutes after the first move, with the merged text', async (
   expect(await world.mailsAfter(1)).toMatchObject([
     {
       to: world.member.email,
-      subject: 'Evento alterado: Fórum das Assembleias',
+      subject: 'Novo local: Fórum das Assembleias',
       text: expect.stringContaining('Local: Plenário 2 → Sala <b>2</b>'),
       html: expect.stringContaining('Sala &lt;b>2&lt;/b>'),
     },
@@ -89,10 +91,7 @@ test('so is one undone while its mail was on the way', async () => {
 
 test.each([
   ['a device confirmed it', async (world) => (await world.connect()).leave()],
-  [
-    'it was read',
-    (world) => world.member.post('/notifications/read', { through: '999' }),
-  ],
+  ['it was confirmed', (world) => world.confirm()],
   ['it was undone unseen', (world) => world.change({ venue: 'Plenário 2' })],
   [
     'the fallback is off',
@@ -106,7 +105,7 @@ test.each([
     'the event is muted',
     (world) => world.member.put(`/events/${world.event.id}/mute`),
   ],
-])('no mail when %s', async (_why, act) => {
+])('no mail within the hour when %s', async (_why, act) => {
   const world = await travellerWorld();
   await world.change({ venue: 'Sala 1' });
   await act(world);
@@ -201,4 +200,69 @@ test('one click turns off this kind of mail, and nothing else', async () => {
   expect(await world.mailsAfter(10)).toMatchObject([
     { subject: expect.stringContaining('senha') },
   ]);
+});
+
+test('with a device that has it, an unread pin is mailed once after two hours, and says why', async () => {
+  const world = await travellerWorld();
+  const idle = await world.connect();
+  await world.change({ venue: 'Sala 1', message: 'Obra no plenário.' });
+  await idle.leave();
+  await world.change({ capacity: 50 });
+  await world.settle();
+  expect(await world.mailsAfter(119)).toEqual([]);
+  const [{ text }, ...more] = await world.mailsAfter(1);
+  for (const part of [
+    'Local: Plenário 2 → Sala 1',
+    'Mensagem da associação: Obra no plenário.',
+    '10/05/2027, 09:00 às 17:00 (horário de Brasília)\nSala 1, Brasília/DF',
+    `${world.url}/app/eventos/${world.event.id}`,
+    'porque ainda não confirmou',
+  ]) {
+    expect(text).toContain(part);
+  }
+  expect([...more, ...(await world.mailsAfter(600))]).toEqual([]);
+});
+
+test.each([
+  ['within 24 hours', 20],
+  ['under way', -1],
+])(
+  'for an event %s, it is mailed after ten minutes all the same',
+  async (_when, hours) => {
+    const world = await travellerWorld();
+    world.advance(Date.parse(world.event.startAt) - world.now() - hours * HOUR);
+    const idle = await world.connect();
+    await world.mailsAfter(0);
+    await world.change(eventAt(world.now() + 30 * DAY));
+    await world.change({ capacity: 50 });
+    await idle.flush();
+    expect(await world.mailsAfter(9)).toEqual([]);
+    expect(await world.mailsAfter(1)).toMatchObject([
+      { subject: 'Nova data: Fórum das Assembleias' },
+    ]);
+  }
+);
+
+test("the mail's page confirms on its button alone, and only what the mail said", async () => {
+  const world = await travellerWorld();
+  const pins = async () => (await world.inbox()).filter(({ pinned }) => pinned);
+  const nextLink = async () =>
+    /http\S+\/aware\S+/.exec((await world.mailsAfter(10))[0].text)[0];
+  await world.change({ venue: 'Sala 1' });
+  const first = await nextLink();
+  expect((await ok(clientOf(first).get(''))).match(/<button/g)).toHaveLength(1);
+  expect(await pins()).toHaveLength(1);
+  expect(
+    (await clientOf(first.replace('aware', 'unsubscribe')).post('')).status
+  ).toBe(400);
+
+  await world.change({ venue: 'Sala 2' });
+  expect((await submitPage(first, {})).data).toContain('Há outro aviso');
+  expect(await pins()).toHaveLength(1);
+  const second = await nextLink();
+  await world.change({ capacity: 50 });
+  for (let tap = 0; tap < 2; tap++) {
+    expect((await submitPage(second, {})).data).toContain('Obrigado');
+  }
+  expect(await pins()).toEqual([]);
 });
