@@ -151,8 +151,13 @@ export function logVerbs(log, { flush, ping }) {
     settled,
     /** The link is up and the start's own loading is over. */
     async listening() {
-      await eventually(() => expect(log.link?.caughtUp).toBe(true));
-      await settled();
+      let link;
+      // A return to the app replaces a link that was already up.
+      do {
+        await eventually(() => expect(log.link?.caughtUp).toBe(true));
+        link = log.link;
+        await settled();
+      } while (link !== log.link);
     },
     /** Call it once settled, so that what follows is logged alone. */
     clearLogs: reading(() => {

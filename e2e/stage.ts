@@ -2,7 +2,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { clientOf, DAY, editEvent, eventAt, ok } from '../server/test/client';
+import {
+  clientOf,
+  DAY,
+  editEvent,
+  eventAt,
+  ok,
+  register,
+} from '../server/test/client';
 
 export { eventually } from './wait';
 
@@ -20,7 +27,11 @@ export function dayIn(days) {
     dateStyle: 'long',
     timeZone: 'UTC',
   });
-  return { iso, spoken, typed: iso.split('-').reverse().join('/') };
+  const typed = iso.split('-').reverse().join('/');
+  const weekday = 'Dom Seg Ter Qua Qui Sex Sáb'.split(' ')[
+    new Date(iso).getUTCDay()
+  ];
+  return { iso, spoken, typed, withWeekday: `${weekday}, ${typed}` };
 }
 
 export const nineOClockIn = (days) =>
@@ -92,9 +103,10 @@ export async function fillAll(app, fields) {
  */
 export async function memberOnPhone(
   stage,
-  { permission = 'granted', pollMs, ...person } = {}
+  { permission = 'granted', pollMs, registeredFor, ...person } = {}
 ) {
   const member = await stage.person(person);
+  await (registeredFor && ok(register(member, registeredFor)));
   const app = await stage.phone({ permission, pollMs });
   await app.signIn(member.email);
   await app.see(/^Olá/);
@@ -103,3 +115,11 @@ export async function memberOnPhone(
 }
 
 export const staffOnPhone = (stage) => memberOnPhone(stage, { isStaff: true });
+
+export async function travellerOnPhone(stage, options?) {
+  const event = await stage.publish();
+  return {
+    event,
+    ...(await memberOnPhone(stage, { ...options, registeredFor: event })),
+  };
+}

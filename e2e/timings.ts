@@ -1,15 +1,21 @@
 // Times the screens of the web build on little and on much data, with the
 // processor slowed to stand for a phone: npm run bench:screens
-import { addStay, eventAt, ok } from '../server/test/client';
+import { addStay, eventAt, ok, register } from '../server/test/client';
 
 import { launchBrowser, openTab } from './browser/browser';
-import { HOME_ZONE, nineOClockIn, openStage } from './stage';
+import { HOME_ZONE, nineOClockIn, openStage, tapThrough } from './stage';
 
 const SLOWDOWN = 4;
 const ROUNDS = 5;
 const SIZES = {
-  small: { events: 5, news: 5, stays: 2, appointments: 5 },
-  large: { events: 500, news: 200, stays: 100, appointments: 500 },
+  small: { events: 5, news: 5, stays: 2, appointments: 5, travellers: 50 },
+  large: {
+    events: 500,
+    news: 200,
+    stays: 100,
+    appointments: 500,
+    travellers: 5000,
+  },
 };
 
 // The control that is tapped, and a text that only the next screen shows.
@@ -60,6 +66,45 @@ async function timeUntil([control, text]) {
   return performance.now() - start;
 }
 
+const median = (all) => Math.round(all.sort((a, b) => a - b)[all.length >> 1]);
+
+async function slowDown({ page }) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate: SLOWDOWN });
+}
+
+async function measureParticipants(browser, { travellers }) {
+  const stage = await openStage(process.cwd());
+  const event = await stage.publish({ capacity: travellers });
+  for (let seated = 0; seated < travellers; seated += 50) {
+    await Promise.all(
+      Array.from({ length: 50 }, async (_, n) =>
+        ok(
+          register(await stage.person({ name: `Pessoa ${n} ${seated}` }), event)
+        )
+      )
+    );
+  }
+  await stage.edit(event, { venue: 'Sala 1' });
+  const app = await openTab(browser, stage.url, { watched: false });
+  await app.signIn(stage.staff.email);
+  await tapThrough(app, 'Gestão', 'Gerenciar eventos', /^Fórum/);
+  await slowDown(app);
+  const times = [];
+  while (times.length < ROUNDS) {
+    await app.page.reload({ waitUntil: 'networkidle' });
+    await app.page
+      .getByText('Participantes')
+      .evaluate((row) => (row.ariaLabel = 'Participantes'));
+    times.push(
+      await app.page.evaluate(timeUntil, ['Participantes', 'Não alcançado'])
+    );
+  }
+  await app.close();
+  await stage.close();
+  return ['Participantes', median(times)];
+}
+
 async function measure(browser, size) {
   const stage = await openStage(process.cwd());
   const member = await stage.person();
@@ -72,12 +117,11 @@ async function measure(browser, size) {
   await app.signIn(member.email);
   await app.see('Artigo longo 1');
   await app.page.waitForLoadState('networkidle');
-  const devtools = await app.page.context().newCDPSession(app.page);
-  await devtools.send('Emulation.setCPUThrottlingRate', { rate: SLOWDOWN });
+  await slowDown(app);
 
   const times = {};
   for (let round = 0; round < ROUNDS; round++) {
-    await app.page.reload({ waitUntil: 'commit' });
+    await app.page.goto(`${stage.url}/app/`, { waitUntil: 'commit' });
     await app.page.waitForSelector('body', { state: 'attached' });
     for (const step of [['', 'Artigo longo 1'], ...Object.entries(SCREENS)]) {
       (times[step[0] || 'Start to Início'] ??= []).push(
@@ -88,10 +132,7 @@ async function measure(browser, size) {
   }
   await app.close();
   await stage.close();
-  return Object.entries(times).map(([name, all]) => [
-    name,
-    Math.round(all.sort((a, b) => a - b)[ROUNDS >> 1]),
-  ]);
+  return Object.entries(times).map(([name, all]) => [name, median(all)]);
 }
 
 const browser = await launchBrowser();
@@ -99,6 +140,8 @@ const [small, large] = [
   await measure(browser, SIZES.small),
   await measure(browser, SIZES.large),
 ];
+small.push(await measureParticipants(browser, SIZES.small));
+large.push(await measureParticipants(browser, SIZES.large));
 await browser.close();
 small.forEach(([name, ms], row) =>
   process.stdout.write(`${name}: ${ms} ms small, ${large[row][1]} ms large\n`)

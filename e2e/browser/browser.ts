@@ -71,7 +71,9 @@ export async function openTab(
     );
     return online
       ? route.fallback()
-      : route.fulfill({ path: file.replace(/\/$/, '/index.html') });
+      : route.fulfill({
+          path: file.includes('.') ? file : 'dist/web/index.html',
+        });
   });
   const page = await context.newPage();
   const log = newLog();
@@ -187,6 +189,7 @@ export async function openTab(
       await whileClosed?.();
       await page.goto(`${url}/app/`);
     },
+    openLink: (path) => page.goto(`${url}/app/${path}`),
     async setOnline(value) {
       online = value;
       await context.setOffline(!value);

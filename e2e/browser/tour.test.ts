@@ -3,7 +3,7 @@
 import axe from 'axe-core';
 import sharp from 'sharp';
 
-import { addSamples } from '../../server/demo/samples';
+import { addSamples, COLLEAGUES } from '../../server/demo/samples';
 import {
   linkIn,
   PASSWORD,
@@ -14,14 +14,19 @@ import { tapThrough } from '../stage';
 
 import { journey } from './journey';
 
-const IN_README = ['home', 'inbox', 'event', 'agenda'];
+const IN_README = ['home', 'participants', 'event', 'agenda'];
 const BACK = 'Voltar';
 
 // Each stop is its name, the taps that lead to it, and a text that it shows.
 const MEMBER_STOPS = [
   ['home', [], 'Últimas notícias'],
-  ['inbox', [/^Avisos/], /^Evento alterado/],
-  ['event', [/Evento alterado/], 'O que mudou'],
+  ['inbox', [/^Avisos/], /^Novo horário e local/],
+  ['event', ['Ver evento'], 'Data e horário'],
+  [
+    'event-history',
+    ['Estou ciente', 'Silenciar este evento'],
+    /^Você tem inscrição/,
+  ],
   ['event-stays', ['Reservar hospedagem'], 'Hotel Esplanada'],
   ['stay', [/Hotel Esplanada/], 'Quartos'],
   [
@@ -41,8 +46,9 @@ const MEMBER_STOPS = [
   ['appointment', [/Reunião da bancada/], 'Excluir compromisso'],
   ['profile', [BACK, 'Perfil'], 'Suporte'],
   ['edit-profile', ['Editar perfil'], 'Nome completo'],
-  ['notification-settings', [BACK, 'Notificações'], 'O que receber'],
-  ['quiet-hours', ['Horário de silêncio', /^Das 22/], 'Hora de início'],
+  ['notification-settings', [BACK, 'Notificações'], 'Novidades'],
+  ['states', ['Estados de interesse'], 'AC'],
+  ['quiet-hours', [BACK, 'Horário de silêncio', /^Das 22/], 'Hora de início'],
   ['privacy', [BACK, BACK, 'Privacidade e segurança'], 'Seus dados'],
   ['change-email', ['Alterar e-mail'], 'Senha atual'],
   ['delete-account', [BACK, 'Excluir conta'], 'Excluir minha conta'],
@@ -55,7 +61,9 @@ const STAFF_STOPS = [
   ['queue', ['Pedidos'], 'Aprovar'],
   ['staff-events', [BACK, 'Gerenciar eventos'], /^Conferência/],
   ['manage-event', [/Conferência/], /^Destinatários/],
-  ['notice-preview', ['Cancelar evento'], 'Sim, cancelar'],
+  ['participants', ['Participantes'], '5 de 7 cientes'],
+  ['event-message', [BACK, 'Enviar aviso aos inscritos'], 'Revisar aviso'],
+  ['notice-preview', [BACK, 'Cancelar evento'], 'Sim, cancelar'],
   ['event-form', ['Agora não', 'Editar evento'], 'Vagas'],
   [
     'staff-stays',
@@ -131,7 +139,10 @@ for (const [look, options] of Object.entries({
       name: 'Helena Duarte',
       email: 'helena@example.org',
     });
-    await addSamples(stage.url, stage.staff.token, member.token);
+    const colleagues = await Promise.all(
+      COLLEAGUES.map(async (name) => (await stage.person({ name })).token)
+    );
+    await addSamples(stage.url, stage.staff.token, member.token, colleagues);
     async function open() {
       const app = await stage.phone(options);
       await (look === 'dark-large' && app.page.evaluate(enlargeText));

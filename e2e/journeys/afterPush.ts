@@ -6,6 +6,7 @@ import {
   nineOClockIn,
   seeAll,
   tapThrough,
+  travellerOnPhone,
 } from '../stage';
 
 export const onDay = (days) => ({
@@ -73,8 +74,7 @@ export function afterPushJourneys(journey) {
   journey(
     'a banner raised by polling counts as received, and a hidden app confirms nothing',
     async (stage) => {
-      const event = await stage.publish();
-      const { app } = await memberOnPhone(stage, {
+      const { app, event } = await travellerOnPhone(stage, {
         permission: 'denied',
         pollMs: 1000,
       });
@@ -110,7 +110,7 @@ export function afterPushJourneys(journey) {
       await app.settled();
       await app.setOnline(false);
       await app.reopen();
-      await tapThrough(app, 'Avisos, 1 não lido', /^Evento alterado/);
+      await tapThrough(app, 'Avisos, 1 não lido', /^Novo local/);
       await seeAll(app, 'O que mudou', 'Sala 1');
       await app.tap('Voltar');
       await app.see(/^Os avisos ficam guardados/);

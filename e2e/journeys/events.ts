@@ -83,7 +83,8 @@ export function eventJourneys(journey) {
       await app.see('Nenhum evento disponível');
       const event = await stage.publish({ capacity: 2 });
       await seeAll(app, '0/2 inscritos', 'Avisos, 1 não lido');
-      await app.see(stage.zoned(`${dayIn(10).typed}, 09:00 às 17:00`));
+      await app.see(`${dayIn(10).withWeekday}, 09:00 às 17:00`);
+      await app[stage.zoned('') ? 'see' : 'seeNo']('Horários de Brasília');
       await eventually(async () =>
         expect(
           await items(stage.staff, `/staff/events/${event.id}/notices`)
@@ -165,8 +166,7 @@ export function eventJourneys(journey) {
       );
       await app.fill('Local', 'Auditório');
       await stage.edit(event, { capacity: 50 });
-      await app.tap(/Toque para abrir/);
-      await tapThrough(app, 'Voltar', 'Salvar');
+      await app.tap('Salvar');
       await app.see(/^Outra pessoa alterou/);
       await app.tap('Salvar');
       await app.see('Local: Plenário 2 → Auditório');

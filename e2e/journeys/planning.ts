@@ -49,7 +49,8 @@ export function planningJourneys(journey) {
       await seeAll(
         app,
         `${dayIn(10).spoken}, Evento`,
-        stage.zoned(`${dayIn(10).typed}, 09:00 às 17:00`)
+        `${dayIn(10).withWeekday}, 09:00 às 17:00`,
+        ...(stage.zoned('') ? ['Horários de Brasília'] : [])
       );
       await tapThrough(
         app,
@@ -178,7 +179,7 @@ export function planningJourneys(journey) {
         await seeAll(
           app,
           `${dayIn(1).spoken}, Compromisso`,
-          stage.zoned(`${dayIn(1).typed}, 10:00 às 11:00`)
+          `${dayIn(1).withWeekday}, 10:00 às 11:00`
         );
       }
       await app.tap(/Reunião da bancada/);

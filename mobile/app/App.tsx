@@ -9,8 +9,11 @@ import { hideToast, ToastHost } from '@components/Toasts';
 import { layout, usePalette } from '@styles/theme';
 import { dark } from '@styles/tokens';
 
+import { useCached } from './hooks/useRemote';
+import { linking } from './navigation/addresses';
 import { type Polling, RootStack } from './navigation/RootStack';
 import { navigator } from './navigation/routes';
+import { myProfile } from './services/account';
 import { discardExport } from './services/device/localFiles';
 import { revokeEndedSessions } from './services/signIn';
 import { watchConnection } from './stores/connection';
@@ -36,6 +39,8 @@ function start(): () => void {
 
 export function App({ pollMs = POLL_MS }: Partial<Polling>): ReactElement {
   const palette = usePalette();
+  const isSignedIn = useSession().status === 'signedIn';
+  const isMember = Boolean(useCached(myProfile)?.consentAt) && isSignedIn;
   useEffect(() => start(), []);
   const theme = useMemo(
     () => ({
@@ -57,6 +62,9 @@ export function App({ pollMs = POLL_MS }: Partial<Polling>): ReactElement {
       <SafeAreaProvider>
         <StatusBar style='auto' />
         <NavigationContainer
+          // A container reads the address once, as it mounts.
+          key={String(isMember)}
+          linking={isMember ? linking : undefined}
           ref={navigator}
           theme={theme}
           documentTitle={{ enabled: false }}

@@ -5,7 +5,7 @@ import { layout, themed } from '@styles/theme';
 import { fixed, radius, space } from '@styles/tokens';
 
 import { Copy } from './Copy';
-import { Touch } from './Touch';
+import { Touch, type TouchProps } from './Touch';
 
 interface ChoicesProps<Value> {
   /** Chips filter a list; segments switch between two views. */
@@ -16,33 +16,49 @@ interface ChoicesProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
+export function Choice({
+  look,
+  label,
+  chosen,
+  ...touch
+}: Pick<ChoicesProps<string>, 'look'> &
+  TouchProps & { label: string; chosen: boolean }): ReactElement {
+  const styles = useStyles();
+  const chips = look === 'chips';
+  return (
+    <Touch
+      {...touch}
+      style={[
+        layout.centred,
+        chips ? styles.chip : styles.segment,
+        chosen && (chips ? styles.chosenChip : styles.chosenSegment),
+      ]}
+    >
+      <Copy kind='label' ink={chosen ? 'white' : 'secondary'}>
+        {label}
+      </Copy>
+    </Touch>
+  );
+}
+
 export function Choices<Value extends string>(
   props: ChoicesProps<Value>
 ): ReactElement {
   const styles = useStyles();
-  const chips = props.look === 'chips';
+  const { look, value } = props;
   return (
-    <View role='tablist' style={chips ? layout.wrap : styles.track}>
-      {props.options.map((option) => {
-        const chosen = option === props.value;
-        return (
-          <Touch
-            key={option}
-            role='tab'
-            aria-selected={chosen}
-            onPress={() => props.onChange(option)}
-            style={[
-              layout.centred,
-              chips ? styles.chip : styles.segment,
-              chosen && (chips ? styles.chosenChip : styles.chosenSegment),
-            ]}
-          >
-            <Copy kind='label' ink={chosen ? 'white' : 'secondary'}>
-              {props.labelOf(option)}
-            </Copy>
-          </Touch>
-        );
-      })}
+    <View role='tablist' style={look === 'chips' ? layout.wrap : styles.track}>
+      {props.options.map((option) => (
+        <Choice
+          key={option}
+          role='tab'
+          look={look}
+          label={props.labelOf(option)}
+          chosen={option === value}
+          aria-selected={option === value}
+          onPress={() => props.onChange(option)}
+        />
+      ))}
     </View>
   );
 }

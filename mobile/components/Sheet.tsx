@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, themed } from '@styles/theme';
@@ -29,7 +35,7 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <View style={styles.veil}>
+      <KeyboardAvoidingView behavior='padding' style={styles.veil}>
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -41,12 +47,16 @@ export function Sheet({
             {title}
           </Copy>
           {/* Focusable, so that a keyboard can scroll a long text. */}
-          <ScrollView tabIndex={0} contentContainerStyle={layout.loose}>
+          <ScrollView
+            keyboardShouldPersistTaps='handled'
+            tabIndex={0}
+            contentContainerStyle={layout.loose}
+          >
             {children}
           </ScrollView>
           <View style={layout.tight}>{actions}</View>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

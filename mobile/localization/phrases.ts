@@ -23,7 +23,8 @@ export const periodText = ({
 }: {
   startAt: string;
   endAt: string;
-}): string => withZone(formatPeriod(startAt, endAt));
+}): string =>
+  `${capitalized(formatDay(dayOf(startAt), 'ddd'))}, ${formatPeriod(startAt, endAt)}`;
 
 export const capitalized = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,6 +1,6 @@
 // What the app puts right by itself: a lost link, the tray, a lost receipt.
 import { receivedOf } from '../../e2e/journeys/afterPush';
-import { eventually, memberOnPhone } from '../../e2e/stage';
+import { eventually, memberOnPhone, travellerOnPhone } from '../../e2e/stage';
 import { ok, register } from '../../server/test/client';
 
 import { costOf, load, waitingLongest } from './costs';
@@ -66,7 +66,9 @@ journey(
     const [publication, other] = await app.tray();
     app.device.dismiss(other.id);
     const reworded = async () =>
-      (await app.trayLog()).filter(({ title }) => title.startsWith('Novo'));
+      (await app.trayLog()).filter(({ title }) =>
+        title.startsWith('Novo evento')
+      );
 
     expect(
       await costOf(app, () => stage.edit(kept, { venue: 'Sala 1' }))
@@ -99,8 +101,9 @@ journey(
 );
 
 journey('a confirmation that fails is sent after a restart', async (stage) => {
-  const event = await stage.publish();
-  const { app } = await memberOnPhone(stage, { permission: 'denied' });
+  const { app, event } = await travellerOnPhone(stage, {
+    permission: 'denied',
+  });
   await stage.edit(event, { venue: 'Sala 1' });
   jest
     .spyOn(load('services/notices'), 'confirmReceived')

@@ -62,6 +62,11 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
     appState.currentState = device.state = state;
     appState.addEventListener = (name, listener) =>
       device.listen(`app-${name}`, listener);
+    Object.assign(require('react-native').Linking, {
+      getInitialURL: async () => null,
+      addEventListener: device.listen,
+      openURL: async (address) => device.openedLinks.push(address),
+    });
     library = require('@testing-library/react-native/pure');
     running = startProcess(device.log);
     require('../index');
@@ -204,6 +209,8 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
       await whileClosed?.();
       launch();
     },
+    openLink: (path) =>
+      device.events.emit('url', { url: `agendalegislativa://${path}` }),
     async setOnline(online) {
       device.online = online;
       device.sockets.splice(0).forEach((socket) => socket.terminate());

@@ -39,7 +39,7 @@ journey(
     await app.see(/Vagas: 100 → 7\sDescrição atualizada/);
     expect(app.screen().getAllByText('Não lido')).toHaveLength(1);
 
-    await app.tap(/^Evento alterado/);
+    await app.tap(/^Novo local/);
     await app.see('Nova pauta');
     await costOf(app, () => undefined);
 

@@ -1,6 +1,6 @@
 // What only a phone has: the tray, cold starts and the background task.
 import { eventually, memberOnPhone, seeAll, tapThrough } from '../../e2e/stage';
-import { items, ok, setPrefs } from '../../server/test/client';
+import { items, ok, register, setPrefs } from '../../server/test/client';
 
 import { journey } from './phone';
 
@@ -17,6 +17,7 @@ journey(
   async (stage) => {
     const event = await stage.publish();
     const { app, member } = await listeningMember(stage);
+    await ok(register(member, event));
     app.moveTo('background');
     await stage.edit(event, { venue: 'Sala 1' });
     await app.expectTray([{ body: 'Local: Plenário 2 → Sala 1', sound: true }]);
@@ -47,7 +48,9 @@ journey(
       })
     ).toMatchObject({ shouldShowBanner: false, shouldShowList: true });
 
-    await ok(member.post('/notifications/read', { through: '99' }));
+    await ok(
+      member.post('/notifications/read', { ids: [(await app.tray())[0].id] })
+    );
     await app.expectTray([]);
     await eventually(() => expect(app.device.badge).toBe(0));
     await app.settled();

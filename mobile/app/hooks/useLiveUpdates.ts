@@ -26,13 +26,13 @@ export function useLiveUpdates(
   useEffect(() => {
     const arrived: Notice[] = [];
     function announce(): void {
-      const [first, ...rest] = arrived.splice(0);
-      if (!first) {
-        return;
+      const notices = arrived.splice(0);
+      const banner = bannerOf(notices);
+      if (notices.length) {
+        applyNotices(notices);
       }
-      applyNotices([first, ...rest]);
-      const { title, body, destination } = bannerOf([first, ...rest]);
-      if (isInForeground()) {
+      if (banner && isInForeground()) {
+        const { title, body, destination } = banner;
         const action = { label: t('inbox.open'), run: () => open(destination) };
         showToast({ look: 'notice', title, text: body, action });
       }

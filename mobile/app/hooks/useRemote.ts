@@ -18,6 +18,7 @@ export interface Remote<Data> {
 }
 
 export interface RemoteList<Item> extends Remote<Item[]> {
+  hasMore: boolean;
   loadMore(): void;
 }
 
@@ -52,6 +53,7 @@ export function useRemoteList<Item>(
   return {
     ...useRemote(source),
     data: useCachedItems(source),
+    hasMore: useCache(({ pages }) => Boolean(nextCursorOf(pages[source.path]))),
     loadMore() {
       if (nextCursorOf(useCache.getState().pages[source.path])) {
         void refresh(source, 1);

@@ -15,8 +15,8 @@ import { report } from '@app/stores/receipts';
 import { useCachedItems, useRemote } from './useRemote';
 
 /**
- * Marks the notices about a record as read while its screen shows, and keeps
- * giving them, so that a highlight does not vanish under the reader's eyes.
+ * Marks the unpinned notices about a record as read while its screen shows. It
+ * keeps giving them, so that a highlight does not vanish under the reader.
  */
 export function useUnreadAbout(id: string): Notice[] {
   const focused = useIsFocused();
@@ -49,6 +49,7 @@ export function useUnreadAbout(id: string): Notice[] {
   useEffect(() => {
     if (focused && inForeground) {
       const ids = kept
+        .filter(({ pinned }) => !pinned)
         .map((notice) => notice.id)
         .filter((noticeId) => !reported.current.has(noticeId));
       ids.forEach((noticeId) => reported.current.add(noticeId));

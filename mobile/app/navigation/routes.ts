@@ -50,6 +50,9 @@ export type Routes = {
   AnswerTicket: { ticket: Ticket };
   StaffEvents: undefined;
   ManageEvent: { id: string };
+  EventMessage: { id: string };
+  Participants: { id: string };
+  NewEventStates: undefined;
   EventForm: { event?: EventRecord };
 };
 

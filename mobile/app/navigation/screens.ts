@@ -10,15 +10,18 @@ import { ArticleScreen } from '@app/screens/news/ArticleScreen';
 import { ChangeEmailScreen } from '@app/screens/privacy/ChangeEmailScreen';
 import { DeleteAccountScreen } from '@app/screens/privacy/DeleteAccountScreen';
 import { PrivacyScreen } from '@app/screens/privacy/PrivacyScreen';
+import { NewEventStatesScreen } from '@app/screens/profile/NewEventStatesScreen';
 import { NotificationSettingsScreen } from '@app/screens/profile/NotificationSettingsScreen';
 import { ProfileFormScreen } from '@app/screens/profile/ProfileFormScreen';
 import { ProfileScreen } from '@app/screens/profile/ProfileScreen';
 import { QuietHoursScreen } from '@app/screens/profile/QuietHoursScreen';
 import { AnswerTicketScreen } from '@app/screens/staff/AnswerTicketScreen';
 import { EventFormScreen } from '@app/screens/staff/EventFormScreen';
+import { EventMessageScreen } from '@app/screens/staff/EventMessageScreen';
 import { ManageEventScreen } from '@app/screens/staff/ManageEventScreen';
 import { ManageStayScreen } from '@app/screens/staff/ManageStayScreen';
 import { NewsFormScreen } from '@app/screens/staff/NewsFormScreen';
+import { ParticipantsScreen } from '@app/screens/staff/ParticipantsScreen';
 import { QueueScreen } from '@app/screens/staff/QueueScreen';
 import { RoomTypeFormScreen } from '@app/screens/staff/RoomTypeFormScreen';
 import {
@@ -50,6 +53,7 @@ export const MEMBER_SCREENS = {
 /** These take the gradient header. */
 export const SETTINGS_SCREENS = {
   NotificationSettings: NotificationSettingsScreen,
+  NewEventStates: NewEventStatesScreen,
   QuietHours: QuietHoursScreen,
   Privacy: PrivacyScreen,
   ChangeEmail: ChangeEmailScreen,
@@ -63,6 +67,8 @@ export const STAFF_SCREENS = {
   StaffNews: StaffNewsScreen,
   ManageEvent: ManageEventScreen,
   EventForm: EventFormScreen,
+  EventMessage: EventMessageScreen,
+  Participants: ParticipantsScreen,
   ManageStay: ManageStayScreen,
   StayForm: StayFormScreen,
   RoomTypeForm: RoomTypeFormScreen,

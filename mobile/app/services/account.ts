@@ -18,6 +18,9 @@ export const myProfile = source(account.read);
 export const saveProfile = (input: ProfileInput): Promise<Profile> =>
   call(account.save, { body: input });
 
+export const acceptConsent = (version: string): Promise<Profile> =>
+  call(account.consent, { body: { version } });
+
 export const resendConfirmation = (): Promise<Acknowledgement> =>
   call(auth.resendConfirmation);
 

@@ -1,12 +1,17 @@
 import {
+  type Acknowledgement,
   type EventContent,
   type EventFilter,
   type EventPatch,
   type EventRecord,
+  type HistoryEntry,
   MAX_PAGE_SIZE,
   type NoticePreview,
   type NoticeReport,
   type Page,
+  type ParticipantPage,
+  type ParticipantQuery,
+  type PhonedInput,
   type Registration,
   routes,
 } from '@agenda/contract';
@@ -68,3 +73,31 @@ export const saveEvent = (
 
 export const deleteDraft = (id: string): Promise<void> =>
   call(events.remove, { params: { id } });
+
+export const eventHistory = (id: string): Source<Page<HistoryEntry>> =>
+  source(events.history, { params: { id }, query: { limit: 5 } });
+
+export const previewMessage = (
+  id: string,
+  message: string
+): Promise<NoticePreview> =>
+  call(events.previewMessage, { params: { id }, body: { message } });
+
+export const sendMessage = (
+  id: string,
+  message: string,
+  key: string
+): Promise<HistoryEntry> =>
+  call(events.sendMessage, { params: { id }, body: { message }, key });
+
+export const participants = (
+  id: string,
+  query: Partial<ParticipantQuery>
+): Source<ParticipantPage> =>
+  source(events.listParticipants, { params: { id }, query });
+
+export const markPhoned = (id: string, body: PhonedInput): Promise<void> =>
+  call(events.markPhoned, { params: { id }, body });
+
+export const resendNotice = (id: string): Promise<Acknowledgement> =>
+  call(events.resend, { params: { id } });

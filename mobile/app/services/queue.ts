@@ -21,9 +21,10 @@ const REQUESTS = {
 
 export async function decide(
   { kind, id }: QueueItem,
-  decision: Decision
+  decision: Decision,
+  message?: string
 ): Promise<void> {
-  await call(REQUESTS[kind][decision], { params: { id } });
+  await call(REQUESTS[kind][decision], { params: { id }, body: { message } });
 }
 
 export const serviceHealth = source(routes.service.health);

@@ -83,7 +83,7 @@ function askForTheRest(notice: Notice, before?: EventRecord): void {
     if (page && replaces.some((id) => isOnLaterPage(id, page))) {
       refreshSoon(inbox);
     }
-  } else if (opens === 'eventId') {
+  } else if (type === 'registration_status' || type === 'event_reminder') {
     fetchEventSoon(eventId, {});
   } else if (opens === 'reservationId') {
     refreshSoon(myReservations);

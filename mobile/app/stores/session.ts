@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { myProfile } from '@app/services/account';
 import { setBackgroundTask } from '@app/services/device/background';
+import { forgetAddress } from '@app/services/device/links';
 import { readSecret, writeSecret } from '@app/services/device/secrets';
 import { setCredentials } from '@app/services/http';
 import { inTurn } from '@app/services/inTurn';
@@ -52,6 +53,10 @@ async function wipeDevice(): Promise<void> {
 export function leave({ expired = false } = {}): Promise<void> {
   setCredentials(undefined);
   push.hangUp();
+  // After an expiry, the same member signs in to reach the same link.
+  if (!expired) {
+    forgetAddress();
+  }
   useSession.setState({ status: 'signedOut', expired }, true);
   cancelFollowUps();
   clearCache();

@@ -3,6 +3,7 @@ export const account = {
     tagline: 'Eventos, hospedagem e notícias da sua associação.',
     invitation: 'Inscreva-se nos eventos e saiba quando algo mudar.',
     signIn: 'Entrar',
+    openApp: 'Abrir o evento no aplicativo',
     signUp: 'Criar conta',
     expired: 'Sua sessão expirou. Entre novamente.',
     unreadable: 'Não foi possível abrir a sua sessão neste aparelho.',
@@ -36,6 +37,12 @@ export const account = {
       'Este aparelho deixa de receber avisos e lembretes, e os dados guardados nele são apagados.',
     signOutNow: 'Sim, sair',
     version: 'Versão {{version}}',
+  },
+  consent: {
+    title: 'O aviso de privacidade mudou',
+    meanwhile: 'Até você aceitar, vale a versão anterior.',
+    accept: 'Aceitar a nova versão',
+    accepted: 'Consentimento registrado',
   },
   email: {
     unconfirmed: {

@@ -28,6 +28,9 @@ export const events = {
     description: 'Descrição',
     needsApproval: 'A inscrição depende de aprovação da associação.',
     whatChanged: 'O que mudou',
+    history: 'Histórico de avisos',
+    olderHistory: 'Ver anteriores',
+    sentBy: '{{time}} · por {{author}}',
     changed: 'Alterado',
     cancelledTitle: 'Evento cancelado',
     cancelledText:

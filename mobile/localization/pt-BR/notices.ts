@@ -5,9 +5,12 @@ export const notices = {
     bell_other: 'Avisos, {{count}} não lidos',
     summary: '{{count}} novos avisos',
     open: 'Toque para abrir',
+    aware: 'Estou ciente',
+    seeEvent: 'Ver evento',
     unread: 'Não lido',
     readAll: 'Marcar todos como lidos',
     empty: 'Nenhum aviso',
+    noOthers: 'Nenhum outro aviso',
     emptyHint: 'Novos eventos e mudanças aparecem aqui.',
     retention: 'Os avisos ficam guardados por {{days}} dias.',
   },
@@ -23,9 +26,12 @@ export const notices = {
     deniedInBrowser:
       'Permita-as nas configurações deste site no navegador. As listas e os avisos continuam se atualizando.',
     openSettings: 'Abrir ajustes do aparelho',
-    what: 'O que receber',
+    mine: 'Seus eventos e reservas',
+    others: 'Novidades',
+    allStates: 'Todos os estados',
+    statesHint:
+      'Você recebe aviso de novos eventos só destes estados. Todos continuam na lista de eventos.',
     fewer: 'Menos interrupções',
-    whenClosed: 'Com o aplicativo fechado',
     prefs: {
       newEvents: {
         label: 'Novos eventos',
@@ -33,7 +39,7 @@ export const notices = {
       },
       eventUpdates: {
         label: 'Atualizações de eventos',
-        hint: 'Mudanças, cancelamentos e respostas às suas inscrições.',
+        hint: 'Mudanças, cancelamentos, mensagens e respostas.',
       },
       reservations: {
         label: 'Situação das reservas',
@@ -41,20 +47,24 @@ export const notices = {
       },
       news: { label: 'Notícias', hint: 'Quando sai uma publicação.' },
       reminders: {
-        label: 'Lembretes de compromissos',
-        hint: '30 minutos antes do início.',
+        label: 'Lembretes',
+        hint: 'Um dia antes de um evento e 30 minutos antes de um compromisso.',
       },
       onlyMyEvents: {
         label: 'Só os meus eventos',
-        hint: 'Atualizações apenas dos eventos em que você tem inscrição ou reserva.',
+        hint: 'As mudanças dos outros, que já chegam sem som, deixam de chegar.',
       },
       quietHours: {
         label: 'Horário de silêncio',
-        hint: 'Os avisos chegam sem som, exceto os importantes sobre um evento seu nas próximas 24 horas.',
+        hint: 'Só toca a mudança de um evento seu das próximas 24 horas.',
       },
       emailFallback: {
         label: 'Avisar por e-mail',
-        hint: 'Com o aplicativo fechado, os avisos podem demorar; se a mudança de horário ou local, ou o cancelamento, de um evento seu não chegar em {{minutes}} minutos, enviamos um e-mail.',
+        hint: 'Se você não tocar em Estou ciente num aviso importante.',
+      },
+      emailDigest: {
+        label: 'Resumo por e-mail',
+        hint: 'Às 8h, com os novos eventos que não chegaram ao seu aparelho.',
       },
     },
     updatesOff:

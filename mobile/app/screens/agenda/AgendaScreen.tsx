@@ -102,6 +102,7 @@ export function AgendaScreen(): ReactElement {
     view === 'week' ? weekOf(chosen).filter((day) => day !== chosen) : [];
   return (
     <RemotePage
+      showsTimes
       remote={{ ...remote, data }}
       footer={() => (
         <Button

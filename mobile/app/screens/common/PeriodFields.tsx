@@ -8,11 +8,11 @@ import {
   typedTime,
 } from '@agenda/contract';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Copy } from '@components/Copy';
-
 import { FieldPair, FormMoment } from './Form';
+import { ZoneHint } from './ZoneHint';
 
 export const periodShape = {
   startDay: typedDay,
@@ -66,9 +66,10 @@ export function PeriodFields(): ReactElement {
           />
         </FieldPair>
       ))}
-      <Copy kind='meta' ink='hint'>
-        {t('form.brasiliaTime')}
-      </Copy>
+      <ZoneHint
+        name='start'
+        state={useWatch({ name: 'state' }) as string | undefined}
+      />
     </>
   );
 }

@@ -1,4 +1,5 @@
 // How any screen shows server data: loading, failed, empty, stale or current.
+import { deviceIsOnBrasiliaTime } from '@agenda/contract';
 import { FlashList } from '@shopify/flash-list';
 import {
   type ComponentType,
@@ -19,6 +20,7 @@ import {
 import type { Remote, RemoteList } from '@app/hooks/useRemote';
 import { refreshVisible } from '@app/stores/freshness';
 import { Button } from '@components/Button';
+import { Copy } from '@components/Copy';
 import { Footer, Page, useBottomInset } from '@components/Page';
 import { EmptyState, type EmptyStateProps, Spinner } from '@components/States';
 import { layout } from '@styles/theme';
@@ -67,7 +69,18 @@ function usePullToRefresh(): ReactElement<RefreshControlProps> {
   );
 }
 
+/** Names the zone once for a screen, where the phone's own clock would mislead. */
+function ZoneNote(): ReactElement | null {
+  const { t } = useTranslation();
+  return deviceIsOnBrasiliaTime() ? null : (
+    <Copy kind='meta' ink='hint' style={styles.zone}>
+      {t('common.brasiliaTime')}
+    </Copy>
+  );
+}
+
 export function RemotePage<Data>(props: {
+  showsTimes?: boolean;
   remote: Remote<Data>;
   footer?(data: Data): ReactNode;
   children(data: Data): ReactNode;
@@ -77,6 +90,7 @@ export function RemotePage<Data>(props: {
   return (
     <View style={layout.fill}>
       <ConnectionBanner remote={remote} />
+      {props.showsTimes && <ZoneNote />}
       <Page
         refreshControl={usePullToRefresh()}
         footer={data !== undefined && props.footer?.(data)}
@@ -95,8 +109,11 @@ const Gap = (): ReactElement => <View style={styles.gap} />;
 
 export function RemoteRows<Item extends { id: string }>(props: {
   remote: RemoteList<Item>;
+  showsTimes?: boolean;
   Row: ComponentType<{ item: Item }>;
   empty: EmptyStateProps;
+  /** The rows draw their own rules, and need no gap. */
+  compact?: boolean;
   /** Scrolls with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -112,6 +129,7 @@ export function RemoteRows<Item extends { id: string }>(props: {
   return (
     <View style={layout.fill}>
       <ConnectionBanner remote={remote} />
+      {props.showsTimes && <ZoneNote />}
       <FlashList
         data={remote.data}
         renderItem={renderItem}
@@ -127,7 +145,7 @@ export function RemoteRows<Item extends { id: string }>(props: {
           padding: space.lg,
           paddingBottom: space.lg + (footer ? 0 : inset),
         }}
-        ItemSeparatorComponent={Gap}
+        ItemSeparatorComponent={props.compact ? undefined : Gap}
         ListHeaderComponent={
           header ? <View style={styles.header}>{header}</View> : null
         }
@@ -145,6 +163,7 @@ export function RemoteRows<Item extends { id: string }>(props: {
 }
 
 const styles = StyleSheet.create({
+  zone: { paddingTop: space.xs, textAlign: 'center' },
   gap: { height: space.md },
   header: { gap: space.md, paddingBottom: space.md },
 });

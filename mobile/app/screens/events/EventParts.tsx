@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '@app/hooks/useNow';
+import { useIsChanged } from '@app/hooks/usePins';
 import { goTo } from '@app/navigation/routes';
 import { Card } from '@components/Card';
 import { Copy } from '@components/Copy';
@@ -65,6 +66,8 @@ export function EventRow(props: {
   opens?: 'Event' | 'ManageEvent';
 }): ReactElement {
   const { item, opens = 'Event' } = props;
+  const { t } = useTranslation();
+  const isChanged = useIsChanged(item.id);
   const isOff = item.status === 'cancelled' || item.status === 'draft';
   return (
     <Card
@@ -76,13 +79,16 @@ export function EventRow(props: {
         />
       }
     >
-      <Copy kind='section' numberOfLines={6}>
+      <Copy kind='strong' numberOfLines={4}>
         {item.title}
       </Copy>
       <IconLine icon='time-outline' text={periodText(item)} />
       <IconLine icon='location-outline' text={`${item.city}/${item.state}`} />
       <IconLine icon='people-outline' text={seatsText(item)} />
       <View style={layout.wrap}>
+        {isChanged && !isOff && (
+          <Tag tone='warning' label={t('events.changed')} />
+        )}
         <EventTags event={item} />
       </View>
     </Card>

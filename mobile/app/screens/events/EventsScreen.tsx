@@ -7,6 +7,7 @@ import { eventLists } from '@app/services/events';
 import { Choices } from '@components/Choices';
 
 import { RemoteRows } from '../common/RemoteViews';
+import { Pins } from '../inbox/Pins';
 
 import { EventRow } from './EventParts';
 
@@ -15,6 +16,7 @@ export function EventsScreen(): ReactElement {
   const [filter, setFilter] = useState<EventFilter>('all');
   return (
     <RemoteRows
+      showsTimes
       remote={useRemoteList(eventLists[filter])}
       Row={EventRow}
       empty={{
@@ -23,13 +25,16 @@ export function EventsScreen(): ReactElement {
         hint: t(`events.emptyHint.${filter}`),
       }}
       header={
-        <Choices
-          look='chips'
-          options={EVENT_FILTERS}
-          labelOf={(option) => t(`events.filters.${option}`)}
-          value={filter}
-          onChange={setFilter}
-        />
+        <>
+          <Choices
+            look='chips'
+            options={EVENT_FILTERS}
+            labelOf={(option) => t(`events.filters.${option}`)}
+            value={filter}
+            onChange={setFilter}
+          />
+          {filter === 'mine' && <Pins />}
+        </>
       }
     />
   );

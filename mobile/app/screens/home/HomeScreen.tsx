@@ -14,9 +14,11 @@ import { EmailCard } from '../common/EmailCard';
 import { PermissionCard } from '../common/PermissionCard';
 import { RemotePage } from '../common/RemoteViews';
 import { EventRow } from '../events/EventParts';
+import { Pins } from '../inbox/Pins';
 import { activeOf, ReservationRow } from '../lodging/ReservationRow';
 import { NewsCard } from '../news/NewsCard';
 
+import { ConsentCard } from './ConsentCard';
 import { HomeSection } from './HomeSection';
 
 const SHOWN = 3;
@@ -28,12 +30,14 @@ export function HomeScreen(): ReactElement {
   const reservations = useRemoteList(myReservations);
   const news = useRemoteList(newsFeed);
   return (
-    <RemotePage remote={{ ...events, data: useCached(myProfile) }}>
+    <RemotePage showsTimes remote={{ ...events, data: useCached(myProfile) }}>
       {({ name }) => (
         <>
           <Heading
             title={t('home.greeting', { name: name.split(' ')[0] ?? name })}
           />
+          <Pins />
+          <ConsentCard />
           <EmailCard />
           <PermissionCard />
           <HomeSection

@@ -9,27 +9,31 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePins } from '@app/hooks/usePins';
 import { useCached, useRemoteList } from '@app/hooks/useRemote';
 import { openDestination } from '@app/navigation/destinations';
 import { inbox, markRead } from '@app/services/notices';
-import { destinationOf } from '@app/services/push/entries';
+import { destinationOf, isPinned } from '@app/services/push/entries';
 import { report } from '@app/stores/receipts';
 import { Card } from '@components/Card';
 import { Copy } from '@components/Copy';
 import { Icon, type IconName } from '@components/Icon';
 import { Tag } from '@components/Tag';
-import { dayName, withZone } from '@localization/phrases';
+import { dayName } from '@localization/phrases';
 import { layout } from '@styles/theme';
 
 import { ActionButton } from '../common/ActionButton';
 import { RemoteRows } from '../common/RemoteViews';
 
 import { NoticeText } from './NoticeText';
+import { Pins } from './Pins';
 
 const ICONS: Partial<Record<NoticeType, IconName>> = {
   event_created: 'megaphone-outline',
   event_updated: 'swap-horizontal',
   event_cancelled: 'close-circle-outline',
+  event_message: 'chatbox-ellipses-outline',
+  event_reminder: 'alarm-outline',
   registration_status: 'ticket-outline',
   reservation_status: 'bed-outline',
   news_published: 'newspaper-outline',
@@ -67,7 +71,7 @@ function NoticeRow({ item }: { item: Entry }): ReactElement {
         <NoticeText {...item} />
         <View style={layout.wrap}>
           <Copy kind='meta' ink='hint'>
-            {withZone(timeOf(item.createdAt))}
+            {timeOf(item.createdAt)}
           </Copy>
           {!item.readAt && <Tag tone='brand' label={t('inbox.unread')} />}
         </View>
@@ -88,26 +92,37 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const remote = useRemoteList<Notice>(inbox);
   const data = useMemo(
-    () => remote.data && markDays(remote.data),
+    () =>
+      remote.data &&
+      markDays(remote.data.filter((notice) => !isPinned(notice))),
     [remote.data]
   );
-  const unread = useCached(inbox)?.unreadCount;
+  const unread =
+    (useCached(inbox)?.unreadCount ?? 0) -
+    (remote.data?.filter(isPinned).length ?? 0);
+  const hasPins = usePins().length > 0;
   const retention = t('inbox.retention', { days: NOTICE_RETENTION_DAYS });
   return (
     <RemoteRows
+      showsTimes
       remote={{ ...remote, data }}
       Row={NoticeRow}
       empty={{
         icon: 'notifications-outline',
-        title: t('inbox.empty'),
+        title: t(hasPins ? 'inbox.noOthers' : 'inbox.empty'),
         hint: `${t('inbox.emptyHint')} ${retention}`,
       }}
       header={
-        data?.length ? (
-          <Copy kind='meta' ink='hint'>
-            {retention}
-          </Copy>
-        ) : null
+        (hasPins || Boolean(data?.length)) && (
+          <>
+            <Pins />
+            {data?.length ? (
+              <Copy kind='meta' ink='hint'>
+                {retention}
+              </Copy>
+            ) : null}
+          </>
+        )
       }
       footer={
         unread ? (

@@ -4,6 +4,7 @@ import {
   formatService,
   type ReservationInput,
   SERVICE_NAMES,
+  stateOfCapital,
 } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -15,7 +16,7 @@ import { useSavingForm } from '@app/hooks/useSavingForm';
 import type { ScreenProps } from '@app/navigation/routes';
 import { book, oneReservation, oneStay } from '@app/services/lodging';
 import { remember } from '@app/stores/cache';
-import { Copy } from '@components/Copy';
+import { knownEvent } from '@app/stores/knownEvents';
 import { Heading } from '@components/Details';
 import { Panel, ValueRow } from '@components/Panel';
 import { countOf } from '@localization/phrases';
@@ -28,12 +29,13 @@ import {
   FormSelect,
   FormText,
 } from '../common/Form';
+import { ZoneHint } from '../common/ZoneHint';
 
 import { BOOKING_FIELDS, bookingSchema } from './bookingForm';
 import { BookingSummary } from './BookingSummary';
 import { NightsFields, nightsValues, readNights } from './NightsFields';
 
-function Services(): ReactElement {
+function Services({ state }: { state?: string }): ReactElement {
   const { t } = useTranslation();
   const [transport, press] = useWatch({
     name: ['transport', 'press'],
@@ -56,9 +58,7 @@ function Services(): ReactElement {
               label={t('lodging.pickupTime')}
             />
           </FieldPair>
-          <Copy kind='meta' ink='hint'>
-            {t('form.brasiliaTime')}
-          </Copy>
+          <ZoneHint name='pickup' state={state} />
         </>
       )}
       <FormCheck name='press' label={SERVICE_NAMES.press} />
@@ -157,7 +157,9 @@ export function BookingScreen({
         options={stay.roomTypes.map(({ id, label }) => ({ value: id, label }))}
       />
       <FormText name='guests' label={t('lodging.guests')} inputMode='numeric' />
-      <Services />
+      <Services
+        state={stateOfCapital(stay.city) ?? knownEvent(eventId ?? '')?.state}
+      />
       <FormText
         name='notes'
         label={t('form.optional', { label: t('lodging.notes') })}

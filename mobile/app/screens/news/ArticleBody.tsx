@@ -1,7 +1,6 @@
 import { ownImageId } from '@agenda/contract';
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
-import { Image, Linking, Text } from 'react-native';
+import { Image, Text } from 'react-native';
 import Markdown, {
   MarkdownIt,
   type RenderRules,
@@ -9,18 +8,12 @@ import Markdown, {
 
 import { usePhoto } from '@app/hooks/usePhoto';
 import { serverUrl } from '@app/services/device/address';
+import { TextLink } from '@components/links';
 import { themed } from '@styles/theme';
 import { radius, space, typeScale } from '@styles/tokens';
 
 // Raw HTML stays text.
 const parser = MarkdownIt({ html: false, linkify: true });
-
-function openerOf(address: string): (() => Promise<unknown>) | undefined {
-  if (/^https?:\/\//i.test(address)) {
-    return () => openBrowserAsync(address);
-  }
-  return /^mailto:/i.test(address) ? () => Linking.openURL(address) : undefined;
-}
 
 /** An image from anywhere else would tell that site who reads what. */
 function OwnImage({
@@ -45,26 +38,11 @@ function OwnImage({
   );
 }
 
-const link: RenderRules['link'] = (
-  { key, attributes },
-  children,
-  _parents,
-  styles
-) => {
-  const open = openerOf(String(attributes.href));
-  return open ? (
-    <Text
-      key={key}
-      role='link'
-      style={styles.link}
-      onPress={() => void open().catch(() => undefined)}
-    >
-      {children}
-    </Text>
-  ) : (
-    <Text key={key}>{children}</Text>
-  );
-};
+const link: RenderRules['link'] = ({ key, attributes }, children) => (
+  <TextLink key={key} address={String(attributes.href)}>
+    {children}
+  </TextLink>
+);
 
 const RULES: RenderRules = {
   link,

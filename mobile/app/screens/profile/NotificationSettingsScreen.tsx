@@ -1,9 +1,4 @@
-import {
-  MAIL_FALLBACK_MINUTES,
-  type NotificationPrefs,
-  SWITCHES,
-  type SwitchName,
-} from '@agenda/contract';
+import { type NotificationPrefs, type SwitchName } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +15,8 @@ import { PermissionCard } from '../common/PermissionCard';
 import { PrefSwitch } from '../common/PrefSwitch';
 import { RemotePage } from '../common/RemoteViews';
 
-type Toggle = SwitchName | 'onlyMyEvents' | 'quietHours' | 'emailFallback';
+type Toggle =
+  SwitchName | 'onlyMyEvents' | 'quietHours' | 'emailFallback' | 'emailDigest';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,9 +24,7 @@ export function NotificationSettingsScreen(): ReactElement {
     <PrefSwitch
       key={name}
       label={t(`notifications.prefs.${name}.label`)}
-      hint={t(`notifications.prefs.${name}.hint`, {
-        minutes: MAIL_FALLBACK_MINUTES,
-      })}
+      hint={t(`notifications.prefs.${name}.hint`)}
       value={prefs[name]}
       save={(value) => patchPrefs({ [name]: value })}
     />
@@ -40,12 +34,35 @@ export function NotificationSettingsScreen(): ReactElement {
       {(prefs) => (
         <>
           <PermissionCard showDenied />
-          <Panel title={t('notifications.what')}>
-            {SWITCHES.map((name) => toggle(prefs, name))}
+          <EmailCard />
+          <Panel title={t('notifications.mine')}>
+            {toggle(prefs, 'eventUpdates')}
+            {prefs.eventUpdates ? (
+              toggle(prefs, 'emailFallback')
+            ) : (
+              <Callout tone='warning' text={t('notifications.updatesOff')} />
+            )}
+            {toggle(prefs, 'reminders')}
+            {toggle(prefs, 'reservations')}
           </Panel>
-          {!prefs.eventUpdates && (
-            <Callout tone='warning' text={t('notifications.updatesOff')} />
-          )}
+          <Panel title={t('notifications.others')}>
+            {toggle(prefs, 'newEvents')}
+            {prefs.newEvents && (
+              <>
+                <LinkRow
+                  icon='map-outline'
+                  label={t('screens.NewEventStates')}
+                  hint={
+                    prefs.newEventStates?.join(', ') ||
+                    t('notifications.allStates')
+                  }
+                  onPress={() => goTo('NewEventStates')}
+                />
+                {toggle(prefs, 'emailDigest')}
+              </>
+            )}
+            {toggle(prefs, 'news')}
+          </Panel>
           <Panel title={t('notifications.fewer')}>
             {toggle(prefs, 'onlyMyEvents')}
             {toggle(prefs, 'quietHours')}
@@ -61,10 +78,6 @@ export function NotificationSettingsScreen(): ReactElement {
                 onPress={() => goTo('QuietHours')}
               />
             )}
-          </Panel>
-          <Panel title={t('notifications.whenClosed')}>
-            {toggle(prefs, 'emailFallback')}
-            <EmailCard />
           </Panel>
           <ActionButton
             kind='outline'

@@ -4,6 +4,7 @@ import {
   eventProblems,
   type EventRecord,
   formatCoordinates,
+  staffMessage,
   typedCoordinates,
   typedCount,
 } from '@agenda/contract';
@@ -28,12 +29,14 @@ import {
 import { CoordinatesField, StateField } from '../common/PlaceFields';
 
 import { saveWithPreview } from './saveWithPreview';
+import { askAboutSlips } from './slips';
 
 const { shape } = eventContent;
 const schema = eventContent
   .omit({ startAt: true, endAt: true, latitude: true, longitude: true })
   .extend({
     ...periodShape,
+    message: staffMessage,
     coordinates: typedCoordinates,
     capacity: typedCount.pipe(shape.capacity),
     status: z.string().pipe(shape.status),
@@ -54,6 +57,7 @@ const valuesOf = (event?: EventRecord): z.input<typeof schema> => ({
   capacity: String(event?.capacity ?? ''),
   requiresApproval: event?.requiresApproval ?? false,
   status: event?.status ?? 'open',
+  message: '',
 });
 
 export function EventFormScreen({
@@ -83,7 +87,8 @@ export function EventFormScreen({
     initial,
     problems: eventProblems,
     apiFields: { ...PERIOD_FIELDS, latitude: 'coordinates' },
-    save(content, key) {
+    async save(content, key) {
+      await askAboutSlips(content, event);
       if (!event) {
         return saveWithPreview({ data: content }, key);
       }
@@ -127,6 +132,14 @@ export function EventFormScreen({
           label: t(`events.standing.${value}`),
         }))}
       />
+      {event && event.status !== 'draft' && (
+        <FormText
+          multiline
+          name='message'
+          label={t('staff.events.message')}
+          hint={t('staff.events.messageHint')}
+        />
+      )}
     </FormPage>
   );
 }

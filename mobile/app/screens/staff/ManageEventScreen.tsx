@@ -1,7 +1,6 @@
 import {
   type EventRecord,
   formatCount,
-  formatInstant,
   formatPlace,
   type NoticeReport,
 } from '@agenda/contract';
@@ -9,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useNow } from '@app/hooks/useNow';
 import { useRemoteList, useRemoteRecord } from '@app/hooks/useRemote';
 import { goTo, type ScreenProps } from '@app/navigation/routes';
 import {
@@ -17,33 +17,29 @@ import {
   oneEvent,
   staffEvents,
 } from '@app/services/events';
-import { Card } from '@components/Card';
 import { Copy } from '@components/Copy';
 import { Heading, IconLine, Section } from '@components/Details';
 import { LinkRow, Panel } from '@components/Panel';
 import { Tag } from '@components/Tag';
-import { periodText, withZone } from '@localization/phrases';
+import { periodText } from '@localization/phrases';
 import { layout } from '@styles/theme';
 
 import { ActionButton } from '../common/ActionButton';
 import { DeleteButton } from '../common/DeleteButton';
 import { Awaiting, RemoteRows } from '../common/RemoteViews';
 import { EventTags, seatsText } from '../events/EventParts';
-import { NoticeText } from '../inbox/NoticeText';
+import { HistoryCard } from '../events/History';
 
-import { saveWithPreview } from './saveWithPreview';
+import { cancelWithPreview } from './saveWithPreview';
 import { CombinedTexts } from './SentTexts';
+import { useReason } from './useReason';
 
 const COUNTS = ['addressed', 'received', 'read', 'emailed'] as const;
 
 function ReportRow({ item }: { item: NoticeReport }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Copy kind='meta' ink='hint'>
-        {withZone(formatInstant(item.createdAt))}
-      </Copy>
-      <NoticeText {...item} />
+    <HistoryCard entry={item}>
       {item.combined && <CombinedTexts combined={item.combined} />}
       <View style={layout.wrap}>
         {COUNTS.map((name) => (
@@ -54,29 +50,24 @@ function ReportRow({ item }: { item: NoticeReport }): ReactElement {
           />
         ))}
       </View>
-    </Card>
+    </HistoryCard>
   );
 }
 
-function Removal({
-  event: { id, status, version },
-}: {
-  event: EventRecord;
-}): ReactElement {
+function Removal({ event }: { event: EventRecord }): ReactElement {
   const { t } = useTranslation();
-  return status === 'draft' ? (
+  const reason = useReason();
+  return event.status === 'draft' ? (
     <DeleteButton
       label={t('staff.events.deleteDraft')}
-      remove={() => deleteDraft(id)}
+      remove={() => deleteDraft(event.id)}
     />
   ) : (
     <>
       <ActionButton
         kind='outline'
         label={t('staff.events.cancel')}
-        perform={(key) =>
-          saveWithPreview({ id, data: { version, status: 'cancelled' } }, key)
-        }
+        perform={() => cancelWithPreview(event, reason)}
         done={t('staff.events.cancelled')}
       />
       <Copy kind='meta' ink='hint'>
@@ -91,6 +82,7 @@ export function ManageEventScreen({
 }: ScreenProps<'ManageEvent'>): ReactElement {
   const { t } = useTranslation();
   const { id } = route.params;
+  const now = useNow();
   const remote = useRemoteRecord(id, oneEvent(id), [staffEvents]);
   const reports = useRemoteList(noticeReports(id));
   const event = remote.data;
@@ -98,8 +90,11 @@ export function ManageEventScreen({
     return <Awaiting remote={remote} />;
   }
   const editable = event.status !== 'cancelled';
+  const isDraft = event.status === 'draft';
+  const isAhead = event.endAt > now;
   return (
     <RemoteRows
+      showsTimes
       remote={reports}
       Row={ReportRow}
       empty={{
@@ -125,13 +120,28 @@ export function ManageEventScreen({
                 onPress={() => goTo('EventForm', { event })}
               />
             )}
+            {!isDraft && isAhead && (
+              <LinkRow
+                icon='megaphone-outline'
+                label={t('screens.EventMessage')}
+                onPress={() => goTo('EventMessage', { id })}
+              />
+            )}
+            {!isDraft && (
+              <LinkRow
+                icon='checkmark-done-outline'
+                label={t('screens.Participants')}
+                hint={t('staff.participants.hint')}
+                onPress={() => goTo('Participants', { id })}
+              />
+            )}
             <LinkRow
               icon='file-tray-full-outline'
               label={t('staff.events.requests')}
               onPress={() => goTo('Queue', { eventId: id })}
             />
           </Panel>
-          {editable && <Removal event={event} />}
+          {editable && (isDraft || isAhead) && <Removal event={event} />}
           <Section
             icon='notifications-outline'
             title={t('staff.report.title')}

@@ -32,9 +32,12 @@ import { layout } from '@styles/theme';
 import { RemoteRows } from '../common/RemoteViews';
 import { StatusTag } from '../common/StatusTag';
 
+import { useReason } from './useReason';
+
 function Decisions({ item }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
+  const reason = useReason();
   const question = {
     title: t('staff.queue.declineTitle'),
     text: t('common.cannotUndo'),
@@ -44,9 +47,13 @@ function Decisions({ item }: { item: QueueItem }): ReactElement {
     action.run({
       async perform() {
         if (decision === 'decline') {
-          await confirmOrDecline(question);
+          await confirmOrDecline({ ...question, content: reason.field() });
         }
-        await decide(item, decision);
+        await decide(
+          item,
+          decision,
+          decision === 'decline' ? reason.text() : undefined
+        );
       },
       onDone: () => toastDone(t(`staff.queue.done.${decision}`)),
       // A request that someone else decided is about to leave the list.
@@ -97,6 +104,7 @@ export function QueueScreen({ route }: ScreenProps<'Queue'>): ReactElement {
   const events = useRemoteList(staffEvents).data ?? [];
   return (
     <RemoteRows
+      showsTimes
       remote={useRemoteList(
         requestQueue({ status, ...(about && JSON.parse(about)) })
       )}

@@ -20,7 +20,7 @@ const othersIn = ({ recipients, texts }: CombinedNotices): number =>
 function PreviewCard(props: {
   lead: string;
   notice: Wording;
-  sound: 'sounds' | 'silent' | 'soundsIfNew';
+  sound: 'sounds' | 'silent' | 'soundsIfNew' | 'soundsForTravellers';
 }): ReactElement {
   const { t } = useTranslation();
   const { lead, notice, sound } = props;
@@ -42,20 +42,37 @@ function PreviewCard(props: {
 export function PreviewTexts({
   notice,
   recipients,
+  travellers,
   combined = { recipients: 0, texts: [] },
-}: NoticePreview & { notice: Wording }): ReactElement {
+}: NoticePreview): ReactElement {
   const { t } = useTranslation();
+  const reach = travellers && (
+    <Callout
+      tone={travellers.untold ? 'warning' : 'info'}
+      title={t('staff.preview.told', countOf(travellers.told))}
+      text={
+        travellers.untold
+          ? t('staff.preview.untold', countOf(travellers.untold))
+          : undefined
+      }
+    />
+  );
+  if (!notice || !recipients) {
+    return reach ?? <Copy ink='secondary'>{t('staff.preview.none')}</Copy>;
+  }
+  const sounds = travellers ? 'soundsForTravellers' : 'sounds';
   const plain = recipients - combined.recipients;
   const others = othersIn(combined);
   // A device that rang for the earlier edit does not ring for it again.
-  const ifImportant = notice.important ? 'sounds' : 'soundsIfNew';
+  const ifImportant = notice.important ? sounds : 'soundsIfNew';
   return (
     <>
+      {reach}
       {plain > 0 && (
         <PreviewCard
           lead={t('staff.preview.reach', countOf(plain))}
           notice={notice}
-          sound={notice.important ? 'sounds' : 'silent'}
+          sound={notice.important ? sounds : 'silent'}
         />
       )}
       {combined.texts.map((text, index) => (

@@ -32,6 +32,7 @@ function StaffList<Item extends { id: string }>(props: {
   const { area } = props;
   return (
     <RemoteRows
+      showsTimes={area === 'events'}
       remote={useRemoteList(props.source)}
       Row={props.Row}
       empty={{

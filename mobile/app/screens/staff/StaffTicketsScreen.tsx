@@ -27,6 +27,7 @@ export function StaffTicketsScreen(): ReactElement {
   const [status, setStatus] = useState<TicketStatus>('open');
   return (
     <RemoteRows
+      showsTimes
       remote={useRemoteList(staffTickets(status))}
       Row={TicketRow}
       empty={{

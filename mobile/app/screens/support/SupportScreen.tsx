@@ -33,6 +33,7 @@ export function SupportScreen(): ReactElement {
   });
   return (
     <RemoteRows
+      showsTimes
       remote={useRemoteList(myTickets)}
       Row={TicketRow}
       empty={{

@@ -7,7 +7,7 @@ import { Card } from '@components/Card';
 import { Copy } from '@components/Copy';
 import { Heading, IconLine } from '@components/Details';
 import { Panel } from '@components/Panel';
-import { requesterText, withZone } from '@localization/phrases';
+import { requesterText } from '@localization/phrases';
 import { layout } from '@styles/theme';
 
 import { StatusTag } from '../common/StatusTag';
@@ -22,10 +22,7 @@ const Origin = ({ ticket, forStaff }: TicketProps): ReactElement => (
     {forStaff && (
       <IconLine icon='person-outline' text={requesterText(ticket.member)} />
     )}
-    <IconLine
-      icon='time-outline'
-      text={withZone(formatInstant(ticket.createdAt))}
-    />
+    <IconLine icon='time-outline' text={formatInstant(ticket.createdAt)} />
   </View>
 );
 

@@ -13,7 +13,10 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const { id } = route.params;
   useUnreadAbout(id);
   return (
-    <RemotePage remote={useRemoteRecord(id, oneTicket(id), [myTickets])}>
+    <RemotePage
+      showsTimes
+      remote={useRemoteRecord(id, oneTicket(id), [myTickets])}
+    >
       {(ticket) => <Conversation ticket={ticket} />}
     </RemotePage>
   );

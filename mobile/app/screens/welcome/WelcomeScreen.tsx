@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '@app/hooks/useAction';
+import { appOpener } from '@app/services/device/links';
 import type { SignInPage } from '@app/services/signIn';
 import { signIn, useSession } from '@app/stores/session';
 import { Button } from '@components/Button';
@@ -23,6 +24,7 @@ export function WelcomeScreen(): ReactElement {
   const action = useAction();
   const enter = (page: SignInPage): Promise<void> =>
     action.run({ perform: () => signIn(page) });
+  const openApp = appOpener();
   const problem = action.refusal ?? (expired && t('welcome.expired'));
   return (
     <LinearGradient
@@ -65,6 +67,13 @@ export function WelcomeScreen(): ReactElement {
             busy={action.busy}
             onPress={() => enter('sign-in')}
           />
+          {openApp && (
+            <Button
+              kind='plain'
+              label={t('welcome.openApp')}
+              onPress={openApp}
+            />
+          )}
         </View>
         <Button
           kind='onArtwork'

@@ -38,11 +38,8 @@ async function createChannels(): Promise<void> {
   }
 }
 
-async function post(
-  entry: TrayEntry,
-  { at, passive }: { at?: string; passive?: boolean } = {}
-): Promise<void> {
-  const { id, title, body, sound, destination, type } = entry;
+async function post(entry: TrayEntry & { at?: string }): Promise<void> {
+  const { id, title, body, sound, passive, destination, type, at } = entry;
   const channelId = sound ? 'important' : 'silent';
   const now = Platform.OS === 'android' ? { channelId } : null;
   await Notifications.scheduleNotificationAsync({
@@ -52,7 +49,7 @@ async function post(
       body,
       sound,
       data: { ...destination, ...(type && { type }) },
-      // iOS shows a banner even for a silent replacement, unless it is passive.
+      // iOS shows a banner even for a silent entry, unless it is passive.
       ...(passive && { interruptionLevel: 'passive' }),
     },
     trigger: at
@@ -98,7 +95,7 @@ export const tray: Tray = {
         return { id: identifier, title, body, destination, type };
       }
     ),
-  reword: (entry) => post({ ...entry, sound: false }, { passive: true }),
+  reword: (entry) => post({ ...entry, sound: false, passive: true }),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
   async setBadge(count) {
     await Notifications.setBadgeCountAsync(count);
@@ -106,7 +103,7 @@ export const tray: Tray = {
   async schedule(reminders) {
     await Notifications.cancelAllScheduledNotificationsAsync();
     for (const reminder of reminders) {
-      await post(reminder, { at: reminder.at });
+      await post(reminder);
     }
   },
   onTap(handler) {

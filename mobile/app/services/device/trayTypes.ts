@@ -12,6 +12,8 @@ export interface TrayEntry {
   title: string;
   body: string;
   sound: boolean;
+  /** It joins the tray with no banner. */
+  passive?: boolean;
   destination: Destination;
   /** Set when it stands for one notice. */
   type?: NoticeType;

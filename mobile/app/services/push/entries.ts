@@ -23,14 +23,15 @@ const entryOf = (notice: Notice): TrayEntry => ({
   title: notice.title,
   body: notice.body,
   sound: notice.sound,
+  passive: notice.passive,
   destination: destinationOf(notice),
   type: notice.type,
 });
 
-const urgency = ({ type, important }: Notice): number =>
-  Number(important) * (kindOf(type)?.followsEvent ? 2 : 1);
+const urgency = ({ pinned, important, passive }: Notice): number =>
+  pinned ? 2 : Number(important && !passive);
 
-/** Moves and cancellations lead, so that a summary cannot bury one. */
+/** Pinned notices lead, so that a summary cannot bury one. */
 const summaryOf = (notices: Notice[]): TrayEntry => ({
   id: SUMMARY_ID,
   title: t('inbox.summary', { count: notices.length }),
@@ -40,6 +41,7 @@ const summaryOf = (notices: Notice[]): TrayEntry => ({
     .map(({ title }) => title)
     .join('\n'),
   sound: notices.some(({ sound }) => sound),
+  passive: notices.every(({ passive }) => passive),
   destination: {},
 });
 
@@ -48,8 +50,13 @@ export const trayEntries = (notices: Notice[]): TrayEntry[] =>
     ? [summaryOf(notices)]
     : notices.map(entryOf);
 
-export const bannerOf = (notices: [Notice, ...Notice[]]): TrayEntry =>
-  notices.length > 1 ? summaryOf(notices) : entryOf(notices[0]);
+export function bannerOf(notices: Notice[]): TrayEntry | undefined {
+  const [first, ...rest] = notices.filter(({ passive }) => !passive);
+  return first && (rest.length ? summaryOf(notices) : entryOf(first));
+}
+
+export const isPinned = ({ pinned, readAt }: Notice): boolean =>
+  Boolean(pinned && !readAt);
 
 export const isOnLaterPage = (
   noticeId: string,

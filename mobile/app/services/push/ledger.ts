@@ -34,8 +34,8 @@ export function pickUnshown(
     (a, b) => Number(a.id) - Number(b.id)
   )) {
     const { id, createdAt: at, eventId = '', replaces = [] } = notice;
-    const followsEvent = kindOf(notice.type)?.followsEvent;
-    const previous = followsEvent && latest.get(eventId);
+    const changesEvent = kindOf(notice.type)?.changesEvent;
+    const previous = changesEvent && latest.get(eventId);
     const isLate =
       previous && Number(previous.id) > Number(id) && previous.at >= at;
     if ((settled.get(id) ?? '') >= at || isLate) {
@@ -43,9 +43,11 @@ export function pickUnshown(
     }
     settled.set(id, at);
     const urgent = JSON.stringify(
-      notice.changes?.filter(isImportant) ?? notice.type
+      notice.changes
+        ? [...notice.changes.filter(isImportant), ...(notice.messages ?? [])]
+        : notice.type
     );
-    if (followsEvent) {
+    if (changesEvent) {
       latest.delete(eventId);
       latest.set(eventId, { id, at, urgent });
     }

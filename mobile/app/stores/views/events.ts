@@ -19,7 +19,7 @@ export function byEvent(changes: Change[]): Map<string, Change[]> {
   for (const change of changes) {
     const id =
       change.kind === 'notice'
-        ? kindOf(change.notice.type)?.followsEvent && change.notice.eventId
+        ? kindOf(change.notice.type)?.changesEvent && change.notice.eventId
         : change.kind !== 'read' && change.event.id;
     if (id) {
       groups.set(id, [...(groups.get(id) ?? []), change]);
@@ -71,13 +71,17 @@ export function latestEvent(
 
 type Listing = EventFilter | 'staff';
 
-const BELONGS: Record<Listing, (event: EventRecord, now: Instant) => boolean> =
-  {
-    staff: () => true,
-    all: ({ status }) => status !== 'draft',
-    open: ({ status, startAt }, now) => status === 'open' && startAt > now,
-    mine: ({ myRegistration }) => isActive(myRegistration),
-  };
+const BELONGS: Record<
+  Listing,
+  (event: EventRecord, now: Instant, wasListed: boolean) => boolean
+> = {
+  staff: () => true,
+  all: ({ status }) => status !== 'draft',
+  open: ({ status, startAt }, now) => status === 'open' && startAt > now,
+  mine: ({ status, myRegistration }, _now, wasListed) =>
+    (wasListed && status === 'cancelled') ||
+    (myRegistration?.status ?? 'cancelled') !== 'cancelled',
+};
 
 /** The server's order: coming ones, soonest first, then the rest, latest first. */
 const listOrder =
@@ -113,7 +117,7 @@ export function eventListWith(
     const event = latestEvent(served, trusted);
     if (
       event &&
-      BELONGS[listing](event, now) &&
+      BELONGS[listing](event, now, Boolean(served)) &&
       (served || !lastLoaded || order(event, lastLoaded) < 0)
     ) {
       events.set(id, event);

@@ -6,7 +6,7 @@ import {
   type Notice,
 } from '@agenda/contract';
 
-import { isOnLaterPage } from '@app/services/push/entries';
+import { isOnLaterPage, isPinned } from '@app/services/push/entries';
 
 import type { Change } from '../changeLog';
 
@@ -38,7 +38,10 @@ export function inboxWith(page: InboxPage, changes: Change[]): InboxPage {
   }
   const served = new Set(page.items.map(({ id }) => id));
   const added = noticesIn(changes)
-    .filter(({ id }) => !served.has(id) && !isOnLaterPage(id, page))
+    .filter(
+      ({ id, pinned }) =>
+        !served.has(id) && (pinned || !isOnLaterPage(id, page))
+    )
     .reverse();
   const all = [...added, ...page.items];
   const known = new Set(all.map(({ id }) => id));
@@ -59,7 +62,10 @@ export function inboxWith(page: InboxPage, changes: Change[]): InboxPage {
     .map((notice) =>
       followingItsEvent(notice, events.get(notice.eventId ?? ''))
     )
-    .sort((a, b) => Number(b.id) - Number(a.id));
+    .sort(
+      (a, b) =>
+        Number(isPinned(b)) - Number(isPinned(a)) || Number(b.id) - Number(a.id)
+    );
   const replacedOnLaterPages = added.filter(
     ({ replaces = [] }) =>
       !replaces.some((id) => known.has(id)) &&
@@ -71,7 +77,13 @@ export function inboxWith(page: InboxPage, changes: Change[]): InboxPage {
   );
   return {
     ...page,
-    items,
+    // Once confirmed, an old notice goes back to its place on a later page.
+    items: items.filter(
+      (notice) => isPinned(notice) || !isOnLaterPage(notice.id, page)
+    ),
+    withheld: page.withheld?.filter(
+      ({ id }) => !readAt.has(id) && !known.has(id) && !replaced.has(id)
+    ),
     unreadCount: countUnread(items) + unreadOnLaterPages,
   };
 }

@@ -1,0 +1,5 @@
+import { travellerJourneys } from '../../e2e/journeys/travellers';
+
+import { journey } from './phone';
+
+travellerJourneys(journey);
