@@ -130,7 +130,7 @@ const ACTIONS = {
       ? undefined
       : await world.connect(member.client, { acks });
   },
-  async fetch({ world, member }, { read }) {
+  async fetch({ member }, { read }) {
     const { items, withheld = [] } = await ok(
       member.client.get('/notifications')
     );
