@@ -120,7 +120,9 @@ test('staff are invited and revoked from the command line, while serving', async
   const env = await newSettings();
   const { url, output } = await serveCommand(env);
   expect(output.stdout).toContain('staff invite');
-  expect(await ok(clientOf(url).get('/health'))).toMatchObject({ status: 'ok' });
+  expect(await ok(clientOf(url).get('/health'))).toMatchObject({
+    status: 'ok',
+  });
   const email = 'chefe@example.org';
 
   const invited = await runCommand(
