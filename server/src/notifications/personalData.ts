@@ -38,15 +38,17 @@ export const notificationData: PersonalData = {
         .select(['title', 'body', 'createdAt'])
         .where('authorId', '=', userId)
         .execute(),
-      notices: rows.reverse().map(([row, { content }]) => ({
-        type: row.type,
-        title: content.title,
-        body: content.body,
-        createdAt: row.createdAt,
-        received: row.received === 1,
-        readAt: row.readAt,
-        emailedAt: row.emailedAt,
-      })),
+      notices: rows
+        .sort(([a], [b]) => a.id - b.id)
+        .map(([row, { content }]) => ({
+          type: row.type,
+          title: content.title,
+          body: content.body,
+          createdAt: row.createdAt,
+          received: row.received === 1,
+          readAt: row.readAt,
+          emailedAt: row.emailedAt,
+        })),
     };
   },
   async erase({ db }, userId) {

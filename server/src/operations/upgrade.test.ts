@@ -69,6 +69,12 @@ test('every answer that the release gave still holds, also after a second start'
         // Pinned ones come first now.
         answer.body.items?.sort((a, b) => b.id - a.id);
       }
+      if (path === '/events?filter=mine') {
+        // It now also keeps declined requests and cancelled events.
+        answer.body.items &&= answer.body.items.filter(({ myRegistration }) =>
+          ['pending', 'confirmed'].includes(myRegistration.status)
+        );
+      }
       // An export may leave out unread notices that later ones replaced.
       if (replaced) {
         answer.body.notices = answer.body.notices.filter(
