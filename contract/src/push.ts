@@ -10,7 +10,11 @@ export const CLOSE_CODES = {
   noPushToken: 4403,
 } as const;
 
-export const greetingFrame = z.object({ sessionToken: z.string().max(200) });
+export const greetingFrame = z.object({
+  sessionToken: z.string().max(200),
+  /** The link stays up all day, so pings come minutes apart. */
+  sparing: z.boolean().optional(),
+});
 
 export const clientFrame = z.union([
   z.object({ ack: noticeIds }),
@@ -23,6 +27,8 @@ export type ControlFrame =
   /** Everything missed while away has been sent. */
   | { type: 'caught_up' }
   /** Notices were read, reworded or withdrawn; with `prefs`, those or the address may differ. */
-  | { type: 'inbox_changed'; prefs?: true };
+  | { type: 'inbox_changed'; prefs?: true }
+  /** Another device changed an appointment. */
+  | { type: 'agenda_changed' };
 
 export type ServerFrame = ControlFrame | Notice;

@@ -27,7 +27,12 @@ function prepare(api, site) {
   control('fault', (next) => void (fault = next));
 
   api.addHook('onRequest', (request, _reply, done) => {
-    if (!fault.hang || /^\/(test|app)\//.test(request.url)) {
+    const { hang, dropReads } = /^\/(test|app)\//.test(request.url)
+      ? {}
+      : fault;
+    if (dropReads && request.method === 'GET') {
+      request.raw.socket.destroy();
+    } else if (!hang) {
       done();
     }
   });

@@ -10,6 +10,10 @@ export const service = {
     response: z.unknown(),
     opaque: true,
   }),
+  association: route('GET', '/association', {
+    access: 'public',
+    response: z.object({ name: z.string() }),
+  }),
   health: route('GET', '/health', {
     access: 'public',
     response: z.object({ status: z.string(), mail: mailStatus }),

@@ -5,7 +5,7 @@ import { startWorld } from '../../test/world';
 
 // Everything else in the route table has to refuse.
 const PUBLIC =
-  /^\/(health|openapi\.json|privacy|aware|unsubscribe|auth\/(token|password-reset|sign-in|sign-up|forgot|password|confirm))$/;
+  /^\/(association|health|openapi\.json|privacy|aware|unsubscribe|auth\/(token|password-reset|sign-in|sign-up|forgot|password|confirm))$/;
 const BEFORE_CONSENT = /^\/(me|files|files\/:id|auth\/sign-out|account)$/;
 
 async function expectAllRefused(world, client, matches, status) {

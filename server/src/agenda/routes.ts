@@ -1,6 +1,9 @@
 import { routes } from '@agenda/contract';
+import type { FastifyRequest } from 'fastify';
 
+import { signalMembers } from '../notifications/signals';
 import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
+import type { Work } from '../platform/service';
 
 import {
   createAppointment,
@@ -8,6 +11,20 @@ import {
   editAppointment,
   listAppointments,
 } from './appointments';
+
+const tellingOtherDevices =
+  <Result>(
+    { userId, sessionId }: FastifyRequest['viewer'],
+    change: (work: Work, userId: number) => Promise<Result>
+  ) =>
+  async (work: Work): Promise<Result> => {
+    const result = await change(work, userId);
+    await signalMembers(work, [userId], {
+      agenda: true,
+      exceptSessionId: sessionId,
+    });
+    return result;
+  };
 
 export const agendaRoutes: Routes = (api, service) => {
   const { appointments } = routes;
@@ -17,25 +34,32 @@ export const agendaRoutes: Routes = (api, service) => {
   );
 
   handle(api, appointments.create, ({ viewer, body }, reply) =>
-    createOnce(service, reply, (work) =>
-      createAppointment(work, viewer.userId, body)
+    createOnce(
+      service,
+      reply,
+      tellingOtherDevices(viewer, (work, userId) =>
+        createAppointment(work, userId, body)
+      )
     )
   );
 
   handle(api, appointments.edit, (request) =>
-    writeAs(service, request, (work) =>
-      editAppointment(
-        work,
-        request.viewer.userId,
-        request.params.id,
-        request.body
+    writeAs(
+      service,
+      request,
+      tellingOtherDevices(request.viewer, (work, userId) =>
+        editAppointment(work, userId, request.params.id, request.body)
       )
     )
   );
 
   handle(api, appointments.remove, (request) =>
-    writeAs(service, request, (work) =>
-      deleteAppointment(work, request.viewer.userId, request.params.id)
+    writeAs(
+      service,
+      request,
+      tellingOtherDevices(request.viewer, (work, userId) =>
+        deleteAppointment(work, userId, request.params.id)
+      )
     )
   );
 };

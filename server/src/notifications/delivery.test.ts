@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { expect, test } from 'vitest';
 
 import { DAY, items, ok, setPrefs } from '../../test/client';
@@ -166,4 +168,21 @@ test('a client that stops reading is dropped, delays nobody and loses nothing', 
   expect(connection.isOpen).toBe(false);
   slow.socket.terminate();
   expect((await world.connect()).notices).toHaveLength(1);
+});
+
+test('a sparing link is pinged once for every six pings of another, and kept', async () => {
+  const world = await startWorld({
+    timing: { greetingMs: 10_000, heartbeatMs: 300 },
+  });
+  const brisk = await world.connect();
+  const { socket } = await openSocket(world.url);
+  let between = 0;
+  brisk.socket.on('ping', () => between++);
+  socket.send(
+    JSON.stringify({ sessionToken: world.staff.token, sparing: true })
+  );
+  await once(socket, 'ping');
+  between = 0;
+  await once(socket, 'ping');
+  expect(between).toBe(6);
 });

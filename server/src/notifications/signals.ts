@@ -12,6 +12,8 @@ export interface Signal {
   sinceId?: number;
   /** Their preferences changed, or what is known of their address. */
   prefs?: true;
+  /** Their appointments changed, which their devices set reminders by. */
+  agenda?: true;
 }
 
 // Keeps a signal under PostgreSQL's 8,000 bytes.
@@ -20,11 +22,11 @@ const IDS_PER_SIGNAL = 500;
 const tellPeers = (work: Work, signal: Signal): Promise<void> =>
   work.service.engine.tellPeers(work.db, JSON.stringify(signal));
 
-/** These members' sign-ins, preferences or inboxes changed. */
+/** These members' sign-ins, preferences, agendas or inboxes changed. */
 export async function signalMembers(
   work: Work,
   userIds: number[],
-  details: Pick<Signal, 'prefs' | 'exceptSessionId'> = {}
+  details: Pick<Signal, 'prefs' | 'agenda' | 'exceptSessionId'> = {}
 ): Promise<void> {
   for (let start = 0; start < userIds.length; start += IDS_PER_SIGNAL) {
     await tellPeers(work, {

@@ -25,6 +25,8 @@ export class Connection extends WebSocket {
   greetingTimer: NodeJS.Timeout | undefined;
   /** Until its backlog is sent, new notices are left for that to include. */
   ready = false;
+  /** Its phone asked for fewer pings. */
+  sparing = false;
   /** Since the last heartbeat; 0 means that the link is dead. */
   framesHeard = 1;
   /** Sent here and not yet on record as confirmed; true once acknowledged. */

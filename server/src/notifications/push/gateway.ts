@@ -36,6 +36,8 @@ const MAX_FRAMES_PER_HEARTBEAT = 5000;
 const TASKS_PER_WRITE = 500;
 /** Sockets are pinged in turns, never all in one go. */
 const HEARTBEAT_TURNS = 30;
+/** A sparing link is pinged every three minutes: carriers drop one idle for five. */
+const HEARTBEATS_PER_SPARING_PING = 6;
 const FORBIDDEN = 403;
 const GOING_AWAY = 1001;
 const TRY_AGAIN_LATER = 1013;
@@ -76,15 +78,10 @@ export async function openGateway(
     TASKS_PER_WRITE
   );
 
-  function onSignal({
-    userIds,
-    exceptSessionId,
-    sinceId,
-    prefs,
-  }: Signal): void {
+  function onSignal({ userIds, exceptSessionId, ...news }: Signal): void {
     for (const connection of listeners.ofAll(userIds)) {
       if (connection.sessionId !== exceptSessionId) {
-        tasks.add({ kind: 'resync', connection, sinceId, prefs });
+        tasks.add({ ...news, kind: 'resync', connection });
       }
     }
   }
@@ -101,12 +98,13 @@ export async function openGateway(
     if (this.greetingTimer) {
       clearTimeout(this.greetingTimer);
       this.greetingTimer = undefined;
-      const token = greetingFrame.safeParse(parseJson(data)).data?.sessionToken;
-      if (token) {
+      const greeting = greetingFrame.safeParse(parseJson(data)).data;
+      if (greeting?.sessionToken) {
+        this.sparing = Boolean(greeting.sparing);
         tasks.add({
           kind: 'greeting',
           connection: this,
-          tokenHash: sha256(token),
+          tokenHash: sha256(greeting.sessionToken),
         });
       } else {
         this.close(CLOSE_CODES.signedOut);
@@ -160,9 +158,12 @@ export async function openGateway(
 
   let turn = 0;
   function beat(): void {
-    turn = (turn + 1) % HEARTBEAT_TURNS;
+    turn++;
     for (const connection of sockets.clients) {
-      if (connection.sessionId % HEARTBEAT_TURNS !== turn) {
+      const turns =
+        HEARTBEAT_TURNS *
+        (connection.sparing ? HEARTBEATS_PER_SPARING_PING : 1);
+      if (connection.sessionId % turns !== turn % turns) {
         continue;
       }
       if (connection.framesHeard) {

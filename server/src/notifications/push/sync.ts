@@ -26,7 +26,7 @@ interface Ack {
   connection: Connection;
   noticeId: number;
 }
-interface Resync extends Pick<Signal, 'sinceId' | 'prefs'> {
+interface Resync extends Pick<Signal, 'sinceId' | 'prefs' | 'agenda'> {
   kind: 'resync';
   connection: Connection;
 }
@@ -36,6 +36,7 @@ const READY = encodeFrame({ type: 'ready' });
 const CAUGHT_UP = encodeFrame({ type: 'caught_up' });
 const INBOX_CHANGED = encodeFrame({ type: 'inbox_changed' });
 const PREFS_CHANGED = encodeFrame({ type: 'inbox_changed', prefs: true });
+const AGENDA_CHANGED = encodeFrame({ type: 'agenda_changed' });
 
 async function recordAcks(work: Work, acks: Ack[]): Promise<void> {
   for (const [noticeId, group] of groupBy(acks, (ack) => ack.noticeId)) {
@@ -197,6 +198,8 @@ export async function runSocketTasks(
     for (const task of live) {
       if (task.kind === 'greeting') {
         task.connection.sendFrame(CAUGHT_UP);
+      } else if (task.agenda) {
+        task.connection.sendFrame(AGENDA_CHANGED);
       } else if (!task.sinceId) {
         task.connection.sendFrame(task.prefs ? PREFS_CHANGED : INBOX_CHANGED);
       }

@@ -128,6 +128,9 @@ export async function createApi(service: Service): Promise<Api> {
 
 export function serviceRoutes(api: Api, service: Service): void {
   handle(api, routes.service.openApi, async () => api.swagger());
+  handle(api, routes.service.association, async () => ({
+    name: service.config.ASSOCIATION_NAME,
+  }));
   handle(api, routes.service.health, async () => {
     await sql`select version from meta`.execute(service.read().db);
     return { status: 'ok', mail: await mailStatus(service.read()) };
