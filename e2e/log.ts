@@ -17,6 +17,7 @@ export function newLog() {
     frames: [],
     /** The open push link, if any. */
     link: undefined,
+    linksOpened: 0,
 
     toastShown(lines) {
       log.toasts.push(lines.filter(Boolean));
@@ -46,7 +47,14 @@ export function newLog() {
       );
     },
     linkOpened(key) {
-      log.link = { key, caughtUp: false, pongs: 0, unconfirmed: new Set() };
+      log.linksOpened += 1;
+      log.link = {
+        key,
+        caughtUp: false,
+        pongs: 0,
+        sent: [],
+        unconfirmed: new Set(),
+      };
     },
     linkClosed(key) {
       log.link = log.link?.key === key ? undefined : log.link;
@@ -68,6 +76,7 @@ export function newLog() {
     },
     frameSent(key, text) {
       if (log.link?.key === key) {
+        log.link.sent.push(JSON.parse(text));
         JSON.parse(text).ack?.forEach((id) => log.link.unconfirmed.delete(id));
       }
     },
@@ -100,10 +109,8 @@ export function logVerbs(log, { flush, ping }) {
     eventually(async () => expect(await read()).toMatchObject(expected));
   const activity = reading(() => ({
     seen: [log.toasts, log.trayLog, log.requests, log.frames].flat().length,
-    waitingFor: [
-      ...log.requests.filter(({ status }) => status === undefined),
-      ...(log.link?.unconfirmed ?? []),
-    ],
+    waitingFor: log.requests.filter(({ status }) => status === undefined),
+    unconfirmed: log.link?.unconfirmed.size ?? 0,
   }));
 
   async function roundTrip() {
@@ -121,13 +128,13 @@ export function logVerbs(log, { flush, ping }) {
    * A barrier. What the server had pushed has been shown and confirmed, and
    * every request answered, with nothing new during a ping's round trip.
    */
-  async function settled() {
+  async function settled({ unconfirmed = 0 } = {}) {
     let last;
     await eventually(async () => {
       const before = last;
       await roundTrip();
       last = await activity();
-      expect(last).toEqual({ seen: before?.seen, waitingFor: [] });
+      expect(last).toEqual({ seen: before?.seen, waitingFor: [], unconfirmed });
     });
   }
 
@@ -138,6 +145,7 @@ export function logVerbs(log, { flush, ping }) {
     trayLog,
     requests: reading(() => log.requests.map(({ key, ...request }) => request)),
     frames: reading(() => [...log.frames]),
+    linksOpened: reading(() => log.linksOpened),
     expectBanners: becomes(banners),
     expectTray: becomes(tray),
     expectTrayLog: becomes(trayLog),

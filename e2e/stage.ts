@@ -103,11 +103,11 @@ export async function fillAll(app, fields) {
  */
 export async function memberOnPhone(
   stage,
-  { permission = 'granted', pollMs, registeredFor, ...person } = {}
+  { permission = 'granted', pollMs, system, registeredFor, ...person } = {}
 ) {
   const member = await stage.person(person);
   await (registeredFor && ok(register(member, registeredFor)));
-  const app = await stage.phone({ permission, pollMs });
+  const app = await stage.phone({ permission, pollMs, system });
   await app.signIn(member.email);
   await app.see(/^Olá/);
   await (permission === 'granted' ? app.listening() : app.settled());

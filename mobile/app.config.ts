@@ -2,7 +2,15 @@ import type { ExpoConfig } from 'expo/config';
 
 const APP_ID = process.env.APP_ID ?? 'br.org.agendalegislativa';
 const MAPS_KEY = process.env.ANDROID_MAPS_KEY;
+const INSTANT_DELIVERY = process.env.INSTANT_DELIVERY !== 'off';
 const CRIMSON = '#D11149';
+
+// Android stops a `dataSync` service after six hours a day.
+const FOREGROUND_SERVICE = {
+  types: ['specialUse'],
+  specialUseSubtype:
+    "Holds a connection to the association's own server, so that members learn at once when an event that they are travelling to moves or is cancelled. The app uses no push service.",
+};
 
 const config: ExpoConfig = {
   name: 'Agenda Legislativa',
@@ -24,18 +32,29 @@ const config: ExpoConfig = {
       backgroundColor: CRIMSON,
     },
     permissions: ['SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`
-    ),
+    blockedPermissions: [
+      'ACCESS_NOTIFICATION_POLICY',
+      'RECORD_AUDIO',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { lang: 'pt-BR', favicon: './assets/icon.png', output: 'single' },
   // Set only for the web build, as it would move a phone build's assets too.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   extra: {
     apiUrl: process.env.API_URL ?? 'http://127.0.0.1:3000',
+    instantDelivery: INSTANT_DELIVERY,
     hasAndroidMapsKey: Boolean(MAPS_KEY),
   },
   plugins: [
+    // An app built with Xcode 27 stops at launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'react-native-notify-kit',
+      INSTANT_DELIVERY
+        ? { android: { foregroundService: FOREGROUND_SERVICE } }
+        : {},
+    ],
     'expo-background-task',
     'expo-web-browser',
     '@react-native-community/datetimepicker',

@@ -1,6 +1,12 @@
 // Builds what is missing or stale in dist/. Takes `server` to build only that.
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
@@ -42,6 +48,7 @@ function buildWeb() {
       EXPO_NO_TELEMETRY: '1',
     },
   });
+  copyFileSync('mobile/assets/icon.png', 'dist/web/icon.png');
   for (const name of readdirSync('dist/web', { recursive: true })) {
     if (/\.(js|ttf)$/.test(name)) {
       const file = join('dist/web', name);

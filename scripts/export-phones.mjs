@@ -1,8 +1,9 @@
-// Bundles the app for iOS and Android, and prints each bundle's size.
+// Bundles the app for iOS and Android, and checks each bundle's size.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
+const MAX_BYTECODE_MB = 5.5;
 const folder = resolve('.cache/phones');
 // Linux on Arm has no Hermes compiler.
 const plain =
@@ -36,4 +37,8 @@ const { fileMetadata } = JSON.parse(
 for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   const megabytes = statSync(join(folder, bundle)).size / 1e6;
   process.stdout.write(`${platform} bundle: ${megabytes.toFixed(2)} MB\n`);
+  if (!plain.length && megabytes > MAX_BYTECODE_MB) {
+    process.stderr.write(`That is over ${MAX_BYTECODE_MB} MB.\n`);
+    process.exitCode = 1;
+  }
 }

@@ -33,6 +33,7 @@ export async function openTab(
   {
     permission = 'granted',
     pollMs = null,
+    system,
     watched = true,
     width = 390,
     ...options
@@ -79,7 +80,7 @@ export async function openTab(
   const log = newLog();
   await page.exposeFunction('record', ([name, ...args]) => log[name](...args));
   if (watched) {
-    await page.addInitScript(watchPage, { pollMs });
+    await page.addInitScript(watchPage, { ...system, settings: { pollMs } });
   }
   page.on('websocket', (socket) => {
     if (new URL(socket.url()).host !== new URL(url).host) {

@@ -2,7 +2,7 @@
  * Runs in the page, before the app. It hands the app its settings, and reports
  * to the journey's log (e2e/log.ts) what the app shows and sends.
  */
-export function watchPage(settings) {
+export function watchPage({ settings, trayFails }) {
   // The sign-in window is another page.
   if (!location.pathname.startsWith('/app')) {
     return;
@@ -27,6 +27,10 @@ export function watchPage(settings) {
 
   window.Notification = class extends Notification {
     constructor(title, options) {
+      // As in Chrome on Android.
+      if (trayFails) {
+        throw new TypeError('Illegal constructor');
+      }
       super(title, options);
       const { tag: id, body, silent } = this;
       record('entryShown', { id, title: this.title, body, sound: !silent });

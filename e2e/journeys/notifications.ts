@@ -201,4 +201,25 @@ export function notificationJourneys(journey) {
       await app.see('Nenhum aviso');
     }
   );
+
+  journey(
+    'a tray that fails stops neither the link, the inbox nor the banner',
+    async (stage) => {
+      const { app, event } = await travellerOnPhone(stage, {
+        system: { trayFails: true },
+      });
+      await app.moveTo('background');
+      const links = await app.linksOpened();
+      await stage.edit(event, { venue: 'Sala 1' });
+      await app.see('Avisos, 1 não lido');
+      await app.settled({ unconfirmed: 1 });
+      expect(await app.linksOpened()).toBe(links);
+
+      await app.moveTo('active');
+      await app.expectBanners([{ body: 'Local: Plenário 2 → Sala 1' }]);
+      await app.listening();
+      await stage.edit(event, { venue: 'Sala 2' });
+      await app.expectBanners([{}, { body: 'Local: Plenário 2 → Sala 2' }]);
+    }
+  );
 }

@@ -14,21 +14,23 @@ import { linking } from './navigation/addresses';
 import { type Polling, RootStack } from './navigation/RootStack';
 import { navigator } from './navigation/routes';
 import { myProfile } from './services/account';
-import { discardExport } from './services/device/localFiles';
+import { onForegroundChange } from './services/device/foreground';
+import { discardOldExport } from './services/device/localFiles';
 import { revokeEndedSessions } from './services/signIn';
-import { watchConnection } from './stores/connection';
-import { followAppointments } from './stores/reminders';
+import { loadAssociation } from './stores/association';
+import { onNewNetwork } from './stores/connection';
 import { restoreSession, useSession } from './stores/session';
 
 const POLL_MS = 15_000;
 
 function start(): () => void {
-  const revoke = (): void => void revokeEndedSessions().catch(() => undefined);
-  discardExport();
-  void restoreSession().then(revoke);
+  const greetServer = (): void =>
+    void Promise.allSettled([revokeEndedSessions(), loadAssociation()]);
+  discardOldExport();
+  void restoreSession().then(greetServer);
   const stops = [
-    watchConnection(revoke),
-    followAppointments(),
+    onNewNetwork(greetServer),
+    onForegroundChange(discardOldExport),
     useSession.subscribe(() => {
       hideToast();
       dismissDialog();

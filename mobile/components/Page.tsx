@@ -35,6 +35,23 @@ export function Footer({ children }: { children: ReactNode }): ReactElement {
   return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }
 
+/** Edge to edge, Android no longer shrinks the window for its keyboard. */
+export function AboveKeyboard({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <KeyboardAvoidingView
+      behavior='padding'
+      keyboardVerticalOffset={useContext(HeaderHeightContext)}
+      style={layout.fill}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 export function Page({
   footer,
   refreshControl,
@@ -46,11 +63,7 @@ export function Page({
   const { scroller, content, errors } = useErrorReveal(revealErrors);
   const paddingBottom = space.xl + (footer ? 0 : inset);
   return (
-    <KeyboardAvoidingView
-      behavior='padding'
-      keyboardVerticalOffset={useContext(HeaderHeightContext)}
-      style={layout.fill}
-    >
+    <AboveKeyboard>
       <ScrollView
         keyboardShouldPersistTaps='handled'
         refreshControl={refreshControl}
@@ -62,7 +75,7 @@ export function Page({
         </View>
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

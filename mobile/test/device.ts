@@ -33,7 +33,13 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: {
     get expoConfig() {
-      return { version: '0.1.0', extra: { apiUrl: mockDevice().apiUrl() } };
+      return {
+        version: '0.1.0',
+        extra: {
+          apiUrl: mockDevice().apiUrl(),
+          instantDelivery: mockDevice().build !== 'without the service',
+        },
+      };
     },
   },
 }));
@@ -62,7 +68,7 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 jest.mock('@react-native-community/netinfo', () => ({
   configure: (settings) => (mockDevice().netInfoSettings = settings),
   addEventListener(listener) {
-    listener({ isConnected: mockDevice().online });
+    listener(mockDevice().network());
     return mockDevice().listen('network', listener).remove;
   },
 }));
@@ -75,66 +81,11 @@ jest.mock('expo-crypto/build/ExpoCrypto', () =>
   require('expo-crypto/build/ExpoCrypto.web')
 );
 
-jest.mock('expo-notifications', () => {
-  const permissions = async () => ({
-    status: mockDevice().permission,
-    granted: mockDevice().permission === 'granted',
-    canAskAgain: mockDevice().permission !== 'denied',
-  });
-  const AndroidImportance = { LOW: 4, HIGH: 6 };
-  // Android goes by the channel, and an open app's handler has the last word.
-  async function isHeard(request) {
-    const { channels, state, foregroundHandler } = mockDevice();
-    const sounds =
-      process.env.EXPO_OS === 'android'
-        ? channels.get(request.trigger?.channelId)?.importance >
-          AndroidImportance.LOW
-        : Boolean(request.content.sound);
-    return sounds && state === 'active'
-      ? (await foregroundHandler.handleNotification({ request }))
-          .shouldPlaySound
-      : sounds;
-  }
-  return {
-    AndroidImportance,
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    setNotificationHandler: (handler) =>
-      (mockDevice().foregroundHandler = handler),
-    setNotificationChannelAsync: async (id, channel) =>
-      mockDevice().channels.set(id, channel),
-    getPermissionsAsync: permissions,
-    async requestPermissionsAsync() {
-      mockDevice().permission = mockDevice().permissionAnswer;
-      return permissions();
-    },
-    async scheduleNotificationAsync(request) {
-      const { scheduled, tray, posted, log } = mockDevice();
-      if (request.trigger?.date) {
-        scheduled.set(request.identifier, request);
-      } else {
-        const sound = await isHeard(request);
-        log.entryShown({ ...request.content, id: request.identifier, sound });
-        tray.set(request.identifier, request);
-        posted.push(request);
-      }
-    },
-    getPresentedNotificationsAsync: async () =>
-      [...mockDevice().tray.values()].map((request) => ({ request })),
-    dismissNotificationAsync: async (id) => mockDevice().dismiss(id),
-    dismissAllNotificationsAsync: async () =>
-      [...mockDevice().tray.keys()].forEach(mockDevice().dismiss),
-    cancelAllScheduledNotificationsAsync: async () =>
-      mockDevice().scheduled.clear(),
-    setBadgeCountAsync: async (count) => (mockDevice().badge = count),
-    getLastNotificationResponse: () => mockDevice().lastTap,
-    clearLastNotificationResponse: () => (mockDevice().lastTap = null),
-    addNotificationResponseReceivedListener: (listener) =>
-      mockDevice().listen('tap', listener),
-  };
-});
+jest.mock('expo-notifications', () => require('./system/notifications'));
 
 jest.mock('expo-task-manager', () => ({
-  defineTask: (_name, run) => (mockDevice().backgroundTask = run),
+  defineTask: (_name, run) =>
+    (mockDevice().backgroundTask = () => mockDevice().runHeadless(run)),
 }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
@@ -187,13 +138,21 @@ jest.mock('expo-file-system', () => ({
     get exists() {
       return mockDevice().files.has(this.uri);
     }
-    write = (text) => mockDevice().files.set(this.uri, text);
+    get lastModified() {
+      return mockDevice().files.get(this.uri)?.at ?? null;
+    }
+    write = (text) =>
+      mockDevice().files.set(this.uri, { text, at: Date.now() });
     delete = () => mockDevice().files.delete(this.uri);
   },
 }));
+// iOS answers once the other app has the file, and Android once one is chosen.
 jest.mock('expo-sharing', () => ({
-  shareAsync: async (uri) =>
-    (mockDevice().lastShared = mockDevice().files.get(uri)),
+  async shareAsync(uri) {
+    const read = () => mockDevice().files.get(uri).text;
+    const text = read();
+    mockDevice().readShared = process.env.EXPO_OS === 'ios' ? () => text : read;
+  },
 }));
 
 const mockNativeView = (testID) => (props) =>

@@ -1,8 +1,7 @@
 // Drives the native screens. e2e/browser/browser.ts has the same verbs.
-import { EventEmitter } from 'node:events';
 import { resolve } from 'node:path';
 
-import { logVerbs, newLog } from '../../e2e/log';
+import { logVerbs } from '../../e2e/log';
 import {
   eventually,
   HOME_ZONE,
@@ -12,44 +11,22 @@ import {
 import { enterThroughPage, PASSWORD } from '../../server/test/client';
 
 import { startProcess } from './process';
+import { setClockAhead } from './system/clock';
+import { installNotifyKit } from './system/notifyKit';
+import { newDevice } from './system/state';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each start loads the app afresh */
 
-/** Nothing listens on this port, as nothing answers in airplane mode. */
-const NOWHERE = 'http://127.0.0.1:1';
+export const isAndroid = process.env.EXPO_OS === 'android';
 
-function newDevice(url, permission) {
-  const events = new EventEmitter().setMaxListeners(0);
-  const device = {
-    ...Object.fromEntries(
-      ['keychain', 'storage', 'tray', 'scheduled', 'channels', 'files'].map(
-        (name) => [name, new Map()]
-      )
-    ),
-    log: newLog(),
-    events,
+async function openPhone(
+  url,
+  { permission = 'granted', pollMs = null, system } = {}
+) {
+  const device = (globalThis.device = newDevice(url, {
     permission,
-    online: true,
-    badge: 0,
-    lastTap: null,
-    posted: [],
-    sockets: [],
-    openedLinks: [],
-    apiUrl: () => (device.online ? url : NOWHERE),
-    dismiss(id) {
-      device.tray.delete(id);
-      device.log.entryDismissed(id);
-    },
-    listen(name, listener) {
-      events.on(name, listener);
-      return { remove: () => void events.off(name, listener) };
-    },
-  };
-  return device;
-}
-
-async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
-  const device = (globalThis.device = newDevice(url, permission));
+    ...system,
+  }));
   let library;
   let screen;
   let appState;
@@ -68,17 +45,28 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
       openURL: async (address) => device.openedLinks.push(address),
     });
     library = require('@testing-library/react-native/pure');
-    running = startProcess(device.log);
+    if (isAndroid && device.build !== 'Expo Go') {
+      installNotifyKit(require('react-native'), device);
+    }
+    running = startProcess(device);
     require('../index');
     if (state === 'active') {
-      screen = library.render(
-        require('react').createElement(require('@app/App').App, { pollMs })
-      );
+      mount();
     }
   }
-  async function quit() {
+  function mount() {
+    screen = library.render(
+      require('react').createElement(require('@app/App').App, { pollMs })
+    );
+  }
+  function unmount() {
     screen?.unmount();
     screen = undefined;
+  }
+  async function quit() {
+    unmount();
+    device.service = undefined;
+    device.headlessTasks.clear();
     require('@app/stores/cache').clearCache();
     require('@app/services/http').setCredentials(undefined);
     device.events.removeAllListeners();
@@ -92,6 +80,7 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
   function moveTo(state) {
     appState.currentState = device.state = state;
     device.events.emit('app-change', state);
+    device.events.emit('timers');
   }
 
   function notShown(words) {
@@ -152,23 +141,39 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
     await tap(button);
   }
 
+  const verbs = logVerbs(device.log, {
+    flush: () => undefined,
+    ping: () => device.log.link.key.send('{"type":"ping"}'),
+  });
   launch();
   return {
-    ...logVerbs(device.log, {
-      flush: () => undefined,
-      ping: () => device.log.link.key.send('{"type":"ping"}'),
-    }),
+    ...verbs,
+    setClockAhead,
     hurry: (ms) => running.hurry(ms),
     device,
     launch,
     quit,
     moveTo,
+    /** On Android the screens go, and the JavaScript stays for a while. */
+    swipeAway() {
+      moveTo('background');
+      unmount();
+    },
+    comeBack() {
+      moveTo('active');
+      mount();
+    },
     tap,
     screen: () => screen,
     isDisabled: async (name) =>
       isDisabled(await eventually(() => control(name))),
     async fill(label, text) {
       const element = await field(label);
+      // Nothing else lifts a field above Android's keyboard.
+      const lifted = screen
+        .UNSAFE_getAllByType(require('react-native').KeyboardAvoidingView)
+        .some((view) => view.findAll((inner) => inner === element).length);
+      expect({ label, lifted }).toEqual({ label, lifted: true });
       return element.type === 'TextInput'
         ? library.fireEvent.changeText(element, text)
         : chooseMoment(label, text);
@@ -214,7 +219,7 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
     async setOnline(online) {
       device.online = online;
       device.sockets.splice(0).forEach((socket) => socket.terminate());
-      device.events.emit('network', { isConnected: online });
+      device.events.emit('network', device.network());
     },
     async answerPermission(answer, ask) {
       device.permissionAnswer = answer;
@@ -232,17 +237,13 @@ async function openPhone(url, { permission = 'granted', pollMs = null } = {}) {
       device.dismiss(request.identifier);
       device.events.emit('tap', device.lastTap);
     },
-    badge: async () => device.badge,
+    badge: async () => (isAndroid ? device.tray.size : device.badge),
     stored: async () => [...device.storage].map((entry) => entry.join('')),
     async shared(share) {
       await share();
-      await eventually(() =>
-        expect([Boolean(device.lastShared), device.files.size]).toEqual([
-          true,
-          0,
-        ])
-      );
-      return device.lastShared;
+      await eventually(() => expect(device.readShared).toBeDefined());
+      await verbs.settled();
+      return device.readShared();
     },
     links: async () =>
       screen
@@ -278,6 +279,7 @@ export function journey(name, play) {
       ).toEqual([]);
     } finally {
       await app?.quit();
+      setClockAhead(0);
       await stage.close();
       errors.mockClear();
     }

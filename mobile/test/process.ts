@@ -4,18 +4,23 @@ import { clearTimeout, setInterval, setTimeout } from 'node:timers';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- each start loads the app afresh */
 
+const OVERDUE = -1;
 const never = new Promise(() => undefined);
 
 /** Call it before the app's modules load. */
-export function startProcess(log) {
+export function startProcess({ log, timersRun, listen }) {
   const timeouts = new Map();
   const intervals = [];
   let alive = true;
 
   globalThis.setTimeout = (callback, ms = 0, ...args) => {
     const run = () => {
-      globalThis.clearTimeout(timer);
-      callback(...args);
+      if (timersRun()) {
+        globalThis.clearTimeout(timer);
+        callback(...args);
+      } else {
+        timeouts.set(timer, { run, ms: OVERDUE });
+      }
     };
     const timer = setTimeout(run, ms);
     timeouts.set(timer, { run, ms });
@@ -57,15 +62,18 @@ export function startProcess(log) {
     }
   });
 
-  return {
-    /** Runs at once whatever the app has put off by up to `ms`. */
-    hurry(ms) {
-      for (const [timer, timeout] of [...timeouts]) {
-        if (timeout.ms <= ms && timeouts.has(timer)) {
-          timeout.run();
-        }
+  /** Runs at once whatever the app has put off by up to `ms`. */
+  function hurry(ms) {
+    for (const [timer, timeout] of [...timeouts]) {
+      if (timeout.ms <= ms && timeouts.has(timer)) {
+        timeout.run();
       }
-    },
+    }
+  }
+  listen('timers', () => hurry(OVERDUE));
+
+  return {
+    hurry,
     end() {
       alive = false;
       [...timeouts.keys(), ...intervals].forEach(clearTimeout);

@@ -8,12 +8,11 @@ import {
 } from '@app/services/device/foreground';
 import { tray } from '@app/services/device/tray';
 import type { Destination } from '@app/services/device/trayTypes';
-import { push } from '@app/services/push';
 import { bannerOf } from '@app/services/push/entries';
-import { applyNotices } from '@app/stores/afterPush';
-import { useConnection } from '@app/stores/connection';
-import { followInbox } from '@app/stores/inbox';
-import { disconnect, poll, resync } from '@app/stores/resync';
+import { usePermission } from '@app/stores/delivery';
+import { syncInstantDelivery } from '@app/stores/instant';
+import { onArrival, stayLive } from '@app/stores/live';
+import { poll, resync } from '@app/stores/resync';
 import { showToast } from '@components/Toasts';
 
 /** Runs while a member is signed in: pushes, polling, banners and taps. */
@@ -24,13 +23,8 @@ export function useLiveUpdates(
   const { t } = useTranslation();
 
   useEffect(() => {
-    const arrived: Notice[] = [];
-    function announce(): void {
-      const notices = arrived.splice(0);
+    function announce(notices: Notice[]): void {
       const banner = bannerOf(notices);
-      if (notices.length) {
-        applyNotices(notices);
-      }
       if (banner && isInForeground()) {
         const { title, body, destination } = banner;
         const action = { label: t('inbox.open'), run: () => open(destination) };
@@ -43,26 +37,17 @@ export function useLiveUpdates(
         ? undefined
         : setInterval(() => void (isInForeground() && poll()), pollMs);
     const stops = [
-      // A group's notices come in one go, and share one banner.
-      push.onReceive((notice) => {
-        arrived.push(notice);
-        void Promise.resolve().then(announce);
-      }),
+      stayLive(),
+      onArrival(announce),
       tray.onTap(open),
-      followInbox(),
       onForegroundChange(() => void (isInForeground() && resync())),
-      useConnection.subscribe((now, before) => {
-        if (now.connected && !before.connected) {
-          void resync();
-        }
-      }),
+      // The permission is read again at each start and return.
+      usePermission.subscribe(() => void syncInstantDelivery()),
     ];
-    void resync();
 
     return () => {
       clearInterval(polling);
       stops.forEach((stop) => stop());
-      disconnect();
     };
   }, [open, pollMs, t]);
 }

@@ -134,10 +134,24 @@ interface Sending {
   >;
 }
 
+/** A write that the server took. `id` is the one in its address. */
+export interface Write {
+  route: Route;
+  id?: string;
+  answer: unknown;
+}
+
+let writeListener: ((write: Write) => void) | undefined;
+
+export function onWrite(listener: typeof writeListener): void {
+  writeListener = listener;
+}
+
 async function send<Body>(
   route: Route,
   { key, config, ...parts }: Parts & Sending = {}
 ): Promise<Body> {
+  const used = credentials;
   const { data } = await request<Body>({
     method: route.method,
     url: addressOf(route, parts),
@@ -149,6 +163,9 @@ async function send<Body>(
       ...config?.headers,
     },
   });
+  if (route.method !== 'GET' && used === credentials) {
+    writeListener?.({ route, id: parts.params?.id, answer: data });
+  }
   return data;
 }
 

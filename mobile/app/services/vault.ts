@@ -61,6 +61,12 @@ const storedNames = async (): Promise<string[]> =>
 export const vaultNames = (): Promise<string[]> =>
   next(storedNames).catch(() => []);
 
+export const vaultIsEmpty = (): Promise<boolean> =>
+  next(storedNames).then(
+    (names) => names.length === 0,
+    () => false
+  );
+
 /** Pages of lists give up their room, the last pages first. */
 async function storeMakingRoom(name: string, text: string): Promise<void> {
   let spare: string[] | undefined;

@@ -170,6 +170,26 @@ export function remember<Data>(source: Source<Data>, body: Data): void {
   publish();
 }
 
+/**
+ * Rewrites every cached page; `edit` gives back one that it leaves alone. A
+ * changed page loses its ETag, as it is no longer what the server sent.
+ */
+export function amend(
+  edit: (body: unknown, place: { path: string; page: number }) => unknown
+): void {
+  for (const [path, slot] of slots) {
+    const { answer } = slot;
+    const pages = answer?.pages.map((old, page) => {
+      const body = edit(old.body, { path, page });
+      return body === old.body ? old : { url: old.url, body };
+    });
+    if (answer && pages?.some((one, page) => one !== answer.pages[page])) {
+      store(slot, { ...answer, pages });
+    }
+  }
+  publish();
+}
+
 async function load(slot: Slot, extraPages: number): Promise<boolean> {
   const { source, answer: old } = slot;
   const isCurrent = (): boolean => slots.get(source.path) === slot;

@@ -2,8 +2,9 @@
 import { create } from 'zustand';
 
 import { myProfile } from '@app/services/account';
+import { myAppointments } from '@app/services/agenda';
+import { alarmsMayBeLate } from '@app/services/device/alarms';
 import { setBackgroundTask } from '@app/services/device/background';
-import { isInForeground } from '@app/services/device/foreground';
 import { tray } from '@app/services/device/tray';
 import type { Permission } from '@app/services/device/trayTypes';
 import { myPrefs, patchPrefs } from '@app/services/notices';
@@ -11,19 +12,21 @@ import { push } from '@app/services/push';
 
 import { cached, refresh, remember } from './cache';
 import { refreshSoon, runSoon } from './followUps';
-import { refreshKept } from './freshness';
 import { syncInbox } from './inbox';
 import { syncReminders } from './reminders';
-import { memberToken, restoreSession } from './session';
+import { memberToken } from './session';
 
-/** Under the 30 seconds that iOS gives a background task. */
-const BACKGROUND_LIMIT_MS = 15_000;
-
-export const usePermission = create<{ permission?: Permission }>(() => ({}));
+export const usePermission = create<{
+  permission?: Permission;
+  alarmsLate?: boolean;
+}>(() => ({}));
 
 /** Makes the server's push token for this sign-in match the permission. */
 async function syncPushToken(sessionToken: string): Promise<string | null> {
-  usePermission.setState({ permission: await tray.permission() });
+  usePermission.setState({
+    permission: await tray.permission(),
+    alarmsLate: await alarmsMayBeLate(),
+  });
   void syncReminders();
   const pushToken = await push.register();
   if (
@@ -59,26 +62,11 @@ export async function connectPush(onCaughtUp: () => void): Promise<boolean> {
         refreshSoon(myProfile);
       }
     },
+    onAgendaChanged: () => void refresh(myAppointments),
     onCaughtUp,
     // The HTTP answer decides: a 401 signs out, a lost token is sent again.
     onRefused: () => void syncPushToken(token),
   });
   await setBackgroundTask(true).catch(() => undefined);
   return true;
-}
-
-export async function collectInBackground(): Promise<void> {
-  await restoreSession();
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  await new Promise<void>((resolve, reject) => {
-    timer = setTimeout(resolve, BACKGROUND_LIMIT_MS);
-    connectPush(resolve).then((connected) => connected || resolve(), reject);
-  }).finally(() => clearTimeout(timer));
-  if (memberToken()) {
-    await Promise.all([syncInbox(), refreshKept()]);
-    await syncReminders();
-  }
-  if (!isInForeground()) {
-    push.hangUp();
-  }
 }

@@ -1,6 +1,9 @@
 // The requests that a push leaves to be made. Every phone gets the push at the
 // same instant, so each waits a random time, and asks once for all that it owes.
-import { isInForeground } from '@app/services/device/foreground';
+import {
+  isInForeground,
+  timersAreStopped,
+} from '@app/services/device/foreground';
 import { eventLists, oneEvent } from '@app/services/events';
 import type { Source } from '@app/services/http';
 import { inTurn } from '@app/services/inTurn';
@@ -128,7 +131,9 @@ async function payDebts(): Promise<void> {
 
 /** Each poll calls this too, which is how a failed request is made again. */
 export function scheduleFollowUps(): void {
-  if (events.size || tasks.size) {
+  if (timersAreStopped()) {
+    void next(payDebts);
+  } else if (events.size || tasks.size) {
     timer ??= setTimeout(() => {
       timer = undefined;
       void next(payDebts);

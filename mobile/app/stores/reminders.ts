@@ -12,10 +12,12 @@ import {
 import { t } from 'i18next';
 
 import { myAppointments } from '@app/services/agenda';
+import { alarmsMayBeLate } from '@app/services/device/alarms';
 import { tray } from '@app/services/device/tray';
 import type { Reminder } from '@app/services/device/trayTypes';
 import { inTurn } from '@app/services/inTurn';
 import { myPrefs } from '@app/services/notices';
+import { showToast } from '@components/Toasts';
 import { withZone } from '@localization/phrases';
 
 import { cached, useCache } from './cache';
@@ -25,20 +27,29 @@ import { useSession } from './session';
 /** iOS keeps at most 64; later ones are scheduled as these pass. */
 const MAX_SCHEDULED = 60;
 
+export const reminderTime = (startAt: Instant): Instant =>
+  shift(startAt, -REMINDER_MINUTES * MINUTE_MS);
+
+/** With those that are past their time, which the system may still be holding. */
 const remindersFor = (appointments: Appointment[], now: Instant): Reminder[] =>
-  appointments
-    .filter(({ startAt }) => startAt > shift(now, REMINDER_MINUTES * MINUTE_MS))
-    .slice(0, MAX_SCHEDULED)
-    .map(({ id, title, startAt, place }) => ({
-      id: `reminder-${id}`,
-      at: shift(startAt, -REMINDER_MINUTES * MINUTE_MS),
-      title,
-      body: [withZone(t('agenda.startsAt', { time: timeOf(startAt) })), place]
-        .filter(Boolean)
-        .join('\n'),
-      sound: true,
-      destination: { appointmentId: id },
-    }));
+  [
+    ...appointments.filter(
+      ({ startAt, endAt }) => reminderTime(startAt) <= now && endAt > now
+    ),
+    ...appointments
+      .filter(({ startAt }) => reminderTime(startAt) > now)
+      .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))
+      .slice(0, MAX_SCHEDULED),
+  ].map(({ id, title, startAt, place }) => ({
+    id: `reminder-${id}`,
+    at: reminderTime(startAt),
+    title,
+    body: [withZone(t('agenda.startsAt', { time: timeOf(startAt) })), place]
+      .filter(Boolean)
+      .join('\n'),
+    sound: true,
+    destination: { appointmentId: id },
+  }));
 
 const next = inTurn();
 let scheduled: string | undefined;
@@ -57,15 +68,26 @@ export const syncReminders = (): Promise<void> =>
     ) {
       return;
     }
+    const now = currentInstant();
     const reminders = remindersFor(
       (allowed && prefs?.reminders && appointments) || [],
-      currentInstant()
+      now
     );
-    if (JSON.stringify(reminders) !== scheduled) {
-      await tray.schedule(reminders);
-      scheduled = JSON.stringify(reminders);
+    const wanted = JSON.stringify([
+      reminders,
+      reminders.filter(({ at }) => at <= now).length,
+      // Alarms set while they could not be exact stay so until set again.
+      await alarmsMayBeLate(),
+    ]);
+    if (wanted !== scheduled) {
+      scheduled = undefined;
+      await tray.schedule(reminders, ({ title, body }) =>
+        showToast({ look: 'notice', title, text: body })
+      );
+      scheduled = wanted;
     }
-  });
+    // A failure is tried again at the next change, or return to the app.
+  }).catch(() => undefined);
 
 /** Returns the function that stops following. */
 export const followAppointments = (): (() => void) =>

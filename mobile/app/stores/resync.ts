@@ -1,5 +1,9 @@
 // Catching up after time away, when changes may have had no notice.
-import { isInForeground } from '@app/services/device/foreground';
+import { myAppointments } from '@app/services/agenda';
+import {
+  isInForeground,
+  timersAreStopped,
+} from '@app/services/device/foreground';
 import { tray } from '@app/services/device/tray';
 import { myPrefs } from '@app/services/notices';
 import { push } from '@app/services/push';
@@ -15,11 +19,15 @@ const RECONNECTION_SPREAD_MS = 15_000;
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
+/** What the server signals changes of, to a link that is up. */
+const refreshSignalled = (): Promise<unknown> =>
+  Promise.all([syncInbox(), refresh(myPrefs), refresh(myAppointments)]);
+
 const refreshEverything = (): Promise<unknown> =>
   Promise.all(
     isInForeground()
       ? [refreshVisible(), refreshKept(), syncInbox()]
-      : [syncInbox()]
+      : [refreshSignalled()]
   );
 
 const serverWasUnreachable = (): boolean =>
@@ -31,7 +39,7 @@ function connect(): Promise<boolean> {
   let isReconnection = false;
   clearTimeout(timer);
   return connectPush(() => {
-    if (isReconnection || serverWasUnreachable()) {
+    if ((isReconnection || serverWasUnreachable()) && !timersAreStopped()) {
       clearTimeout(timer);
       timer = setTimeout(
         () => void refreshEverything(),
@@ -39,7 +47,7 @@ function connect(): Promise<boolean> {
       );
     } else {
       // What another device did while the link was opening was not signalled.
-      void Promise.all([syncInbox(), refresh(myPrefs)]);
+      void refreshSignalled();
     }
     isReconnection = true;
   });

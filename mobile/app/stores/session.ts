@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { myProfile } from '@app/services/account';
 import { setBackgroundTask } from '@app/services/device/background';
 import { forgetAddress } from '@app/services/device/links';
+import { discardExport } from '@app/services/device/localFiles';
 import { readSecret, writeSecret } from '@app/services/device/secrets';
 import { setCredentials } from '@app/services/http';
 import { inTurn } from '@app/services/inTurn';
@@ -13,7 +14,7 @@ import {
   signInOnPage,
   type SignInPage,
 } from '@app/services/signIn';
-import { wipeVault } from '@app/services/vault';
+import { vaultIsEmpty, wipeVault } from '@app/services/vault';
 
 import { cached, clearCache, remember, restoreCache } from './cache';
 import { cancelFollowUps } from './followUps';
@@ -47,6 +48,7 @@ async function wipeDevice(): Promise<void> {
     setBackgroundTask(false),
   ]);
   await wipeVault();
+  discardExport();
 }
 
 /** Forgets the account on this device, without telling the server. */
@@ -70,7 +72,11 @@ export const restoreSession = (): Promise<void> =>
       return;
     }
     const token = await readSecret('session').catch(() => undefined);
-    if (token) {
+    // An uninstall takes the vault, and on iOS leaves the keychain.
+    if (token && (await vaultIsEmpty())) {
+      await Promise.all([wipeDevice(), rememberEnded(token)]);
+      useSession.setState({ status: 'signedOut' });
+    } else if (token) {
       await restoreCache();
       enter(token);
     } else {

@@ -18,6 +18,16 @@ export const areas = {
     delete: 'Excluir compromisso',
     gone: 'Este compromisso foi excluído',
     startsAt: 'Começa às {{time}}',
+    reminder: {
+      set: 'Lembrete {{minutes}} minutos antes.',
+      tooSoon:
+        'Sem lembrete: faltam menos de {{minutes}} minutos para o início.',
+      off: 'Sem lembrete: os lembretes estão desligados em Notificações.',
+      notAllowed: 'Sem lembrete: este aparelho não permite notificações.',
+    },
+    alarmsLate:
+      'O Android pode atrasar os lembretes em até uma hora enquanto você não permitir alarmes.',
+    allowAlarms: 'Permitir alarmes',
   },
   support: {
     new: 'Fale com a associação',

@@ -23,9 +23,20 @@ export const notices = {
     deniedTitle: 'Notificações bloqueadas',
     deniedText:
       'Este aparelho não mostra os avisos. Com o aplicativo aberto, as listas e os avisos continuam se atualizando.',
+    blockedTitle: 'Avisos importantes bloqueados',
+    blockedText:
+      'Este aparelho não mostra mudanças nem cancelamentos. Ative-os nas notificações do aplicativo, nos ajustes do aparelho.',
     deniedInBrowser:
       'Permita-as nas configurações deste site no navegador. As listas e os avisos continuam se atualizando.',
     openSettings: 'Abrir ajustes do aparelho',
+    device: 'Neste aparelho',
+    whenClosed: {
+      instant: 'Com o aplicativo fechado, os avisos chegam na hora',
+      slow: 'Com o aplicativo fechado, os avisos podem levar horas',
+      unsure: 'Com o aplicativo fechado, os avisos podem não chegar',
+      never: 'Com o aplicativo fechado, nenhum aviso chega aqui',
+      mailed: '; mudanças nos seus eventos vão também por e-mail.',
+    },
     mine: 'Seus eventos e reservas',
     others: 'Novidades',
     allStates: 'Todos os estados',
@@ -48,7 +59,7 @@ export const notices = {
       news: { label: 'Notícias', hint: 'Quando sai uma publicação.' },
       reminders: {
         label: 'Lembretes',
-        hint: 'Um dia antes de um evento e 30 minutos antes de um compromisso.',
+        hint: 'Um dia antes de um evento e 30 minutos antes de um compromisso. O de compromisso toca mesmo no horário de silêncio.',
       },
       onlyMyEvents: {
         label: 'Só os meus eventos',
@@ -56,7 +67,7 @@ export const notices = {
       },
       quietHours: {
         label: 'Horário de silêncio',
-        hint: 'Só toca a mudança de um evento seu das próximas 24 horas.',
+        hint: 'Só tocam os lembretes de compromissos e a mudança de um evento seu das próximas 24 horas.',
       },
       emailFallback: {
         label: 'Avisar por e-mail',
@@ -71,5 +82,19 @@ export const notices = {
       'Você não receberá aviso nem e-mail se um evento mudar ou for cancelado.',
     quietRange: 'Das {{start}} às {{end}}',
     test: 'Enviar notificação de teste',
+  },
+  instant: {
+    label: 'Entrega imediata',
+    hint: 'Avisa na hora com o aplicativo fechado. Deixa uma notificação permanente e usa mais bateria.',
+    offerTitle: 'Saber na hora se um evento mudar?',
+    offerText:
+      'Com a entrega imediata, este aparelho fica ligado à associação mesmo com o aplicativo fechado. O Android mostra uma notificação permanente, e a bateria dura um pouco menos. Você pode desligar em Perfil, Notificações.',
+    turnOn: 'Ativar entrega imediata',
+    batteryTitle: 'Falta liberar a bateria',
+    batteryText:
+      'A economia de bateria pode interromper a entrega. Nos ajustes, procure Agenda Legislativa entre todos os aplicativos e escolha Não otimizar ou Sem restrições.',
+    openBattery: 'Abrir ajustes de bateria',
+    runningTitle: 'Entrega imediata ativa',
+    runningText: 'Você saberá na hora se um evento mudar.',
   },
 } as const;

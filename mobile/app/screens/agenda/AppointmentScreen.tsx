@@ -29,6 +29,8 @@ import {
 } from '../common/PeriodFields';
 import { Awaiting } from '../common/RemoteViews';
 
+import { ReminderNote } from './ReminderNote';
+
 const schema = appointmentContent
   .omit({ startAt: true, endAt: true })
   .extend(periodShape)
@@ -59,6 +61,7 @@ function AppointmentForm({
     <FormPage form={form}>
       <FormText name='title' label={t('form.title')} />
       <PeriodFields />
+      <ReminderNote />
       <FormText
         name='place'
         label={t('form.optional', { label: t('events.where') })}

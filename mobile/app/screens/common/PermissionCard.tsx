@@ -7,7 +7,7 @@ import { askPermission } from '@app/stores/resync';
 import { Button } from '@components/Button';
 import { Callout } from '@components/Callout';
 
-/** Explains before the system asks. Settings also shows a refusal. */
+/** Explains before the system asks, and warns of a block. Settings also shows a refusal. */
 export function PermissionCard({
   showDenied,
 }: {
@@ -28,14 +28,14 @@ export function PermissionCard({
       </Callout>
     );
   }
-  return permission === 'denied' && showDenied ? (
+  return permission === 'blocked' || (permission === 'denied' && showDenied) ? (
     <Callout
       tone='warning'
       icon='notifications-off'
-      title={t('notifications.deniedTitle')}
+      title={t(`notifications.${permission}Title`)}
       text={t(
         openSettings
-          ? 'notifications.deniedText'
+          ? `notifications.${permission}Text`
           : 'notifications.deniedInBrowser'
       )}
     >

@@ -21,7 +21,7 @@ import type { Remote, RemoteList } from '@app/hooks/useRemote';
 import { refreshVisible } from '@app/stores/freshness';
 import { Button } from '@components/Button';
 import { Copy } from '@components/Copy';
-import { Footer, Page, useBottomInset } from '@components/Page';
+import { AboveKeyboard, Footer, Page, useBottomInset } from '@components/Page';
 import { EmptyState, type EmptyStateProps, Spinner } from '@components/States';
 import { layout } from '@styles/theme';
 import { fixed, space } from '@styles/tokens';
@@ -127,7 +127,7 @@ export function RemoteRows<Item extends { id: string }>(props: {
     };
   }, [Row]);
   return (
-    <View style={layout.fill}>
+    <AboveKeyboard>
       <ConnectionBanner remote={remote} />
       {props.showsTimes && <ZoneNote />}
       <FlashList
@@ -139,7 +139,6 @@ export function RemoteRows<Item extends { id: string }>(props: {
         // A new first row should come into view, not slip in above it.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps='handled'
-        automaticallyAdjustKeyboardInsets
         tabIndex={0}
         contentContainerStyle={{
           padding: space.lg,
@@ -158,7 +157,7 @@ export function RemoteRows<Item extends { id: string }>(props: {
         }
       />
       {footer ? <Footer>{footer}</Footer> : null}
-    </View>
+    </AboveKeyboard>
   );
 }
 

@@ -13,6 +13,7 @@ import { Copy } from '@components/Copy';
 import { layout } from '@styles/theme';
 
 import { ActionButton } from '../common/ActionButton';
+import { offerInstantDeliveryOnce } from '../profile/offerInstantDelivery';
 
 /** The button pinned under an event. */
 export function RegistrationButton({
@@ -56,6 +57,7 @@ export function RegistrationButton({
         done={({ status }) =>
           t(status === 'pending' ? 'events.requested' : 'events.registered')
         }
+        onDone={offerInstantDeliveryOnce}
       />
     </>
   );

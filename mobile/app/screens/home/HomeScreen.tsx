@@ -10,6 +10,7 @@ import { myReservations } from '@app/services/lodging';
 import { newsFeed } from '@app/services/news';
 import { Heading } from '@components/Details';
 
+import { AssociationName } from '../common/AssociationName';
 import { EmailCard } from '../common/EmailCard';
 import { PermissionCard } from '../common/PermissionCard';
 import { RemotePage } from '../common/RemoteViews';
@@ -35,7 +36,9 @@ export function HomeScreen(): ReactElement {
         <>
           <Heading
             title={t('home.greeting', { name: name.split(' ')[0] ?? name })}
-          />
+          >
+            <AssociationName kind='meta' ink='secondary' />
+          </Heading>
           <Pins />
           <ConsentCard />
           <EmailCard />

@@ -10,10 +10,13 @@ import { LinkRow, Panel } from '@components/Panel';
 import { withZone } from '@localization/phrases';
 
 import { ActionButton } from '../common/ActionButton';
+import { AlarmCard } from '../common/AlarmCard';
 import { EmailCard } from '../common/EmailCard';
 import { PermissionCard } from '../common/PermissionCard';
 import { PrefSwitch } from '../common/PrefSwitch';
 import { RemotePage } from '../common/RemoteViews';
+
+import { ThisDevice } from './ThisDevice';
 
 type Toggle =
   SwitchName | 'onlyMyEvents' | 'quietHours' | 'emailFallback' | 'emailDigest';
@@ -35,6 +38,7 @@ export function NotificationSettingsScreen(): ReactElement {
         <>
           <PermissionCard showDenied />
           <EmailCard />
+          <ThisDevice prefs={prefs} />
           <Panel title={t('notifications.mine')}>
             {toggle(prefs, 'eventUpdates')}
             {prefs.eventUpdates ? (
@@ -43,6 +47,7 @@ export function NotificationSettingsScreen(): ReactElement {
               <Callout tone='warning' text={t('notifications.updatesOff')} />
             )}
             {toggle(prefs, 'reminders')}
+            {prefs.reminders && <AlarmCard />}
             {toggle(prefs, 'reservations')}
           </Panel>
           <Panel title={t('notifications.others')}>

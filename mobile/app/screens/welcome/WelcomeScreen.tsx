@@ -16,6 +16,8 @@ import { PlenaryMark } from '@components/PlenaryMark';
 import { layout, themed } from '@styles/theme';
 import { fixed, radius, RAISED_SHADOW, space } from '@styles/tokens';
 
+import { AssociationName } from '../common/AssociationName';
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -53,6 +55,11 @@ export function WelcomeScreen(): ReactElement {
           >
             {t('common.appName')}
           </Copy>
+          <AssociationName
+            kind='strong'
+            ink='white'
+            style={layout.centredText}
+          />
           <Copy ink='white' style={layout.centredText}>
             {t('welcome.tagline')}
           </Copy>

@@ -1,5 +1,7 @@
+import { HOUR_MS } from '@agenda/contract';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export function removeLocalFile(uri: string): void {
   const file = new File(uri);
@@ -14,8 +16,14 @@ export const formPart = async (uri: string): Promise<Blob> =>
 
 const exportFile = (): File => new File(Paths.cache, 'meus-dados.json');
 
-/** Also run at start, in case the app was killed with the share sheet open. */
 export const discardExport = (): void => removeLocalFile(exportFile().uri);
+
+/** Android's chooser returns before the chosen app has read the file. */
+export function discardOldExport(): void {
+  if ((exportFile().lastModified ?? 0) < Date.now() - HOUR_MS) {
+    discardExport();
+  }
+}
 
 export async function shareExport(json: string): Promise<void> {
   const file = exportFile();
@@ -23,5 +31,5 @@ export async function shareExport(json: string): Promise<void> {
   await shareAsync(file.uri, {
     mimeType: 'application/json',
     UTI: 'public.json',
-  }).finally(discardExport);
+  }).finally(Platform.OS === 'ios' ? discardExport : undefined);
 }

@@ -5,6 +5,7 @@ export const formPart = async (uri: string): Promise<Blob> =>
 
 /** A download belongs to the member, not to the app. */
 export const discardExport = (): void => undefined;
+export const discardOldExport = discardExport;
 
 export async function shareExport(json: string): Promise<void> {
   const href = URL.createObjectURL(

@@ -1,15 +1,14 @@
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
 import { Linking, Platform } from 'react-native';
 
+import {
+  channelOf,
+  createChannels,
+  importantChannelIsBlocked,
+} from './channels';
+import { forgiving } from './forgivingTray';
 import { readSecret, writeSecret } from './secrets';
 import type { Destination, Tray, TrayEntry } from './trayTypes';
-
-// A channel's importance can never change, so each loudness has its own.
-const CHANNELS = {
-  important: { importance: Notifications.AndroidImportance.HIGH },
-  silent: { importance: Notifications.AndroidImportance.LOW, sound: null },
-};
 
 // In the foreground the app shows its own banner for a notice. Android cannot
 // sound without adding a second one.
@@ -26,21 +25,9 @@ Notifications.setNotificationHandler({
   },
 });
 
-async function createChannels(): Promise<void> {
-  if (Platform.OS === 'android') {
-    for (const id of ['important', 'silent'] as const) {
-      const name = t(`notifications.channels.${id}`);
-      await Notifications.setNotificationChannelAsync(id, {
-        name,
-        ...CHANNELS[id],
-      });
-    }
-  }
-}
-
 async function post(entry: TrayEntry & { at?: string }): Promise<void> {
   const { id, title, body, sound, passive, destination, type, at } = entry;
-  const channelId = sound ? 'important' : 'silent';
+  const channelId = channelOf(entry);
   const now = Platform.OS === 'android' ? { channelId } : null;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -48,7 +35,7 @@ async function post(entry: TrayEntry & { at?: string }): Promise<void> {
       title,
       body,
       sound,
-      data: { ...destination, ...(type && { type }) },
+      data: { ...destination, ...(type && { type }), ...(at && { at }) },
       // iOS shows a banner even for a silent entry, unless it is passive.
       ...(passive && { interruptionLevel: 'passive' }),
     },
@@ -64,13 +51,18 @@ async function post(entry: TrayEntry & { at?: string }): Promise<void> {
 
 let lastTap = '';
 
-export const tray: Tray = {
+export const tray: Tray = forgiving({
   async permission() {
     await createChannels();
-    const { granted, canAskAgain, status } =
+    const { granted, canAskAgain, status, ios } =
       await Notifications.getPermissionsAsync();
     if (granted) {
-      return 'granted';
+      const showsNowhere = ios
+        ? !ios.allowsAlert &&
+          !ios.allowsDisplayOnLockScreen &&
+          !ios.allowsDisplayInNotificationCenter
+        : await importantChannelIsBlocked();
+      return showsNowhere ? 'blocked' : 'granted';
     }
     // Android 13 reports "denied" until it has asked.
     const unasked =
@@ -98,12 +90,25 @@ export const tray: Tray = {
   reword: (entry) => post({ ...entry, sound: false, passive: true }),
   dismiss: (id) => Notifications.dismissNotificationAsync(id),
   async setBadge(count) {
-    await Notifications.setBadgeCountAsync(count);
+    // Android draws its dot from the tray, and a count of 0 would empty that.
+    if (Platform.OS === 'ios') {
+      await Notifications.setBadgeCountAsync(count);
+    }
   },
   async schedule(reminders) {
+    const waiting = await Notifications.getAllScheduledNotificationsAsync();
     await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const reminder of reminders) {
-      await post(reminder);
+    for (const { at, ...entry } of reminders) {
+      if (Date.parse(at) > Date.now()) {
+        await post({ ...entry, at });
+      } else if (
+        waiting.some(
+          ({ identifier, content }) =>
+            identifier === entry.id && content.data?.at === at
+        )
+      ) {
+        await post(entry);
+      }
     }
   },
   onTap(handler) {
@@ -127,6 +132,6 @@ export const tray: Tray = {
     Notifications.clearLastNotificationResponse();
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
-    await Notifications.setBadgeCountAsync(0);
+    await tray.setBadge(0);
   },
-};
+});

@@ -1,6 +1,7 @@
 // The page's own notifications: no push service, so only while it is open.
 import { DAY_MS } from '@agenda/contract';
 
+import { forgiving } from './forgivingTray';
 import type { Destination, Tray, TrayEntry } from './trayTypes';
 
 /** A longer delay would overflow a timer and fire at once. */
@@ -10,10 +11,12 @@ const shown = new Map<
   string,
   { entry: TrayEntry; notification: Notification }
 >();
-let timers: ReturnType<typeof setTimeout>[] = [];
+/** The reminders still to show, by id and time. */
+let timers = new Map<string, ReturnType<typeof setTimeout>>();
 let tapHandler: ((destination: Destination) => void) | undefined;
 
-function post(entry: TrayEntry): void {
+/** Chrome on Android grants the permission, and then throws here. */
+async function post(entry: TrayEntry): Promise<void> {
   const { id, title, body, sound, destination } = entry;
   const notification = new Notification(title, {
     body,
@@ -32,7 +35,7 @@ function post(entry: TrayEntry): void {
   shown.set(id, { entry, notification });
 }
 
-export const tray: Tray = {
+export const tray: Tray = forgiving({
   async permission() {
     const state = supported ? Notification.permission : 'denied';
     return state === 'default' ? 'undetermined' : state;
@@ -42,12 +45,12 @@ export const tray: Tray = {
   },
   async show(entry) {
     if (document.hidden) {
-      post(entry);
+      await post(entry);
     }
   },
   shown: async () => [...shown.values()].map(({ entry }) => entry),
   // One with the same tag takes its place without alerting again.
-  reword: async (entry) => post({ ...entry, sound: false }),
+  reword: (entry) => post({ ...entry, sound: false }),
   async dismiss(id) {
     shown.get(id)?.notification.close();
     shown.delete(id);
@@ -58,14 +61,21 @@ export const tray: Tray = {
       count ? `(${count}) ` : ''
     );
   },
-  async schedule(reminders) {
-    timers.forEach(clearTimeout);
-    timers = reminders.flatMap((reminder) => {
+  async schedule(reminders, otherwise) {
+    const waiting = timers;
+    waiting.forEach((timer) => clearTimeout(timer));
+    timers = new Map();
+    for (const reminder of reminders) {
+      const key = reminder.id + reminder.at;
       const delay = Date.parse(reminder.at) - Date.now();
-      return delay < MAX_TIMER_MS
-        ? setTimeout(() => post(reminder), delay)
-        : [];
-    });
+      const remind = (): void => {
+        timers.delete(key);
+        post(reminder).catch(() => otherwise?.(reminder));
+      };
+      if (delay > 0 ? delay < MAX_TIMER_MS : waiting.has(key)) {
+        timers.set(key, setTimeout(remind, delay));
+      }
+    }
   },
   onTap(handler) {
     tapHandler = handler;
@@ -76,4 +86,4 @@ export const tray: Tray = {
     await tray.schedule([]);
     await tray.setBadge(0);
   },
-};
+});

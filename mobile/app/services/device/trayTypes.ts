@@ -1,6 +1,7 @@
 import type { Instant, NoticeSubject, NoticeType } from '@agenda/contract';
 
-export type Permission = 'granted' | 'denied' | 'undetermined';
+/** `blocked`: allowed, but with important notices turned off in the system. */
+export type Permission = 'granted' | 'denied' | 'blocked' | 'undetermined';
 
 /** What a tap opens: a record, an appointment, or else the inbox. */
 export interface Destination extends NoticeSubject {
@@ -14,6 +15,7 @@ export interface TrayEntry {
   sound: boolean;
   /** It joins the tray with no banner. */
   passive?: boolean;
+  pinned?: boolean;
   destination: Destination;
   /** Set when it stands for one notice. */
   type?: NoticeType;
@@ -31,6 +33,7 @@ export interface Tray {
   askPermission(): Promise<void>;
   /** Missing where the app cannot open the system's settings. */
   openSettings?(): Promise<void>;
+  /** Rejects if it could not. */
   show(entry: TrayEntry): Promise<void>;
   /** What the member has not swiped away. */
   shown(): Promise<ShownEntry[]>;
@@ -38,8 +41,14 @@ export interface Tray {
   reword(entry: ShownEntry): Promise<void>;
   dismiss(id: string): Promise<void>;
   setBadge(count: number): Promise<void>;
-  /** Replaces whatever was scheduled. */
-  schedule(reminders: Reminder[]): Promise<void>;
+  /**
+   * Replaces whatever was scheduled. One that is past its time shows at once if
+   * the system is still holding it. `otherwise` gets those that fail to show.
+   */
+  schedule(
+    reminders: Reminder[],
+    otherwise?: (reminder: Reminder) => void
+  ): Promise<void>;
   /** Also reports, once, the tap that started the app. */
   onTap(handler: (destination: Destination) => void): () => void;
   /** Entries, reminders, the badge and a tap not yet handled. */

@@ -4,6 +4,10 @@ import { currentInstant, type Notice } from '@agenda/contract';
 import { randomUUID } from 'expo-crypto';
 
 import { isInForeground } from '../device/foreground';
+import {
+  foregroundService,
+  serviceIsRunning,
+} from '../device/foregroundService';
 import { readSecret, writeSecret } from '../device/secrets';
 import { tray } from '../device/tray';
 import { inTurn } from '../inTurn';
@@ -14,11 +18,31 @@ import { EMPTY_LEDGER, type Ledger, pickUnshown } from './ledger';
 import { PushLink } from './PushLink';
 import type { PushService, ServerSignals } from './PushService';
 
+/** Resolves to whether the tray took them. */
+async function putInTray(notices: Notice[]): Promise<boolean> {
+  if ((await tray.permission()) !== 'granted') {
+    return false;
+  }
+  await Promise.all(
+    notices.flatMap(({ replaces }) => replaces ?? []).map(tray.dismiss)
+  );
+  try {
+    for (const entry of trayEntries(notices)) {
+      await tray.show(entry);
+    }
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export class LocalPush implements PushService {
   private readonly handlers = new Set<(notice: Notice) => void>();
   private readonly next = inTurn();
   private link: PushLink | undefined;
   private ledger: Ledger | undefined;
+
+  readonly instantDelivery = foregroundService;
 
   async register(): Promise<string | null> {
     if ((await tray.permission()) !== 'granted') {
@@ -38,10 +62,13 @@ export class LocalPush implements PushService {
 
   listen(sessionToken: string, signals: ServerSignals): void {
     this.hangUp();
-    this.link = new PushLink(sessionToken, {
-      ...signals,
-      onNotices: (notices) => this.show(notices),
-    });
+    this.link = new PushLink(
+      { sessionToken, ...(serviceIsRunning() && { sparing: true }) },
+      {
+        ...signals,
+        onNotices: (notices) => this.show(notices),
+      }
+    );
     this.link.connect();
   }
 
@@ -62,14 +89,7 @@ export class LocalPush implements PushService {
       if (!unshown.length) {
         return [];
       }
-      if ((await tray.permission()) === 'granted') {
-        await Promise.all(
-          unshown.flatMap(({ replaces }) => replaces ?? []).map(tray.dismiss)
-        );
-        for (const entry of trayEntries(unshown)) {
-          await tray.show(entry);
-        }
-      } else if (!isInForeground()) {
+      if (!(await putInTray(unshown)) && !isInForeground()) {
         throw new Error('Neither the tray nor a banner can show a notice');
       }
       this.ledger = ledger;
@@ -94,7 +114,7 @@ export class LocalPush implements PushService {
     this.hangUp();
     return this.next(async () => {
       this.ledger = undefined;
-      await tray.clear();
+      await Promise.all([this.instantDelivery()?.stop(), tray.clear()]);
     });
   }
 

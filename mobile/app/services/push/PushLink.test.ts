@@ -17,7 +17,8 @@ test('a link that goes silent is pinged, then replaced', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   let link;
   const caughtUp = new Promise(
-    (onCaughtUp) => (link = new PushLink('token', { onCaughtUp }))
+    (onCaughtUp) =>
+      (link = new PushLink({ sessionToken: 'token' }, { onCaughtUp }))
   );
   link.connect();
   const [socket] = await once(server, 'connection');

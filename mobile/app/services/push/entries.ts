@@ -24,6 +24,7 @@ const entryOf = (notice: Notice): TrayEntry => ({
   body: notice.body,
   sound: notice.sound,
   passive: notice.passive,
+  pinned: notice.pinned,
   destination: destinationOf(notice),
   type: notice.type,
 });
@@ -42,6 +43,7 @@ const summaryOf = (notices: Notice[]): TrayEntry => ({
     .join('\n'),
   sound: notices.some(({ sound }) => sound),
   passive: notices.every(({ passive }) => passive),
+  pinned: notices.some(({ pinned }) => pinned),
   destination: {},
 });
 
