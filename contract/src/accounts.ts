@@ -9,7 +9,7 @@ export const CONSENT_REQUIRED =
   'Para continuar, autorize o tratamento dos seus dados.';
 
 export const profileInput = z.object({
-  name: line(120),
+  name: line(120).regex(/^$|\p{L}/u, 'O nome precisa ter letras.'),
   role: z.enum(ROLES, 'Escolha a sua função.'),
   state,
   office: line(120),

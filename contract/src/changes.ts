@@ -7,7 +7,8 @@ import {
   formatPlace,
   isActive,
 } from './events';
-import { foldText, formatCount } from './fields';
+import { formatCount } from './fields';
+import { foldText } from './text';
 import type { FieldChange, FieldValue, Notice } from './notices';
 import { bothTimes, zoneNote } from './zones';
 

@@ -25,7 +25,15 @@ const wallClock = (instant: Instant): Dayjs =>
 
 export const instantFrom = (ms: number): Instant => new Date(ms).toISOString();
 
-export const currentInstant = (): Instant => instantFrom(Date.now());
+let correctionMs = 0;
+
+/** For a device whose own clock is wrong by this much. */
+export function correctClock(ms: number): void {
+  correctionMs = ms;
+}
+
+export const currentInstant = (): Instant =>
+  instantFrom(Date.now() + correctionMs);
 
 export const shift = (instant: Instant, ms: number): Instant =>
   instantFrom(Date.parse(instant) + ms);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { instantFrom } from './dates';
+import { cleanLine, cleanText } from './text';
 
 z.config({
   customError: (issue) => {
@@ -20,26 +21,6 @@ export const STATES = [
 ] as const; // prettier-ignore
 
 export type State = (typeof STATES)[number];
-
-// Controls, lone surrogates and the marks that come along with pasted text.
-// The zero-width joiner stays, since emoji need it.
-const INVISIBLE =
-  /[\0-\x08\x0e-\x1f\x7f-\x9f\xad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ud800-\udfff]/gu;
-
-const cleanText = (text: string): string =>
-  text.replace(INVISIBLE, '').replace(/\r\n?/g, '\n').trim().normalize('NFC');
-
-export const cleanLine = (text: string): string =>
-  cleanText(text).replace(/\s+/g, ' ');
-
-/** What is left to compare once accents, case and punctuation are gone. */
-export const foldText = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replace(/[\p{P}\s]+/gu, ' ')
-    .trim()
-    .toLowerCase();
 
 export const formatCount = (count: number): string =>
   String(count).replace(/\B(?=(\d{3})+$)/g, '.');

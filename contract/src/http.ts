@@ -31,6 +31,8 @@ export const pageOf = <Item extends z.ZodType>(
 export const refusalBody = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  /** What an earlier request with the same `Idempotency-Key` created. */
+  saved: z.unknown().optional(),
 });
 export type RefusalBody = z.output<typeof refusalBody>;
 

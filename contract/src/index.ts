@@ -14,6 +14,7 @@ export * from './queue';
 export type { InputOf, Parsed, ResponseOf, Route } from './routes/route';
 export * as routes from './routes/table';
 export * from './support';
+export * from './text';
 export * from './typed';
 export * from './participants';
 export * from './zones';

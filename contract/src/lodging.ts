@@ -68,7 +68,13 @@ export const stayInput = stayContent.extend({
 export const stay = stayContent.extend({
   id: z.string(),
   nightlyPrice: z.string(),
-  roomTypes: z.array(roomType.extend({ roomsFree: z.int() })),
+  roomTypes: z.array(
+    roomType.extend({
+      roomsFree: z.int(),
+      /** For staff: the most guests in any of its live reservations. */
+      largestParty: z.int().optional(),
+    })
+  ),
 });
 export type Stay = z.output<typeof stay>;
 
@@ -122,7 +128,11 @@ export function nightsProblems(
   };
 }
 
-function serviceProblems(service: ServiceInput, nights: Nights): Problems {
+function serviceProblems(
+  service: ServiceInput,
+  nights: Nights,
+  now: Instant
+): Problems {
   if (service.type === 'press') {
     return service.details.length < PRESS_NOTE.min
       ? {
@@ -139,6 +149,10 @@ function serviceProblems(service: ServiceInput, nights: Nights): Problems {
     ...(!service.pickupPlace && {
       pickupPlace: PICKUP_PLACE_REQUIRED,
     }),
+    ...(service.pickupAt &&
+      service.pickupAt <= now && {
+        pickupAt: 'Este horário de embarque já passou.',
+      }),
     ...(!inRange && {
       pickupAt: pickupDay
         ? 'O embarque deve ser entre a véspera do check-in e o dia seguinte ao check-out.'
@@ -158,7 +172,7 @@ export const bookingProblems = (
   }),
   ...Object.fromEntries(
     booking.services.flatMap((service, index) =>
-      Object.entries(serviceProblems(service, booking)).map(
+      Object.entries(serviceProblems(service, booking, now)).map(
         ([field, message]) => [`services.${index}.${field}`, message]
       )
     )
@@ -169,6 +183,8 @@ export const serviceRequest = serviceInput.extend({
   id: z.string(),
   reservationId: z.string(),
   status: z.enum(['requested', 'approved', 'declined']),
+  /** Its reservation is over, whatever `status` says. */
+  ended: z.boolean().optional(),
 });
 export type ServiceRequest = z.output<typeof serviceRequest>;
 
@@ -214,6 +230,14 @@ export function nightsFor(
   const nights = Math.max(1, daysBetween(checkIn, dayOf(event.endAt)));
   return { checkIn, checkOut: addDays(checkIn, Math.min(nights, MAX_NIGHTS)) };
 }
+
+export const totalPrice = (nightlyPrice: string, nights: Nights): string =>
+  (Number(nightlyPrice) * daysBetween(nights.checkIn, nights.checkOut)).toFixed(
+    2
+  );
+
+export const nightsOverlap = (a: Nights, b: Nights): boolean =>
+  a.checkIn < b.checkOut && b.checkIn < a.checkOut;
 
 export const SERVICE_NAMES = {
   transport: 'Transporte',

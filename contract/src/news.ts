@@ -23,14 +23,3 @@ export const newsItem = newsContent.extend({
   publishedAt: z.string().nullable(),
 });
 export type NewsItem = z.output<typeof newsItem>;
-
-/** The file that an article's image address names, if it is on `origin`. */
-export function ownImageId(
-  address: string,
-  origin: string
-): string | undefined {
-  const path = address.startsWith(`${origin}/`)
-    ? address.slice(origin.length)
-    : address;
-  return /^\/files\/([\w-]{1,64})$/.exec(path)?.[1];
-}

@@ -12,7 +12,7 @@ export const participantQuery = pageQuery.extend({
 });
 export type ParticipantQuery = z.output<typeof participantQuery>;
 
-export const participant = requester.extend({
+export const participant = requester.omit({ role: true }).extend({
   id: z.string(),
   /** `lodging`: a room for the event, and no registration. */
   attendance: z.enum(['confirmed', 'pending', 'cancelled', 'lodging']),

@@ -2,7 +2,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as z from 'zod';
 
-import { cleanLine, type Coordinates, day, formatCount } from './fields';
+import { type Coordinates, day, formatCount } from './fields';
+import { cleanLine } from './text';
 
 class Unreadable extends Error {}
 

@@ -7,7 +7,8 @@ import {
   timeOf,
   ZONE_LABEL,
 } from './dates';
-import { foldText, type State } from './fields';
+import type { State } from './fields';
+import { foldText } from './text';
 
 export const OTHER_ZONES: Partial<
   Record<State, { capital: string; hoursBehind: number }>

@@ -6,6 +6,7 @@ import { composeDigest, describeEvent, queueDigests } from './events/mails';
 import { lapseRegistrations } from './events/registrations';
 import { sendReminders } from './events/reminders';
 import { removeAbandonedFiles } from './files/store';
+import { describeReservation } from './lodging/notices';
 import { settleReservations } from './lodging/reservations';
 import { removeExpiredNotices } from './notifications/expiry';
 import { checkIn, checkOut } from './notifications/instances';
@@ -15,6 +16,7 @@ import { Courier } from './platform/mail/courier';
 import { openTransport } from './platform/mail/transport';
 import type { Service, Work } from './platform/service';
 
+const SUBJECTS = { event: describeEvent, reservation: describeReservation };
 const TICK_MS = 5000;
 const TIDY_EVERY_MS = 10 * 60_000;
 
@@ -87,9 +89,9 @@ export async function startJobs(service: Service): Promise<Jobs> {
   const report = serially('check-in', () => checkIn(service));
   const courier = new Courier(service, transport, {
     composers: {
-      notice: pinMail('notice', describeEvent),
-      reminder: pinMail('reminder', describeEvent),
-      resend: pinMail('resend', describeEvent),
+      notice: pinMail('notice', SUBJECTS),
+      reminder: pinMail('reminder', SUBJECTS),
+      resend: pinMail('resend', SUBJECTS),
       digest: composeDigest,
     },
     onRefused: markRefusing,

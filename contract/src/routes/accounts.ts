@@ -41,6 +41,10 @@ export const account = {
     body: profileInput,
     response: profile,
   }),
+  edit: route('PATCH', '/me', {
+    body: profileInput.partial(),
+    response: profile,
+  }),
   consent: route('POST', '/me/consent', {
     body: z.object({ version: z.string().max(20) }),
     response: profile,

@@ -81,7 +81,11 @@ export const registrations = {
   create: route('POST', '/events/:id/registrations', {
     response: registration,
   }),
-  cancel: route('DELETE', '/registrations/:id', { response: registration }),
+  cancelOwn: route('DELETE', '/registrations/:id', { response: registration }),
+  cancel: route('POST', '/staff/registrations/:id/cancel', {
+    body: decisionInput,
+    response: registration,
+  }),
   approve: route('POST', '/staff/registrations/:id/approve', {
     body: decisionInput,
     response: registration,

@@ -65,7 +65,13 @@ export const reservations = {
     body: reservationInput,
     response: reservation,
   }),
-  cancel: route('POST', '/reservations/:id/cancel', { response: reservation }),
+  cancelOwn: route('POST', '/reservations/:id/cancel', {
+    response: reservation,
+  }),
+  cancel: route('POST', '/staff/reservations/:id/cancel', {
+    body: decisionInput,
+    response: reservation,
+  }),
   approve: route('POST', '/staff/reservations/:id/approve', {
     body: decisionInput,
     response: reservation,

@@ -1,5 +1,5 @@
 import { pageOf } from '../http';
-import { queueItem, queueQuery } from '../queue';
+import { queueItem, queueQuery, staffSummary } from '../queue';
 
 import { route } from './route';
 
@@ -8,4 +8,5 @@ export const queue = {
     query: queueQuery,
     response: pageOf(queueItem),
   }),
+  summary: route('GET', '/staff/summary', { response: staffSummary }),
 };

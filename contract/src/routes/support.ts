@@ -18,5 +18,8 @@ export const tickets = {
     body: replyInput,
     response: ticket,
   }),
-  close: route('POST', '/staff/tickets/:id/close', { response: ticket }),
+  close: route('POST', '/staff/tickets/:id/close', {
+    body: replyInput.partial().nullish(),
+    response: ticket,
+  }),
 };

@@ -7,10 +7,10 @@ import {
 
 import { removeFile, requireOwnFile } from '../files/store';
 import { createPrefs } from '../notifications/prefs';
-import { conflict, invalid } from '../platform/errors';
+import { conflict, found, invalid } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
 
-import { CONSENT_VERSION, newConsentFor } from './consent';
+import { CONSENT_VERSION, newConsentFor, sharesContact } from './consent';
 import { loadUser, updateUser, type User } from './users';
 
 const NO_DETAILS = { name: '', role: null, state: null, office: '', phone: '' };
@@ -42,13 +42,13 @@ export const presentProfile = ({ cipher }: Scope, user: User): Profile => ({
 /** The little that staff see of whoever asks them for something. */
 export function presentRequester(
   { cipher }: Scope,
-  details: User['details']
+  user: Pick<User, 'details' | 'consentVersion'>
 ): QueueItem['member'] {
-  if (!details) {
+  if (!user.details) {
     return null;
   }
-  const { name, office, state } = cipher.open(details);
-  return { name, office, state };
+  const { name, role, office, state } = cipher.open(user.details);
+  return { name, role: sharesContact(user) ? role : null, office, state };
 }
 
 async function touchProfiles({ db }: Work): Promise<void> {
@@ -102,4 +102,16 @@ export async function saveProfile(
     consentVersion: user.consentVersion ?? CONSENT_VERSION,
   });
   return presentProfile(work, saved);
+}
+
+export async function editProfile(
+  work: Work,
+  userId: number,
+  patch: Partial<ProfileInput>
+): Promise<Profile> {
+  const { details } = await loadUser(work, userId);
+  return saveProfile(work, userId, {
+    ...work.cipher.open(found(details ?? undefined, 'Complete o seu perfil.')),
+    ...patch,
+  });
 }

@@ -4,7 +4,12 @@ import { handle, type Routes, writeAs } from '../platform/http/api';
 
 import { authenticate } from './access';
 import { mailOwnLink, requestEmailChange } from './loginEmail';
-import { acceptConsent, presentProfile, saveProfile } from './profile';
+import {
+  acceptConsent,
+  editProfile,
+  presentProfile,
+  saveProfile,
+} from './profile';
 import { requestOwnReset, requestPasswordReset, RESET_SENT } from './resets';
 import { endSessions, prolongSession } from './sessions';
 import { exchangeCode } from './signIn';
@@ -59,6 +64,12 @@ export const accountRoutes: Routes = (api, service) => {
   handle(api, account.consent, (request) =>
     writeAs(service, request, (work) =>
       acceptConsent(work, request.viewer.userId, request.body.version)
+    )
+  );
+
+  handle(api, account.edit, (request) =>
+    writeAs(service, request, (work) =>
+      editProfile(work, request.viewer.userId, request.body)
     )
   );
 

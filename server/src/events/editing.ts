@@ -15,7 +15,7 @@ import { conflict, requireValid } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
 
 import { announceEventChange, type EventChange } from './notices';
-import { recountSeats } from './registrations';
+import { confirmWaiting, recountSeats } from './registrations';
 import { loadEvent, touchEvents } from './store';
 
 const STAFF = { isStaff: true };
@@ -111,6 +111,8 @@ export async function saveEvent(
       .where('status', 'in', ACTIVE_STATUSES)
       .execute();
     await recountSeats(work, after.id);
+  } else if (before?.requiresApproval && !after.requiresApproval) {
+    await confirmWaiting(work, after.id);
   }
 }
 

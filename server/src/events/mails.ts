@@ -25,13 +25,13 @@ import { loadEvent, toEvent } from './store';
 const DIGEST_TIME = '08:00';
 const DIGEST_WAIT_MS = 12 * HOUR_MS;
 
-const urlOf = ({ service }: Scope, eventId: string): string =>
-  `${publicUrl(service.config)}/app/${eventPath(eventId)}`;
+const linkTo = ({ service }: Scope, eventId: string): string =>
+  `Abrir o evento: ${publicUrl(service.config)}/app/${eventPath(eventId)}`;
 
 export const describeEvent: DescribeSubject = async (scope, eventId) => {
   const event = await loadEvent(scope, eventId);
   return {
-    url: urlOf(scope, eventId),
+    link: linkTo(scope, eventId),
     onShown: (later, userId) => noteEventsShown(later, userId, [event]),
     summary:
       event.status === 'cancelled'
@@ -107,7 +107,7 @@ export const composeDigest: Composer = async (work, userId) => {
       text: events
         .map(
           (event) =>
-            `${event.title}\n${whenAndWhere(event)}\n\nAbrir o evento: ${urlOf(work, event.id)}`
+            `${event.title}\n${whenAndWhere(event)}\n\n${linkTo(work, event.id)}`
         )
         .join('\n\n'),
     },

@@ -127,7 +127,8 @@ export async function announceEventChange(
 const REGISTRATION_OUTCOMES = {
   confirmed: ['Inscrição confirmada', 'A sua vaga está garantida.'],
   declined: ['Inscrição recusada', 'A associação não aprovou a sua inscrição.'],
-  cancelled: [
+  cancelled: ['Inscrição cancelada', 'A associação cancelou a sua inscrição.'],
+  lapsed: [
     'Inscrição expirada',
     'O evento começou antes de a sua inscrição ser aprovada.',
   ],
@@ -141,17 +142,20 @@ export async function announceRegistration(
   { authorId, message }: Partial<Ruling> = {}
 ): Promise<void> {
   const [heading, body = ''] = REGISTRATION_OUTCOMES[outcome];
+  const affectsTravel = outcome === 'cancelled';
   if (registration.userId) {
     await announce(work, {
       type: 'registration_status',
       subject: { eventId: event.id, registrationId: registration.id },
       onlyFor: registration.userId,
+      attendees: affectsTravel ? [registration.userId] : undefined,
       authorId,
       content: {
         title: `${heading}: ${event.title}`,
         body: withMessages(body, [message]),
         message,
         important: true,
+        affectsTravel,
         ...spanOf(event),
       },
     });

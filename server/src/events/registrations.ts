@@ -10,10 +10,11 @@ import {
   shift,
   SOLD_OUT,
 } from '@agenda/contract';
+import { sql } from 'kysely';
 
-import { rowCount } from '../platform/database/queries';
-import { alreadyDecided, conflict, found } from '../platform/errors';
-import type { Ruling } from '../platform/queueSource';
+import { type Flag, rowCount } from '../platform/database/queries';
+import { conflict, found } from '../platform/errors';
+import { type Ruling, statusAfter } from '../platform/queueSource';
 import type { Scope, Work } from '../platform/service';
 
 import { announceRegistration } from './notices';
@@ -21,6 +22,14 @@ import { loadEvent, touchEvents } from './store';
 import { noteLeaving } from './travellers';
 
 type StoredRegistration = Registration & { memberId: number | null };
+
+/** Staff once declined or withdrew this member at this event. */
+export const wasTurnedDown = sql<Flag>`case when exists (
+  select 1 from registrations as earlier
+  where earlier."userId" = registrations."userId"
+    and earlier."eventId" = registrations."eventId"
+    and (earlier.status = 'declined' or earlier."endedBy" = 'staff')
+) then 1 else 0 end`;
 
 export async function recountSeats(work: Work, eventId: string): Promise<void> {
   await work.db
@@ -65,11 +74,12 @@ const present = ({ memberId: _, ...shown }: StoredRegistration): Registration =>
 async function setStatus(
   work: Work,
   { id, eventId }: Pick<Registration, 'id' | 'eventId'>,
-  status: RegistrationStatus
+  status: RegistrationStatus,
+  endedBy?: 'staff'
 ): Promise<void> {
   const changed = await work.db
     .updateTable('registrations')
-    .set({ status })
+    .set({ status, endedBy })
     .where('id', '=', id)
     .returning(['eventId', 'userId'])
     .executeTakeFirstOrThrow();
@@ -87,7 +97,7 @@ export async function register(
   const event = await loadEvent(work, eventId);
   const latest = await work.db
     .selectFrom('registrations')
-    .select(['status', 'attempt'])
+    .select(['status', 'attempt', wasTurnedDown.as('turnedDown')])
     .where('userId', '=', userId)
     .where('eventId', '=', eventId)
     .orderBy('attempt', 'desc')
@@ -107,7 +117,8 @@ export async function register(
       eventId,
       userId,
       attempt: (latest?.attempt ?? 0) + 1,
-      status: event.requiresApproval ? 'pending' : 'confirmed',
+      status:
+        event.requiresApproval || latest?.turnedDown ? 'pending' : 'confirmed',
       createdAt: work.now,
     })
     .execute();
@@ -146,17 +157,18 @@ export async function decideRegistration(
   const { decision } = ruling;
   const registration = await loadRegistration(work, id);
   const event = await loadEvent(work, registration.eventId);
-  if (registration.status !== 'pending') {
-    throw alreadyDecided();
+  const status = statusAfter(decision, registration);
+  const withdraws = decision === 'cancel';
+  if (withdraws && event.endAt <= work.now) {
+    throw conflict('O evento já terminou.');
   }
-  if (!registrationsCanChange(event, work.now)) {
+  if (!withdraws && !registrationsCanChange(event, work.now)) {
     throw conflict('O evento já começou, e este pedido expirou.');
   }
   if (decision === 'approve' && event.registeredCount >= event.capacity) {
     throw conflict(SOLD_OUT);
   }
-  const status = decision === 'approve' ? 'confirmed' : 'declined';
-  await setStatus(work, registration, status);
+  await setStatus(work, registration, status, withdraws ? 'staff' : undefined);
   await announceRegistration(
     work,
     event,
@@ -165,6 +177,39 @@ export async function decideRegistration(
     ruling
   );
   return { ...present(registration), status };
+}
+
+/** Once approval is no longer needed: in order, while seats last. */
+export async function confirmWaiting(
+  work: Work,
+  eventId: string
+): Promise<void> {
+  const event = await loadEvent(work, eventId, { isStaff: true });
+  if (!registrationsCanChange(event, work.now)) {
+    return;
+  }
+  const confirmed = await work.db
+    .updateTable('registrations')
+    .set({ status: 'confirmed' })
+    .where(
+      'id',
+      'in',
+      work.db
+        .selectFrom('registrations')
+        .select('id')
+        .where('eventId', '=', eventId)
+        .where('status', '=', 'pending')
+        .where(wasTurnedDown, '=', 0)
+        .orderBy('createdAt')
+        .orderBy('id')
+        .limit(event.capacity - event.registeredCount)
+    )
+    .returning(['id', 'userId'])
+    .execute();
+  await recountSeats(work, eventId);
+  for (const registration of confirmed) {
+    await announceRegistration(work, event, registration, 'confirmed');
+  }
 }
 
 /** Cancels what was still pending when its event began. */
@@ -187,6 +232,6 @@ export async function lapseRegistrations(work: Work): Promise<void> {
   for (const registration of overdue) {
     await setStatus(work, registration, 'cancelled');
     const event = await loadEvent(work, registration.eventId);
-    await announceRegistration(work, event, registration, 'cancelled');
+    await announceRegistration(work, event, registration, 'lapsed');
   }
 }

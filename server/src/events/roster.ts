@@ -1,6 +1,6 @@
 // An event's travellers in alphabetical order. Names are encrypted, so they
 // are sorted here, once for as long as no traveller or profile changes.
-import { foldText, type Participant } from '@agenda/contract';
+import { compareText, foldText, type Participant } from '@agenda/contract';
 import { LRUCache } from 'lru-cache';
 
 import { sharesContact } from '../accounts/consent';
@@ -9,7 +9,6 @@ import { perService, type Scope } from '../platform/service';
 import { attendanceAt } from './travellers';
 
 const CACHED_TRAVELLERS = 50_000;
-const { compare } = new Intl.Collator('pt-BR', { numeric: true });
 
 export interface Traveller {
   userId: number;
@@ -82,7 +81,7 @@ async function loadTravellers(
       return attendance ? { userId, foldedName, person, attendance } : [];
     })
     .sort(
-      (a, b) => compare(a.person.name, b.person.name) || a.userId - b.userId
+      (a, b) => compareText(a.person.name, b.person.name) || a.userId - b.userId
     );
 }
 

@@ -34,7 +34,7 @@ export const eventRoutes: Routes = (api, service) => {
     )
   );
 
-  handle(api, registrations.cancel, (request) =>
+  handle(api, registrations.cancelOwn, (request) =>
     writeAs(service, request, (work) =>
       cancelRegistration(work, request.viewer.userId, request.params.id)
     )

@@ -19,8 +19,8 @@ export interface EventTables {
     /** 1 for a member's first registration for the event, and so on. */
     attempt: number;
     status: RegistrationStatus;
-    /** Set when it was cancelled with its event. */
-    endedBy: 'event' | null;
+    /** Set when it was cancelled with its event, or withdrawn by staff. */
+    endedBy: 'event' | 'staff' | null;
     createdAt: string;
   };
   /** The events that members have been told of. */

@@ -40,6 +40,24 @@ export async function withRoomsFree(
   }));
 }
 
+export async function withLargestParty<Room extends RoomType>(
+  { db, now }: Scope,
+  rooms: Room[]
+): Promise<(Room & { largestParty: number })[]> {
+  const rows = await db
+    .selectFrom('reservations')
+    .select((eb) => ['roomTypeId', eb.fn.max('guests').as('guests')])
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where('checkOut', '>=', dayOf(now))
+    .groupBy('roomTypeId')
+    .execute();
+  const largest = new Map(rows.map((row) => [row.roomTypeId, row.guests]));
+  return rooms.map((room) => ({
+    ...room,
+    largestParty: largest.get(room.id) ?? 0,
+  }));
+}
+
 /** The most rooms taken on any one night from today on. */
 export async function busiestNight(
   { db, now }: Scope,

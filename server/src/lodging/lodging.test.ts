@@ -202,7 +202,7 @@ test('only its owner sees or cancels a reservation, through 23:59 of check-in da
 });
 
 test('from 00:00 after check-out the confirmed completes silently and the pending lapses', async () => {
-  const { book, decide, member, advance, inbox } = await hotelWorld({
+  const { book, decide, member, advance, inbox, runDue } = await hotelWorld({
     totalRooms: 2,
   });
   await ok(decide('reservations', await ok(book(4, 5)), 'approve'));
@@ -213,6 +213,7 @@ test('from 00:00 after check-out the confirmed completes silently and the pendin
   expect(await statuses()).toEqual(['confirmed', 'pending']);
   advance(MINUTE);
   expect(await statuses()).toEqual(['completed', 'cancelled']);
+  await runDue();
   expect(
     Object.fromEntries(
       (await inbox()).map(({ title, sound }) => [title, sound])

@@ -1,5 +1,7 @@
 // Reservations as members and staff read them.
 import {
+  addDays,
+  dayOf,
   isActive,
   type Page,
   type PageQuery,
@@ -35,20 +37,53 @@ export const reservationRows = (db: Db) =>
       'longitude',
       'subject',
       'details',
+      'consentVersion',
+      'stays.active as stayActive',
+      'roomTypes.active as roomActive',
     ]);
 
 export type ReservationRow = Awaited<
   ReturnType<ReturnType<typeof reservationRows>['execute']>
 >[number];
 
+type Standing = Pick<Reservation, 'status' | 'checkOut'>;
+
+/** From midnight after check-out, the confirmed complete and the pending lapse. */
+export function statusNow(
+  { now }: Scope,
+  { status, checkOut }: Standing
+): Reservation['status'] {
+  if (!isActive({ status }) || checkOut >= dayOf(now)) {
+    return status;
+  }
+  return status === 'confirmed' ? 'completed' : 'cancelled';
+}
+
+/** A pickup may be on the day after check-out, so approved services last until then. */
+export const lastCheckOutServed = ({ now }: Scope): string =>
+  addDays(dayOf(now), -1);
+
 export function presentService(
-  { cipher }: Scope,
-  { id, reservationId, type, status, request }: LodgingTables['serviceRequests']
+  scope: Scope,
+  {
+    id,
+    reservationId,
+    type,
+    status,
+    request,
+  }: LodgingTables['serviceRequests'],
+  booked: Standing
 ): ServiceRequest {
+  const { cipher } = scope;
+  const standing = statusNow(scope, booked);
+  const ended =
+    standing === 'completed' && status === 'approved'
+      ? booked.checkOut < lastCheckOutServed(scope)
+      : !isActive({ status: standing });
   const asked = request
     ? cipher.open(request)
     : { details: '', pickupPlace: null, pickupAt: null };
-  return { id, reservationId, type, status, ...asked };
+  return { id, reservationId, type, status, ended, ...asked };
 }
 
 export async function presentReservations(
@@ -72,16 +107,9 @@ export async function presentReservations(
   const eventsById = new Map(events.map((event) => [event.id, event]));
 
   return rows.map((row) => {
-    const {
-      id,
-      roomTypeId,
-      eventId,
-      checkIn,
-      checkOut,
-      guests,
-      status,
-      createdAt,
-    } = row;
+    const { id, roomTypeId, eventId, checkIn, checkOut, guests, createdAt } =
+      row;
+    const status = statusNow(scope, row);
     const { stayId, name, city, address, latitude, longitude } = row;
     const event = eventsById.get(eventId ?? '');
     const moved = event && hasMovedSince(row.eventPlan, event) ? 'moved' : null;
@@ -100,12 +128,12 @@ export async function presentReservations(
       userId: row.subject,
       notes: row.notes ? cipher.open(row.notes) : '',
       services: (servicesOf.get(id) ?? []).map((service) =>
-        presentService(scope, service)
+        presentService(scope, service, row)
       ),
       roomLabel: row.label,
       stay: { id: stayId, name, city, address, latitude, longitude },
       eventTitle: event?.title ?? null,
-      eventWarning: isActive(row) ? warning : null,
+      eventWarning: isActive({ status }) ? warning : null,
     };
   });
 }

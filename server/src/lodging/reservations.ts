@@ -6,7 +6,6 @@ import {
   bookingProblems,
   canCancelReservation,
   dayOf,
-  formatNights,
   isActive,
   NO_VACANCY,
   type Reservation,
@@ -17,33 +16,38 @@ import {
 
 import { loadEvent, touchEvents } from '../events/store';
 import { noteLeaving } from '../events/travellers';
-import { announce } from '../notifications/dispatcher';
-import { withMessages } from '../notifications/messages';
 import {
   alreadyDecided,
   conflict,
   found,
   requireValid,
 } from '../platform/errors';
-import type { Ruling } from '../platform/queueSource';
+import { type Ruling, statusAfter } from '../platform/queueSource';
 import type { Scope, Work } from '../platform/service';
 
 import { withRoomsFree } from './availability';
 import { planOf } from './eventPlan';
+import { type News, tellGuest } from './notices';
 import {
   loadReservation,
   presentService,
   type ReservationRow,
+  reservationRows,
+  statusNow,
 } from './reading';
 import { loadRoomType } from './stays';
 
 type Outcome = Exclude<Reservation['status'], 'pending'>;
 
-const HEADINGS: Record<Outcome, string> = {
-  confirmed: 'Reserva confirmada',
-  declined: 'Reserva recusada',
-  cancelled: 'Reserva expirada sem resposta',
-  completed: 'Estadia concluída',
+const NEWS: Record<Outcome | 'lapsed', News> = {
+  confirmed: { title: 'Reserva confirmada' },
+  declined: { title: 'Reserva recusada' },
+  cancelled: {
+    title: 'Reserva cancelada pela associação',
+    affectsTravel: true,
+  },
+  lapsed: { title: 'Reserva expirada sem resposta' },
+  completed: { title: 'Estadia concluída', important: false },
 };
 
 export async function book(
@@ -126,27 +130,6 @@ export async function setReservationStatus(
   }
 }
 
-async function tell(
-  work: Work,
-  row: ReservationRow,
-  heading: string,
-  { authorId, message }: Partial<Ruling> = {}
-): Promise<void> {
-  if (row.userId) {
-    await announce(work, {
-      type: 'reservation_status',
-      subject: { reservationId: row.id },
-      onlyFor: row.userId,
-      authorId,
-      content: {
-        title: heading,
-        body: withMessages(`${row.name}, ${formatNights(row)}`, [message]),
-        important: heading !== HEADINGS.completed,
-      },
-    });
-  }
-}
-
 export async function cancelReservation(
   work: Work,
   userId: number,
@@ -164,14 +147,7 @@ export async function cancelReservation(
   }
 }
 
-function requireUndecided(
-  { now }: Scope,
-  row: ReservationRow,
-  isOpen: boolean
-): void {
-  if (!isOpen) {
-    throw alreadyDecided();
-  }
+function requireCurrent({ now }: Scope, row: ReservationRow): void {
   if (row.checkOut < dayOf(now)) {
     throw conflict('O check-out já passou, e este pedido expirou.');
   }
@@ -183,10 +159,10 @@ export async function decideReservation(
   ruling: Ruling
 ): Promise<void> {
   const row = await loadReservation(work, id);
-  requireUndecided(work, row, row.status === 'pending');
-  const status = ruling.decision === 'approve' ? 'confirmed' : 'declined';
+  const status = statusAfter(ruling.decision, row);
+  requireCurrent(work, row);
   await setReservationStatus(work, id, status);
-  await tell(work, row, HEADINGS[status], ruling);
+  await tellGuest(work, row, NEWS[status], ruling);
 }
 
 export async function decideService(
@@ -203,39 +179,34 @@ export async function decideService(
     'Pedido de serviço não encontrado.'
   );
   const row = await loadReservation(work, request.reservationId);
-  requireUndecided(work, row, request.status === 'requested');
+  if (request.status !== 'requested') {
+    throw alreadyDecided();
+  }
+  requireCurrent(work, row);
   const status = ruling.decision === 'approve' ? 'approved' : 'declined';
   await work.db
     .updateTable('serviceRequests')
     .set({ status })
     .where('id', '=', id)
     .execute();
-  await tell(
-    work,
-    row,
-    `${SERVICE_NAMES[request.type]}: pedido ${status === 'approved' ? 'aprovado' : 'recusado'}`,
-    ruling
-  );
-  return presentService(work, { ...request, status });
+  const title = `${SERVICE_NAMES[request.type]}: pedido ${status === 'approved' ? 'aprovado' : 'recusado'}`;
+  await tellGuest(work, row, { title }, ruling);
+  return presentService(work, { ...request, status }, row);
 }
 
-export const overdueReservations = ({
-  db,
-  now,
-}: Scope): Promise<{ id: string }[]> =>
-  db
-    .selectFrom('reservations')
-    .select('id')
-    .where('status', 'in', ACTIVE_STATUSES)
-    .where('checkOut', '<', dayOf(now))
-    .execute();
-
-/** After check-out, the confirmed complete and the pending lapse. */
+/** Stores what the passing of a check-out has done, and tells the guest. */
 export async function settleReservations(work: Work): Promise<void> {
-  for (const { id } of await overdueReservations(work)) {
-    const row = await loadReservation(work, id);
-    const status = row.status === 'confirmed' ? 'completed' : 'cancelled';
-    await setReservationStatus(work, id, status);
-    await tell(work, row, HEADINGS[status]);
+  const overdue = await reservationRows(work.db)
+    .where('status', 'in', ACTIVE_STATUSES)
+    .where('checkOut', '<', dayOf(work.now))
+    .execute();
+  for (const row of overdue) {
+    const status = statusNow(work, row) as Outcome;
+    await setReservationStatus(work, row.id, status);
+    await tellGuest(
+      work,
+      row,
+      NEWS[status === 'completed' ? status : 'lapsed']
+    );
   }
 }

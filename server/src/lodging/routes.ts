@@ -18,8 +18,6 @@ import {
   cancelReservation,
   decideReservation,
   decideService,
-  overdueReservations,
-  settleReservations,
 } from './reservations';
 import {
   createRoomType,
@@ -116,20 +114,12 @@ export const stayRoutes: Routes = (api, service) => {
 };
 
 export const reservationRoutes: Routes = (api, service) => {
-  /** So that a stay is complete from midnight, not from the next timed run. */
-  async function settled(): Promise<Scope> {
-    if ((await overdueReservations(service.read())).length) {
-      await service.write(settleReservations);
-    }
-    return service.read();
-  }
-
   handle(api, reservations.list, async ({ viewer, query }) =>
-    listReservations(await settled(), viewer.userId, query)
+    listReservations(service.read(), viewer.userId, query)
   );
 
   handle(api, reservations.read, async ({ viewer, params }) =>
-    readReservation(await settled(), params.id, viewer.userId)
+    readReservation(service.read(), params.id, viewer.userId)
   );
 
   handle(api, reservations.create, ({ viewer, body }, reply) =>
@@ -138,7 +128,7 @@ export const reservationRoutes: Routes = (api, service) => {
     )
   );
 
-  handle(api, reservations.cancel, (request) =>
+  handle(api, reservations.cancelOwn, (request) =>
     writeAs(service, request, async (work) => {
       await cancelReservation(work, request.viewer.userId, request.params.id);
       return readReservation(work, request.params.id);
@@ -153,6 +143,9 @@ export const reservationRoutes: Routes = (api, service) => {
         return readReservation(work, params.id);
       })
     );
+  }
+
+  for (const decision of ['approve', 'decline'] as const) {
     handle(api, serviceRequests[decision], (request) =>
       writeAs(service, request, (work) =>
         decideService(work, request.params.id, rulingIn(request, decision))

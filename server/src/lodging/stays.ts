@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  compareText,
   coordinateProblems,
   formatCount,
   type Nights,
@@ -18,7 +19,8 @@ import { flag, paginate } from '../platform/database/queries';
 import { conflict, found, requireValid } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
 
-import { busiestNight, withRoomsFree } from './availability';
+import { busiestNight, withLargestParty, withRoomsFree } from './availability';
+import { announceStayMove } from './notices';
 import type { LodgingTables } from './tables';
 
 type StayRow = LodgingTables['stays'];
@@ -44,11 +46,17 @@ async function presentStays(
     .selectAll()
     .where('stayId', 'in', scope.service.engine.texts(rows.map(({ id }) => id)))
     .$if(!view.forStaff, (all) => all.where('active', '=', 1))
-    .orderBy('maxGuests')
-    .orderBy('label')
     .execute();
+  roomTypes.sort(
+    (a, b) => a.maxGuests - b.maxGuests || compareText(a.label, b.label)
+  );
+  const rooms = await withRoomsFree(
+    scope,
+    roomTypes.map(toRoomType),
+    view.nights
+  );
   const byStay = groupBy(
-    await withRoomsFree(scope, roomTypes.map(toRoomType), view.nights),
+    view.forStaff ? await withLargestParty(scope, rooms) : rooms,
     ({ stayId }) => stayId
   );
   return rows.map(({ createdAt, ...row }) => ({
@@ -63,10 +71,17 @@ export async function listStays(
   query: PageQuery,
   view: StayView
 ): Promise<Page<Stay>> {
+  const withRooms = scope.db
+    .selectFrom('roomTypes')
+    .select('stayId')
+    .where('active', '=', 1)
+    .where('totalRooms', '>', 0);
   const stays = scope.db
     .selectFrom('stays')
     .selectAll()
-    .$if(!view.forStaff, (all) => all.where('active', '=', 1));
+    .$if(!view.forStaff, (all) =>
+      all.where('active', '=', 1).where('id', 'in', withRooms)
+    );
   const page = await paginate(stays, ['stays', 'createdAt', 'desc'], query);
   return { ...page, items: await presentStays(scope, page.items, view) };
 }
@@ -139,11 +154,13 @@ export async function editStay(
   patch: Partial<StayContent>
 ): Promise<void> {
   const row = await loadStay(work, id);
-  await storeStay(work, authorId, {
+  const edited = {
     ...row,
     ...patch,
     active: flag(patch.active ?? row.active === 1),
-  });
+  };
+  await storeStay(work, authorId, edited);
+  await announceStayMove(work, authorId, row, edited);
 }
 
 export async function loadRoomType(

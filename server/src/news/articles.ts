@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import {
   type NewsContent,
   type NewsItem,
-  ownImageId,
   type Page,
   type PageQuery,
 } from '@agenda/contract';
@@ -11,14 +10,12 @@ import {
 import { attachFiles, detachFiles } from '../files/attachments';
 import { announce } from '../notifications/dispatcher';
 import { reword, withdraw } from '../notifications/outdating';
-import { publicUrl } from '../platform/config';
 import { flag, mapPage, paginate } from '../platform/database/queries';
 import { found } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
 
+import { imagesIn } from './images';
 import type { NewsTables } from './tables';
-
-const MARKDOWN_IMAGE = /!\[[^\][]*\]\(([^\s()]+)/g;
 
 const present = ({ createdAt, ...row }: NewsTables['news']): NewsItem => ({
   ...row,
@@ -66,7 +63,8 @@ export async function readNews(
 async function save(
   work: Work,
   authorId: number,
-  item: NewsItem
+  item: NewsItem,
+  earlierBody = ''
 ): Promise<NewsItem> {
   const { id, published } = item;
   const firstPublication = published && !item.publishedAt;
@@ -74,11 +72,7 @@ async function save(
     ...item,
     publishedAt: firstPublication ? work.now : item.publishedAt,
   };
-  const origin = publicUrl(work.service.config);
-  const inBody = Array.from(
-    item.body.matchAll(MARKDOWN_IMAGE),
-    ([, address = '']) => ownImageId(address, origin) ?? null
-  );
+  const inBody = await imagesIn(work, item.body, earlierBody);
   await attachFiles(
     work,
     authorId,
@@ -120,13 +114,15 @@ export const createNews = (
 ): Promise<NewsItem> =>
   save(work, authorId, { ...content, id: randomUUID(), publishedAt: null });
 
-export const editNews = async (
+export async function editNews(
   work: Work,
   authorId: number,
   id: string,
   patch: Partial<NewsContent>
-): Promise<NewsItem> =>
-  save(work, authorId, { ...(await readNews(work, id, true)), ...patch });
+): Promise<NewsItem> {
+  const before = await readNews(work, id, true);
+  return save(work, authorId, { ...before, ...patch }, before.body);
+}
 
 export async function deleteNews(work: Work, id: string): Promise<void> {
   await readNews(work, id, true);

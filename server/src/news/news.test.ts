@@ -68,3 +68,35 @@ test('pictures show to members only while published, and outlive their uploader'
   await world.runDue();
   expect(await statuses()).toEqual([200, 200]);
 });
+
+test.each([
+  '![Mesa [2027]](/files/ID)',
+  '![Mesa](</files/ID> "Legenda")',
+  '![Mesa][m]\n\n[m]: /files/ID',
+  '| a |\n|---|\n| [![Mesa](/files/ID)](https://example.org) |',
+  '`![](/files/none)` ![](/files/ID)',
+])('the picture in %j is kept and shown', async (body) => {
+  const world = await startWorld();
+  const { id } = await ok(upload(world.staff));
+  await ok(
+    world.staff.post('/staff/news', {
+      ...ARTICLE,
+      body: body.replace('ID', id),
+      published: true,
+    })
+  );
+  world.advance(2 * DAY);
+  await world.runDue();
+  expect((await download(world, world.member, id)).status).toBe(200);
+});
+
+test('an outside image is refused, but one stored before does not block an edit', async () => {
+  const { staff, write } = await startWorld();
+  const body = '![](https://example.org/a.png) ![](/files/lost)';
+  expect(
+    (await staff.post('/staff/news', { ...ARTICLE, body })).body.fields.body
+  ).toContain('https://example.org/a.png');
+  const { id } = await ok(staff.post('/staff/news', ARTICLE));
+  await write(({ db }) => db.updateTable('news').set({ body }).execute());
+  await ok(staff.patch(`/staff/news/${id}`, { body: `${body} Fim.` }));
+});

@@ -16,7 +16,7 @@ import type { Announcement, Content } from './types';
 const hasNoPin = sql<boolean>`not exists (select 1 from unread
   join threads on threads.id = "threadId"
   where unread."userId" = awareness."userId" and "pinnedUntil" is not null
-  and threads."subjectId" = awareness."subjectId")`;
+  and threads."subjectId" = awareness."subjectId" and threads."userId" is null)`;
 
 export async function pinForAttendees(
   { db, service }: Work,
@@ -45,6 +45,10 @@ export async function pinForAttendees(
       .where('threadId', '=', notice.threadId)
       .where('userId', 'in', integers(membersOf(alike)))
       .execute();
+  }
+  // Staff follow only what all travellers have to know.
+  if (announcement.onlyFor) {
+    return;
   }
   const members = new Set(membersOf(pinned));
   const startAgain = announcement.content.affectsTravel
@@ -90,11 +94,14 @@ export interface Pin {
   emailedAt: string | null;
 }
 
-/** What these members have yet to confirm about the subject, oldest first. */
+/**
+ * What members have yet to confirm about the subject, oldest first. Only one
+ * member, given alone, also has what was sent to nobody else.
+ */
 export async function pinsOf(
   scope: Scope,
   subjectId: string | null,
-  userIds: number[]
+  who: number | number[]
 ): Promise<Pin[]> {
   const rows = await scope.db
     .selectFrom('threads')
@@ -105,8 +112,14 @@ export async function pinsOf(
     .select([...RUN_COLUMNS, 'unread.userId', 'delivered', 'emailedAt'])
     .select(asFlag(isToBeSent).as('wanted'))
     .where('subjectId', '=', subjectId)
-    .where('threads.userId', 'is', null)
-    .where('unread.userId', 'in', scope.service.engine.integers(userIds))
+    .where((eb) =>
+      eb('threads.userId', 'is', null).or(
+        'threads.userId',
+        '=',
+        Array.isArray(who) ? 0 : who
+      )
+    )
+    .where('unread.userId', 'in', scope.service.engine.integers([who].flat()))
     .where('pinnedUntil', 'is not', null)
     .orderBy('noticeId')
     .execute();

@@ -11,6 +11,13 @@ export class Refusal extends Error {
   }
 }
 
+/** A create was repeated with other data, after its first answer was lost. */
+export class AlreadySaved extends Refusal {
+  constructor(readonly saved: unknown) {
+    super(409, 'Este pedido já foi registrado com outros dados.');
+  }
+}
+
 /** A problem that the operator can fix, told in one line with no stack. */
 export class OperatorError extends Error {}
 

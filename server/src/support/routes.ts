@@ -2,13 +2,7 @@ import { routes } from '@agenda/contract';
 
 import { createOnce, handle, type Routes, writeAs } from '../platform/http/api';
 
-import {
-  closeTicket,
-  listTickets,
-  openTicket,
-  readTicket,
-  replyToTicket,
-} from './tickets';
+import { listTickets, openTicket, readTicket, settleTicket } from './tickets';
 
 export const supportRoutes: Routes = (api, service) => {
   const { tickets } = routes;
@@ -29,18 +23,14 @@ export const supportRoutes: Routes = (api, service) => {
     listTickets(service.read(), query)
   );
 
-  handle(api, tickets.reply, (request) =>
-    writeAs(service, request, (work) =>
-      replyToTicket(
-        work,
-        request.viewer.userId,
-        request.params.id,
-        request.body.reply
+  for (const route of [tickets.reply, tickets.close]) {
+    handle(api, route, (request) =>
+      writeAs(service, request, (work) =>
+        settleTicket(work, request.viewer.userId, request.params.id, {
+          status: route === tickets.close ? 'closed' : 'answered',
+          reply: request.body?.reply,
+        })
       )
-    )
-  );
-
-  handle(api, tickets.close, (request) =>
-    writeAs(service, request, (work) => closeTicket(work, request.params.id))
-  );
+    );
+  }
 };

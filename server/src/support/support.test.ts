@@ -41,3 +41,15 @@ test('a member cannot read another’s ticket', async () => {
     (await other.get(`/tickets/${id}`)).status,
   ]).toEqual([[], 404]);
 });
+
+test('closing is told once, and a reply that comes too late is refused, not dropped', async () => {
+  const { member, staff, inbox } = await startWorld();
+  const { id } = await ok(member.post('/tickets', TICKET));
+  const close = (body?) => staff.post(`/staff/tickets/${id}/close`, body);
+  await ok(close());
+  await ok(close());
+  expect((await close({ reply: 'Tarde' })).status).toBe(409);
+  expect(await inbox()).toMatchObject([
+    { title: 'Chamado encerrado', ticketId: id },
+  ]);
+});

@@ -17,7 +17,8 @@ import type { Tables } from '../platform/database/tables';
 import { conflict, found } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
 
-type Row = Tables['tickets'] & Pick<User, 'subject' | 'details'>;
+type Row = Tables['tickets'] &
+  Pick<User, 'subject' | 'details' | 'consentVersion'>;
 
 const ticketRows = ({
   db,
@@ -26,12 +27,12 @@ const ticketRows = ({
     .selectFrom('tickets')
     .innerJoin('users', 'users.id', 'tickets.userId')
     .selectAll('tickets')
-    .select(['subject', 'details']);
+    .select(['subject', 'details', 'consentVersion']);
 
 const present = (scope: Scope, row: Row): Ticket => ({
   id: row.id,
   userId: row.subject,
-  member: presentRequester(scope, row.details),
+  member: presentRequester(scope, row),
   ...scope.cipher.open(row.content),
   reply: row.reply && scope.cipher.open(row.reply),
   status: row.status,
@@ -97,41 +98,48 @@ export async function openTicket(
   return readTicket(work, id);
 }
 
-export async function replyToTicket(
+// A notice shows on the lock screen, so it quotes nothing of the ticket.
+const NOTICES = {
+  replied: {
+    title: 'O suporte respondeu',
+    body: 'Abra o seu chamado para ler a resposta.',
+  },
+  closed: {
+    title: 'Chamado encerrado',
+    body: 'Se ainda precisar de ajuda, abra outro em Suporte.',
+  },
+};
+
+/** Replies, closes, or both. Closing again changes nothing and tells nobody. */
+export async function settleTicket(
   work: Work,
   authorId: number,
   id: string,
-  reply: string
+  { status, reply }: { status: 'answered' | 'closed'; reply?: string }
 ): Promise<Ticket> {
-  const { status, userId } = await loadTicket(work, id);
-  if (status !== 'open') {
+  const row = await loadTicket(work, id);
+  const before = present(work, row);
+  const newReply = reply === before.reply ? undefined : reply;
+  if ((newReply || status === 'answered') && before.status !== 'open') {
     throw conflict('Este chamado já foi respondido ou encerrado.');
+  }
+  if (before.status === 'closed') {
+    return before;
   }
   await work.db
     .updateTable('tickets')
-    .set({ status: 'answered', reply: work.cipher.seal(reply) })
+    .set({ status, reply: newReply ? work.cipher.seal(newReply) : undefined })
     .where('id', '=', id)
     .execute();
-  // A notice shows on the lock screen, so it quotes nothing of the ticket.
   await announce(work, {
     type: 'ticket_replied',
     subject: { ticketId: id },
-    onlyFor: userId,
+    onlyFor: row.userId,
     authorId,
     content: {
-      title: 'O suporte respondeu',
-      body: 'Abra o seu chamado para ler a resposta.',
-      important: true,
+      ...NOTICES[newReply ? 'replied' : 'closed'],
+      important: before.status === 'open',
     },
   });
-  return readTicket(work, id);
-}
-
-export async function closeTicket(work: Work, id: string): Promise<Ticket> {
-  await work.db
-    .updateTable('tickets')
-    .set({ status: 'closed' })
-    .where('id', '=', id)
-    .execute();
   return readTicket(work, id);
 }

@@ -8,7 +8,7 @@ import { readNotices } from '../reading';
 
 const PATH = '/aware';
 const NEWER =
-  'Há outro aviso sobre este evento, que este e-mail não traz. Leia-o no aplicativo antes de viajar.';
+  'Há outro aviso sobre esta viagem, que este e-mail não traz. Leia-o no aplicativo antes de viajar.';
 
 interface Mailed {
   userId: number;
@@ -25,7 +25,7 @@ async function coveredBy(
   mailed: Mailed
 ): Promise<{ ids: string[]; isAll: boolean }> {
   const { userId, subjectId, noticeIds } = mailed;
-  const pins = await pinsOf(scope, subjectId, [userId]);
+  const pins = await pinsOf(scope, subjectId, userId);
   const log = await scope.db
     .selectFrom('threads')
     .innerJoin('notices', 'notices.threadId', 'threads.id')

@@ -14,8 +14,8 @@ export type DescribeSubject = (
   subjectId: string
 ) => Promise<{
   summary: string;
-  url: string;
-  onShown(scope: Scope, userId: number): Promise<void>;
+  link: string;
+  onShown?(scope: Scope, userId: number): Promise<void>;
 }>;
 
 const REASONS = {
@@ -29,15 +29,18 @@ const textOf = ({ content }: Pin): string =>
   `${content.title}\n\n${content.body}`;
 
 export const pinMail =
-  (kind: PinMailKind, describe: DescribeSubject): Composer =>
+  (
+    kind: PinMailKind,
+    describe: Record<'event' | 'reservation', DescribeSubject>
+  ): Composer =>
   async (work, userId, threadId) => {
     const thread = await work.db
       .selectFrom('threads')
-      .select('subjectId')
+      .select(['subjectId', 'type'])
       .where('id', '=', threadId)
       .executeTakeFirst();
     const subjectId = thread?.subjectId ?? '';
-    const pins = (await pinsOf(work, subjectId, [userId])).filter(
+    const pins = (await pinsOf(work, subjectId, userId)).filter(
       (pin) =>
         pin.wanted &&
         (kind !== 'notice' || (pin.threadId === threadId && !pin.emailedAt))
@@ -59,7 +62,9 @@ export const pinMail =
         .execute();
       return null;
     }
-    const { summary, url, onShown } = await describe(work, subjectId);
+    const about =
+      thread?.type === 'reservation_status' ? 'reservation' : 'event';
+    const { summary, link, onShown } = await describe[about](work, subjectId);
     const noticeIds = pins.map(({ noticeId }) => noticeId);
     return {
       mail: {
@@ -70,12 +75,12 @@ export const pinMail =
           ...pins.map(textOf),
           summary,
           `Estou ciente: ${awareUrl(work, { userId, subjectId, noticeIds })}`,
-          `Abrir o evento: ${url}`,
+          link,
         ].join('\n\n'),
       },
       async onAccepted(later) {
         await markEmailed(later, userId, noticeIds);
-        await onShown(later, userId);
+        await onShown?.(later, userId);
       },
     };
   };

@@ -20,7 +20,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
-import { conflict, Refusal } from '../errors';
+import { AlreadySaved, Refusal } from '../errors';
 import type { Service, Work } from '../service';
 
 export type Api = FastifyInstance<
@@ -141,7 +141,7 @@ export function createOnce<Created>(
       .executeTakeFirst();
     if (earlier) {
       if (earlier.requestHash !== requestHash) {
-        throw conflict('Este pedido já foi registrado com outros dados.');
+        throw new AlreadySaved(cipher.open(earlier.body));
       }
       return cipher.open(earlier.body) as Created;
     }

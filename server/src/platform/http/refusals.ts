@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isOutage } from '../database/open';
-import { Refusal } from '../errors';
+import { AlreadySaved, Refusal } from '../errors';
 
 const GENERIC_MESSAGES: Record<number, string> = {
   403: 'Este pedido não foi autorizado. Recarregue a página.',
@@ -45,5 +45,9 @@ export function sendRefusal(
   reply: FastifyReply
 ): void {
   const { status, message, fields } = refusalFor(error, request);
-  void reply.code(status).type('application/json').send({ message, fields });
+  const saved = error instanceof AlreadySaved ? error.saved : undefined;
+  void reply
+    .code(status)
+    .type('application/json')
+    .send({ message, fields, saved });
 }

@@ -7,6 +7,7 @@ import { agendaAndSupport } from './006-agenda-and-support';
 import { noticeThreads } from './007-notice-threads';
 import { mail } from './008-mail';
 import { travellers } from './009-travellers';
+import { arrivals } from './010-arrivals';
 import type { Migration } from './migration';
 
 /** Append only: a database's format version is how many of these it has had. */
@@ -20,4 +21,5 @@ export const MIGRATIONS: Migration[] = [
   noticeThreads,
   mail,
   travellers,
+  arrivals,
 ];
