@@ -36,11 +36,12 @@ export async function openTab(
     system,
     watched = true,
     width = 390,
+    height = 800,
     ...options
   } = {}
 ) {
   const context = await browser.newContext({
-    viewport: { width, height: 800 },
+    viewport: { width, height },
     locale: 'pt-BR',
     ...options,
   });
@@ -115,7 +116,10 @@ export async function openTab(
           .getByRole(role)
           .filter({ has: page.getByText(name, { exact: true }) }),
       ]).reduce((a, b) => a.or(b))
-    ).first();
+    )
+      // A sheet covers the rest.
+      .and(page.locator('[aria-modal] *, body:not(:has([aria-modal])) *'))
+      .first();
   const field = (label) =>
     showing(page.getByLabel(label, { exact: true })).first();
   const text = (words) =>
@@ -153,6 +157,7 @@ export async function openTab(
       ping: () => page.evaluate('pushLink.send(\'{"type":"ping"}\')'),
     }),
     moveTo: (state) => page.evaluate(setHidden, state !== 'active'),
+    setClockAhead: (ms) => page.clock.setSystemTime(Date.now() + ms),
     async tap(name) {
       await control(name).waitFor();
       await control(name).click({ timeout: PATIENCE_MS + BANNER_MS });
@@ -162,6 +167,7 @@ export async function openTab(
     pick: (label, option) => field(label).selectOption({ label: option }),
     valueOf: (label) => field(label).inputValue(),
     see: (words, timeout?) => text(words).first().waitFor({ timeout }),
+    shows: async (words) => (await text(words).count()) > 0,
     seeNo: (words) => text(words).first().waitFor({ state: 'detached' }),
     seePhoto: () =>
       page
@@ -170,10 +176,10 @@ export async function openTab(
         .waitFor({ state: 'attached' }),
     signIn: (email, password = PASSWORD) => enter('Entrar', email, password),
     signUp: (email) => enter('Criar conta', email, PASSWORD),
-    async choosePhoto(file?) {
+    async choosePhoto(file?, button = 'Galeria') {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),
-        control('Galeria').click(),
+        control(button).click(),
       ]);
       await chooser.setFiles(
         file ?? {

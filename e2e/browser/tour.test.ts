@@ -59,12 +59,13 @@ const MEMBER_STOPS = [
 const STAFF_STOPS = [
   ['staff', ['Gestão'], 'Gestão da associação'],
   ['queue', ['Pedidos'], 'Aprovar'],
+  ['queue-approved', ['Aprovados'], 'Cancelar confirmação'],
   ['staff-events', [BACK, 'Gerenciar eventos'], /^Conferência/],
   ['manage-event', [/Conferência/], /^Destinatários/],
   ['participants', ['Participantes'], '5 de 7 cientes'],
   ['event-message', [BACK, 'Enviar aviso aos inscritos'], 'Revisar aviso'],
   ['notice-preview', [BACK, 'Cancelar evento'], 'Sim, cancelar'],
-  ['event-form', ['Agora não', 'Editar evento'], 'Vagas'],
+  ['event-form', [BACK, 'Editar evento'], 'Vagas'],
   [
     'staff-stays',
     [BACK, BACK, BACK, 'Gerenciar hospedagens'],
@@ -75,7 +76,12 @@ const STAFF_STOPS = [
   ['stay-form', [BACK, 'Editar hospedagem'], 'Endereço'],
   ['staff-news', [BACK, BACK, BACK, 'Gerenciar notícias'], 'Institucional'],
   ['news-form', [/Assembleias aprovam/], 'Categoria'],
-  ['staff-tickets', [BACK, BACK, 'Chamados de suporte'], 'Credenciamento'],
+  ['news-preview', ['Prévia'], 'Principais pontos'],
+  [
+    'staff-tickets',
+    [BACK, BACK, BACK, 'Chamados de suporte'],
+    'Credenciamento',
+  ],
   ['answer-ticket', [/Credenciamento/], 'Enviar resposta'],
 ];
 

@@ -143,7 +143,7 @@ export function eventJourneys(journey) {
       await tapThrough(app, /Seminário de Orçamento/, 'Inscrições e reservas');
       await app.see(/^Rui Barbosa/);
       await app.tap('Aprovar');
-      await app.see('Nenhum pedido');
+      await app.see(/^Pedido (aprovado|recusado)$/);
       await app.tap('Aprovados');
       await app.see(/^Rui Barbosa/);
       await app.tap('Voltar');

@@ -79,16 +79,20 @@ export function planningJourneys(journey) {
         'Sem hospedagens para estas datas',
         'Sem quartos livres'
       );
-      await tapThrough(
-        app,
-        /Hotel Planalto/,
-        'Reservar',
-        'Revisar reserva',
-        'Enviar reserva'
-      );
+      await app.tap(/Hotel Planalto/);
+      await app.see(/^Sem disponibilidade nestas datas/);
+      expect(await app.isDisabled('Reservar')).toBe(true);
+      await app.tap('Voltar');
+      await fillAll(app, nights(12, 14));
+      await tapThrough(app, /1 quarto livre/, 'Reservar');
+      await app.see('Revisar reserva');
+      await fillAll(app, nights(11, 13));
+      await tapThrough(app, 'Revisar reserva', 'Enviar reserva');
       await app.see('Sem disponibilidade');
       expect(await app.valueOf('Check-in')).toBe(dayIn(11).typed);
       expect(await stage.rows('reservations')).toHaveLength(1);
+      await app.fill('Check-in', dayIn(12).typed);
+      await app.seeNo('Sem disponibilidade');
     }
   );
 
@@ -143,7 +147,7 @@ export function planningJourneys(journey) {
       await stage.edit(event, { venue: 'Sala 1' });
       await app.see('O evento mudou de data ou local');
       await tapThrough(app, 'Cancelar reserva', 'Sim, cancelar');
-      await seeAll(app, 'Cancelada', 'Recusada');
+      await seeAll(app, 'Cancelada', 'Encerrado com a reserva');
     }
   );
 

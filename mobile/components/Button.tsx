@@ -22,34 +22,42 @@ export interface ButtonProps {
   kind?: Exclude<keyof typeof INKS, 'disabled'>;
   icon?: IconName;
   busy?: boolean;
-  disabled?: boolean;
+  /** Why it cannot be pressed, which is shown above it. */
+  obstacle?: string | false | null;
   /** Shares a row with other buttons. */
   grow?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, kind = 'primary', icon, busy, disabled } = props;
+  const { label, kind = 'primary', icon, busy, obstacle } = props;
   const styles = useStyles();
   const palette = usePalette();
-  const look = disabled ? 'disabled' : kind;
+  const look = obstacle ? 'disabled' : kind;
   return (
-    <Touch
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={() => props.onPress()}
-      style={[styles.base, styles[look], props.grow && layout.fill]}
-    >
-      {busy && <ActivityIndicator color={palette[INKS[look]]} aria-hidden />}
-      {icon && !busy && <Icon name={icon} size={20} ink={INKS[look]} />}
-      <Copy
-        kind='strong'
-        ink={INKS[look]}
-        style={[layout.shrink, layout.centredText]}
+    <>
+      {obstacle ? (
+        <Copy kind='label' ink='secondary' style={layout.centredText}>
+          {obstacle}
+        </Copy>
+      ) : null}
+      <Touch
+        aria-label={label}
+        aria-busy={busy}
+        disabled={Boolean(obstacle) || busy}
+        onPress={() => props.onPress()}
+        style={[styles.base, styles[look], props.grow && layout.fill]}
       >
-        {label}
-      </Copy>
-    </Touch>
+        {busy && <ActivityIndicator color={palette[INKS[look]]} aria-hidden />}
+        {icon && !busy && <Icon name={icon} size={20} ink={INKS[look]} />}
+        <Copy
+          kind='strong'
+          ink={INKS[look]}
+          style={[layout.shrink, layout.centredText]}
+        >
+          {label}
+        </Copy>
+      </Touch>
+    </>
   );
 }
 

@@ -45,7 +45,7 @@ export function DialogHost(): ReactElement | null {
           <Button label={open.confirmLabel} onPress={() => open.answer(true)} />
           <Button
             kind='plain'
-            label={open.dismissLabel ?? t('common.notNow')}
+            label={open.dismissLabel ?? t('common.back')}
             onPress={dismissDialog}
           />
         </>

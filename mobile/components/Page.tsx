@@ -13,6 +13,7 @@ import { layout, themed } from '@styles/theme';
 import { space } from '@styles/tokens';
 
 import { ErrorViews, useErrorReveal } from './fields/errorReveal';
+import { Reveal, useReveal } from './reveal';
 
 interface PageProps {
   /** Pinned at the foot, above the keyboard. */
@@ -61,17 +62,21 @@ export function Page({
   const styles = useStyles();
   const inset = useBottomInset();
   const { scroller, content, errors } = useErrorReveal(revealErrors);
+  const { reveal, scrollProps } = useReveal(scroller, content);
   const paddingBottom = space.xl + (footer ? 0 : inset);
   return (
     <AboveKeyboard>
       <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps='handled'
         refreshControl={refreshControl}
         ref={scroller}
         tabIndex={0}
       >
         <View ref={content} style={[styles.content, { paddingBottom }]}>
-          <ErrorViews value={errors}>{children}</ErrorViews>
+          <ErrorViews value={errors}>
+            <Reveal value={reveal}>{children}</Reveal>
+          </ErrorViews>
         </View>
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}

@@ -46,12 +46,13 @@ const RowLabel = ({ label, hint }: RowText): ReactElement => (
 );
 
 export function LinkRow(
-  props: RowText & { icon: IconName; onPress(): void }
+  props: RowText & { icon: IconName; onPress(): void; aside?: ReactNode }
 ): ReactElement {
   return (
     <Touch onPress={() => props.onPress()} style={layout.row}>
       <Icon name={props.icon} />
       <RowLabel {...props} />
+      {props.aside}
       <Icon name='chevron-forward' size={18} ink='hint' />
     </Touch>
   );

@@ -23,6 +23,8 @@ interface ToastContent {
   text?: string;
   /** What a tap does. */
   action?: { label: string; run(): void };
+  /** For `withdrawToast`. */
+  owner?: object;
 }
 
 // The library keeps a hidden toast mounted; this takes it out of reach too.
@@ -42,6 +44,12 @@ export function showToast(content: ToastContent): void {
 export function hideToast(): void {
   Toast.hide();
   forget();
+}
+
+export function withdrawToast(owner: object): void {
+  if (useShown.getState().content?.owner === owner) {
+    hideToast();
+  }
 }
 
 function ToastCard(): ReactElement | null {

@@ -9,11 +9,16 @@ import { Copy } from './Copy';
 
 const finder = new LinkFinder();
 
-function openerOf(address: string): (() => Promise<unknown>) | undefined {
-  if (/^https?:\/\//i.test(address)) {
-    return () => openBrowserAsync(address);
-  }
-  return /^mailto:/i.test(address) ? () => Linking.openURL(address) : undefined;
+/** Undefined for an address of a kind that is not opened. */
+export function openerOf(written: string): (() => void) | undefined {
+  // People leave the scheme out, as in www.example.org.
+  const found = finder.match(written)?.[0];
+  const address = found?.raw === written ? found.url : written;
+  const open = /^https?:\/\//i.test(address)
+    ? openBrowserAsync
+    : /^(mailto|tel):/i.test(address) &&
+      ((url: string) => Linking.openURL(url));
+  return open ? () => void open(address).catch(() => undefined) : undefined;
 }
 
 /** Plain text, if the address is of a kind that is not opened. */
@@ -24,11 +29,7 @@ export function TextLink(props: {
   const styles = useStyles();
   const open = openerOf(props.address);
   return open ? (
-    <Text
-      role='link'
-      style={styles.link}
-      onPress={() => void open().catch(() => undefined)}
-    >
+    <Text role='link' style={styles.link} onPress={open}>
       {props.children}
     </Text>
   ) : (

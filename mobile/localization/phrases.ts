@@ -45,7 +45,16 @@ export const countOf = (count: number): { count: number; amount: string } => ({
   amount: formatCount(count),
 });
 
+export const positionText = ({
+  role,
+  office,
+  state,
+}: NonNullable<QueueItem['member']>): string =>
+  [role && t(`profile.roles.${role}`), `${office} (${state})`]
+    .filter(Boolean)
+    .join(' · ');
+
 export const requesterText = (member: QueueItem['member']): string =>
   member
-    ? `${member.name} · ${member.office} (${member.state})`
+    ? `${member.name} · ${positionText(member)}`
     : t('staff.deletedAccount');

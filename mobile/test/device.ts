@@ -103,7 +103,14 @@ jest.mock('expo-web-browser', () => ({
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: async () => ({
-    assets: [{ uri: 'file:///IMG.heic', width: 4032, height: 3024 }],
+    assets: [
+      {
+        uri: 'file:///IMG.heic',
+        mimeType: 'image/heic',
+        width: 4032,
+        height: 3024,
+      },
+    ],
   }),
 }));
 jest.mock('expo-image-manipulator', () => {
@@ -129,27 +136,11 @@ globalThis.FormData = class extends require('form-data') {
   }
 };
 
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-    get exists() {
-      return mockDevice().files.has(this.uri);
-    }
-    get lastModified() {
-      return mockDevice().files.get(this.uri)?.at ?? null;
-    }
-    write = (text) =>
-      mockDevice().files.set(this.uri, { text, at: Date.now() });
-    delete = () => mockDevice().files.delete(this.uri);
-  },
-}));
+jest.mock('expo-file-system', () => require('./system/fileSystem'));
 // iOS answers once the other app has the file, and Android once one is chosen.
 jest.mock('expo-sharing', () => ({
   async shareAsync(uri) {
-    const read = () => mockDevice().files.get(uri).text;
+    const read = () => mockDevice().files.get(uri).content;
     const text = read();
     mockDevice().readShared = process.env.EXPO_OS === 'ios' ? () => text : read;
   },

@@ -89,8 +89,14 @@ async function openPhone(
       .map(({ children }) => children.join(''));
     throw new Error(`${words} is not among: ${shown.join(' | ')}`);
   }
+  const sheets = () =>
+    screen
+      .UNSAFE_queryAllByType(require('react-native').Modal)
+      .map(library.within);
   const control = (name) =>
-    screen.queryAllByRole(/^(button|tab|link|checkbox|switch)$/, { name })[0] ??
+    [...sheets(), screen].flatMap((part) =>
+      part.queryAllByRole(/^(button|tab|link|checkbox|switch)$/, { name })
+    )[0] ??
     // The testing library gives Android's switch no role.
     screen
       .queryAllByLabelText(name)
@@ -198,6 +204,7 @@ async function openPhone(
     },
     see: (words, timeout?) =>
       eventually(() => matches(words).length || notShown(words), timeout),
+    shows: async (words) => matches(words).length > 0,
     seeNo: (words) => eventually(() => expect(matches(words).length).toBe(0)),
     seePhoto: () =>
       eventually(() =>
@@ -208,7 +215,7 @@ async function openPhone(
       ),
     signIn: (email, password = PASSWORD) => enter('Entrar', email, password),
     signUp: (email) => enter('Criar conta', email, PASSWORD),
-    choosePhoto: () => tap('Galeria'),
+    choosePhoto: (_file?, button = 'Galeria') => tap(button),
     async reopen(whileClosed?) {
       await quit();
       await whileClosed?.();

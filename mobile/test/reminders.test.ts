@@ -89,7 +89,7 @@ journey(
     app.tapInTray([...app.device.scheduled.values()][0]);
     await app.tap('Excluir compromisso');
     await app.listening();
-    await stage.fault({ dropReads: true });
+    await stage.fault({ lose: 'GET .*' });
     await app.tap('Sim, excluir');
     await expectTimes(app, []);
   }

@@ -1,15 +1,19 @@
 // Writing: every action gets "Sem conexão", retry and refresh from here.
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { asFailure, type Failure, noConnection } from '@app/services/http';
 import { useConnection } from '@app/stores/connection';
-import { refreshKept, refreshVisible } from '@app/stores/freshness';
+import {
+  onVisibleChange,
+  refreshKept,
+  refreshVisible,
+} from '@app/stores/freshness';
 import { syncInbox } from '@app/stores/inbox';
 import { useSession } from '@app/stores/session';
 import { confirm, type Question } from '@components/Dialog';
-import { showToast } from '@components/Toasts';
+import { showToast, withdrawToast } from '@components/Toasts';
 
 class Declined extends Error {}
 
@@ -21,7 +25,7 @@ export async function confirmOrDecline(question: Question): Promise<void> {
 }
 
 export interface Steps<Result> {
-  /** `key` stays the same for a retry, so a create happens once. */
+  /** `key` stays the same until a success, so a create happens once. */
   perform(key: string): Promise<Result>;
   onDone?(result: Result): void;
   /** By default a refusal is left in `refusal`, for the screen to show. */
@@ -32,8 +36,11 @@ export interface Steps<Result> {
 
 export interface Action {
   busy: boolean;
+  /** It goes once what the screen shows has changed. */
   refusal: string | undefined;
-  run<Result>(steps: Steps<Result>): Promise<void>;
+  setRefusal(refusal?: string): void;
+  /** Resolves to whether it succeeded. */
+  run<Result>(steps: Steps<Result>): Promise<boolean>;
 }
 
 export const toastDone = (title: string): void =>
@@ -46,11 +53,27 @@ export function useAction(): Action {
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
   const [refusal, setRefusal] = useState<string>();
-  const attempt = useRef<{ running: boolean; key?: string }>({
-    running: false,
-  });
+  const attempt = useRef<{ running?: boolean; ended?: boolean; key?: string }>(
+    {}
+  );
 
-  async function run<Result>(steps: Steps<Result>): Promise<void> {
+  // An offer to retry ends with whatever made it.
+  useEffect(() => {
+    const state = attempt.current;
+    state.ended = false;
+    return () => {
+      state.ended = true;
+      withdrawToast(state);
+    };
+  }, []);
+
+  const dismiss = useCallback(() => setRefusal(undefined), []);
+  useEffect(
+    () => (refusal && !busy ? onVisibleChange(dismiss) : undefined),
+    [refusal, busy, dismiss]
+  );
+
+  async function run<Result>(steps: Steps<Result>): Promise<boolean> {
     const state = attempt.current;
     const { token } = useSession.getState();
     const sameAccount = (): boolean =>
@@ -62,9 +85,10 @@ export function useAction(): Action {
       }
     };
     if (state.running) {
-      return;
+      return false;
     }
     state.running = true;
+    withdrawToast(state);
     setBusy(true);
     setRefusal(undefined);
     try {
@@ -77,27 +101,33 @@ export function useAction(): Action {
         steps.onDone?.(result);
       }
       await catchUp();
+      return true;
     } catch (error) {
       const failure = asFailure(error);
       if (error instanceof Declined || !sameAccount()) {
-        return;
+        return false;
       }
       if (failure.isTemporary) {
         const retry = {
           label: t('common.retry'),
           run: steps.retry ?? (() => void run(steps)),
         };
-        showToast({ look: 'failed', title: failure.message, action: retry });
+        showToast({
+          look: 'failed',
+          title: failure.message,
+          ...(!state.ended && { action: retry, owner: state }),
+        });
       } else {
-        state.key = undefined;
-        (steps.onRefused ?? (() => setRefusal(failure.message)))(failure);
+        const show = steps.onRefused ?? (() => setRefusal(failure.message));
+        (state.ended ? toastRefusal : show)(failure);
         await catchUp();
       }
+      return false;
     } finally {
       state.running = false;
       setBusy(false);
     }
   }
 
-  return { busy, refusal, run };
+  return { busy, refusal, setRefusal, run };
 }

@@ -1,7 +1,6 @@
-import { changedFields, type Problems } from '@agenda/contract';
+import { type Problems, problemsOf } from '@agenda/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -12,12 +11,13 @@ import {
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
-import { goBack } from '@app/navigation/routes';
-import { confirm } from '@components/Dialog';
+import { asFailure } from '@app/services/http';
 
-import { toastDone, useAction } from './useAction';
+import { confirmOrDecline, toastDone, useAction } from './useAction';
+import { useClose, useLeaving } from './useLeaving';
+import { type Uploads, useUploads } from './useUploads';
 
-interface FormOptions<Values extends FieldValues, Input, Result> {
+export interface FormOptions<Values extends FieldValues, Input, Result> {
   /** Reads what was typed into what the API takes. */
   schema: z.ZodType<Input, Values>;
   initial: Values;
@@ -26,7 +26,10 @@ interface FormOptions<Values extends FieldValues, Input, Result> {
   /** The form's field for each API field of another name. */
   apiFields?: Record<string, string>;
   save(input: Input, key: string): Promise<Result>;
-  onSaved(result: Result): void;
+  /** The toast on success. */
+  done?: string | ((result: Result) => string);
+  /** By default the screen closes. */
+  onSaved?(result: Result): void;
 }
 
 export interface SavingForm<
@@ -38,128 +41,120 @@ export interface SavingForm<
   busy: boolean;
   /** Shown beside the button, since the field at fault may be out of sight. */
   message: string | undefined;
-  /** Leaves the screen without asking about unsaved text. */
-  leave(go: () => void): void;
+  /** Closes the screen without asking about unsaved text. */
+  close(): void;
+  uploads: Uploads;
 }
 
 export function useSavingForm<Values extends FieldValues, Input, Result>(
   options: FormOptions<Values, Input, Result>
 ): SavingForm<Values, Input> {
+  const { schema, done } = options;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const action = useAction();
-  const [message, setMessage] = useState<string>();
-  const leaving = useRef(false);
+  const uploads = useUploads();
+  const [waiting, setWaiting] = useState(false);
   const fields = useForm<Values, unknown, Input>({
     defaultValues: options.initial as DefaultValues<Values>,
-    resolver: zodResolver(
-      options.schema as z.ZodType<FieldValues, Values>
-    ) as never,
+    resolver: zodResolver(schema as z.ZodType<FieldValues, Values>) as never,
+    reValidateMode: 'onSubmit',
   });
+  const { errors, isDirty } = fields.formState;
+  const leave = useLeaving(isDirty || uploads.busy);
+  const close = useClose();
 
-  usePreventRemove(fields.formState.isDirty, ({ data }) => {
-    const question = {
-      title: t('form.discardTitle'),
-      text: t('form.discardText'),
-      confirmLabel: t('form.discard'),
-      dismissLabel: t('form.keepEditing'),
-    };
-    const leave = (): void => navigation.dispatch(data.action);
-    if (leaving.current) {
-      leave();
-    } else {
-      void confirm(question).then((agreed) => agreed && leave());
-    }
-  });
-
-  function leave(go: () => void): void {
-    leaving.current = true;
-    go();
-    leaving.current = false;
-  }
+  const byField = (problems: Problems): [Path<Values>, string][] =>
+    Object.entries(problems).flatMap(([apiField, text]) => {
+      const name = options.apiFields?.[apiField] ?? apiField;
+      return name in options.initial ? [[name as Path<Values>, text]] : [];
+    });
 
   /** Tells whether any problem found its field. */
   function showProblems(problems: Problems): boolean {
-    const placed = Object.entries(problems).filter(([apiField, text]) => {
-      const name = options.apiFields?.[apiField] ?? apiField;
-      if (name in options.initial) {
-        fields.setError(
-          name as Path<Values>,
-          { message: text },
-          { shouldFocus: true }
-        );
-      }
-      return name in options.initial;
-    });
+    const placed = byField(problems);
+    for (const [name, message] of placed) {
+      fields.setError(name, { message }, { shouldFocus: true });
+    }
     return placed.length > 0;
   }
 
-  async function send(input: Input): Promise<void> {
-    if (showProblems(options.problems?.(input) ?? {})) {
-      return setMessage(t('form.checkFields'));
+  // An error may be mended in another field, as an end is by moving its start.
+  const dropMended = useEffectEvent(() => {
+    const { data, error } = schema.safeParse(fields.getValues());
+    const left = new Map(
+      byField(error ? problemsOf(error) : (options.problems?.(data) ?? {}))
+    );
+    action.setRefusal();
+    for (const name of Object.keys(errors) as Path<Values>[]) {
+      if (left.has(name)) {
+        fields.setError(name, { message: left.get(name) });
+      } else {
+        fields.clearErrors(name);
+      }
     }
-    await action.run({
-      perform: (key) => options.save(input, key),
-      onDone: (result) => leave(() => options.onSaved(result)),
-      retry: submit,
-      onRefused(failure) {
-        setMessage(
-          showProblems(failure.fields ?? {})
-            ? t('form.checkFields')
-            : failure.message
-        );
-      },
-    });
-  }
-
-  function submit(): void {
-    setMessage(undefined);
-    void fields.handleSubmit(send, () => setMessage(t('form.checkFields')))();
-  }
-
-  return { fields, submit, busy: action.busy, message, leave };
-}
-
-export function backWith(done: string): void {
-  toastDone(done);
-  goBack();
-}
-
-interface RecordFormOptions<Values extends FieldValues, Input> extends Omit<
-  FormOptions<Values, Input, unknown>,
-  'save' | 'onSaved'
-> {
-  /** Left out for a new record. */
-  id?: string;
-  save(
-    id: string | undefined,
-    fields: Partial<Input>,
-    key: string
-  ): Promise<unknown>;
-  /** The toast on success. */
-  done: string;
-}
-
-/** An edit sends only what was changed, so it undoes nobody else's change. */
-export function useRecordForm<
-  Values extends FieldValues,
-  Input extends object,
->({
-  id,
-  save,
-  done,
-  ...options
-}: RecordFormOptions<Values, Input>): SavingForm<Values, Input> {
-  return useSavingForm({
-    ...options,
-    save(input, key) {
-      const original = options.schema.safeParse(options.initial).data;
-      return save(
-        id,
-        id && original ? changedFields<Input>(original, input) : input,
-        key
-      );
-    },
-    onSaved: () => backWith(done),
   });
+  useEffect(
+    () => fields.watch((_values, { name }) => name && dropMended()).unsubscribe,
+    [fields]
+  );
+
+  async function saveOnce(input: Input, key: string): Promise<Result> {
+    try {
+      return await options.save(input, key);
+    } catch (error) {
+      const { saved } = asFailure(error);
+      if (!saved) {
+        throw error;
+      }
+      await confirmOrDecline({
+        title: t('form.savedEarlierTitle'),
+        text: t('form.savedEarlierText'),
+        confirmLabel: t('form.seeSaved'),
+      });
+      return saved as Result;
+    }
+  }
+
+  async function send(input: Input): Promise<void> {
+    if (!showProblems(options.problems?.(input) ?? {})) {
+      await action.run({
+        perform: (key) => saveOnce(input, key),
+        onDone(result) {
+          if (done) {
+            toastDone(typeof done === 'string' ? done : done(result));
+          }
+          leave(() => (options.onSaved ?? close)(result));
+        },
+        retry: () => void submit(),
+        onRefused(failure) {
+          if (!showProblems(failure.fields ?? {})) {
+            action.setRefusal(failure.message);
+          }
+        },
+      });
+    }
+  }
+
+  async function submit(): Promise<void> {
+    action.setRefusal();
+    setWaiting(true);
+    const uploaded = await uploads.settled();
+    setWaiting(false);
+    if (uploaded) {
+      await fields.handleSubmit(send)();
+    } else {
+      action.setRefusal(t('photo.notSent'));
+    }
+  }
+
+  return {
+    fields,
+    uploads,
+    submit: () => void submit(),
+    busy: waiting || action.busy,
+    message: Object.keys(errors).length
+      ? t('form.checkFields')
+      : action.refusal,
+    close: () => leave(close),
+  };
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useCached } from '@app/hooks/useRemote';
+import { useCached, useRemote } from '@app/hooks/useRemote';
 import { AgendaScreen } from '@app/screens/agenda/AgendaScreen';
 import { EventsScreen } from '@app/screens/events/EventsScreen';
 import { HomeScreen } from '@app/screens/home/HomeScreen';
@@ -13,14 +13,18 @@ import { StaysScreen } from '@app/screens/lodging/StaysScreen';
 import { NewsScreen } from '@app/screens/news/NewsScreen';
 import { StaffScreen } from '@app/screens/staff/StaffScreen';
 import { myProfile } from '@app/services/account';
+import { staffSummary } from '@app/services/queue';
 import { Copy } from '@components/Copy';
 import { Icon } from '@components/Icon';
+import { countOf } from '@localization/phrases';
 import { layout } from '@styles/theme';
+import { fixed } from '@styles/tokens';
 
 import type { TabName } from './routes';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 const BAR_HEIGHT = 60;
+const MAX_BADGE = 99;
 
 const TABS = [
   ['Home', HomeScreen, 'home'],
@@ -41,52 +45,73 @@ function TabScene({ children }: { children: ReactElement }): ReactElement {
   );
 }
 
+function WatchWaiting(): null {
+  useRemote(staffSummary);
+  return null;
+}
+
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const isStaff = useCached(myProfile)?.isStaff;
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const { waitingRequests = 0, openTickets = 0 } =
+    useCached(staffSummary) ?? {};
+  const waiting = waitingRequests + openTickets;
   return (
-    <Tabs.Navigator
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-      screenOptions={{
-        headerShown: false,
-        tabBarStyle: { height },
-        tabBarLabelPosition: 'below-icon',
-      }}
-    >
-      {TABS.filter(([name]) => isStaff || name !== 'Staff').map(
-        ([name, component, icon]) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{
-              title: t(`tabs.${name}`),
-              tabBarAccessibilityLabel: t(`tabs.${name}`),
-              tabBarIcon: ({ focused }) => (
-                <Icon
-                  name={focused ? icon : `${icon}-outline`}
-                  size={25}
-                  ink={focused ? 'accent' : 'secondary'}
-                />
-              ),
-              // Six labels have to fit 360 points whole.
-              tabBarLabel: ({ focused, children }) => (
-                <Copy
-                  kind='tag'
-                  ink={focused ? 'accent' : 'secondary'}
-                  allowFontScaling={false}
-                  style={styles.label}
-                >
-                  {children}
-                </Copy>
-              ),
-            }}
-          />
-        )
-      )}
-    </Tabs.Navigator>
+    <>
+      {isStaff && <WatchWaiting />}
+      <Tabs.Navigator
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        screenOptions={{
+          headerShown: false,
+          tabBarStyle: { height },
+          tabBarLabelPosition: 'below-icon',
+        }}
+      >
+        {TABS.filter(([name]) => isStaff || name !== 'Staff').map(
+          ([name, component, icon]) => (
+            <Tabs.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{
+                title: t(`tabs.${name}`),
+                tabBarAccessibilityLabel: t(`tabs.${name}`),
+                ...(name === 'Staff' &&
+                  waiting > 0 && {
+                    tabBarBadge:
+                      waiting > MAX_BADGE ? `${MAX_BADGE}+` : waiting,
+                    tabBarBadgeStyle: styles.badge,
+                    tabBarAccessibilityLabel: `${t('tabs.Staff')}, ${t('staff.waiting', countOf(waiting))}`,
+                  }),
+                tabBarIcon: ({ focused }) => (
+                  <Icon
+                    name={focused ? icon : `${icon}-outline`}
+                    size={25}
+                    ink={focused ? 'accent' : 'secondary'}
+                  />
+                ),
+                // Six labels have to fit 360 points whole.
+                tabBarLabel: ({ focused, children }) => (
+                  <Copy
+                    kind='tag'
+                    ink={focused ? 'accent' : 'secondary'}
+                    allowFontScaling={false}
+                    style={styles.label}
+                  >
+                    {children}
+                  </Copy>
+                ),
+              }}
+            />
+          )
+        )}
+      </Tabs.Navigator>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ label: { marginHorizontal: -5 } });
+const styles = StyleSheet.create({
+  label: { marginHorizontal: -5 },
+  badge: { backgroundColor: fixed.crimson, color: fixed.white },
+});

@@ -18,6 +18,9 @@ export const myProfile = source(account.read);
 export const saveProfile = (input: ProfileInput): Promise<Profile> =>
   call(account.save, { body: input });
 
+export const editProfile = (body: Partial<ProfileInput>): Promise<Profile> =>
+  call(account.edit, { body });
+
 export const acceptConsent = (version: string): Promise<Profile> =>
   call(account.consent, { body: { version } });
 

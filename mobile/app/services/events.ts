@@ -42,7 +42,7 @@ export const registerFor = (
   call(registrations.create, { params: { id: eventId }, key });
 
 export const cancelRegistration = (id: string): Promise<Registration> =>
-  call(registrations.cancel, { params: { id } });
+  call(registrations.cancelOwn, { params: { id } });
 
 export const staffEvents = source(events.listForStaff, {
   query: { limit: MAX_PAGE_SIZE },

@@ -12,6 +12,7 @@ import axios, {
 } from 'axios';
 import { t } from 'i18next';
 
+import { noteServerTime } from './clock';
 import { addressIsSafe, serverUrl } from './device/address';
 
 const TIMEOUT_MS = 10_000;
@@ -22,7 +23,9 @@ export class Failure extends Error {
   constructor(
     readonly status: number,
     message: string,
-    readonly fields?: Problems
+    readonly fields?: Problems,
+    /** What an earlier try created, though its answer never came. */
+    readonly saved?: unknown
   ) {
     super(message);
   }
@@ -101,7 +104,7 @@ export async function request<Body>(
   }
   const used = config.headers?.Authorization ? undefined : credentials;
   try {
-    return await client.request<Body>({
+    const response = await client.request<Body>({
       ...config,
       baseURL: serverUrl(),
       headers: {
@@ -109,6 +112,8 @@ export async function request<Body>(
         ...config.headers,
       },
     });
+    noteServerTime(String(response.headers.date));
+    return response;
   } catch (error) {
     const response = isAxiosError<Partial<RefusalBody> | null>(error)
       ? error.response
@@ -120,8 +125,12 @@ export async function request<Body>(
     if (response.status === 401 && used === credentials) {
       used?.onRejected();
     }
-    const { message = t('common.unexpected'), fields } = response.data ?? {};
-    throw new Failure(response.status, message, fields);
+    const {
+      message = t('common.unexpected'),
+      fields,
+      saved,
+    } = response.data ?? {};
+    throw new Failure(response.status, message, fields, saved);
   }
 }
 

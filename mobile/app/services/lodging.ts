@@ -45,7 +45,7 @@ export const book = (
 ): Promise<Reservation> => call(reservations.create, { body, key });
 
 export const cancelReservation = (id: string): Promise<Reservation> =>
-  call(reservations.cancel, { params: { id } });
+  call(reservations.cancelOwn, { params: { id } });
 
 export const staffStays = source(stays.listForStaff, {
   query: { limit: MAX_PAGE_SIZE },

@@ -1,5 +1,4 @@
 import { routes, type StoredFile } from '@agenda/contract';
-import { fromByteArray } from 'base64-js';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { t } from 'i18next';
@@ -8,10 +7,13 @@ import { formPart, removeLocalFile } from './device/localFiles';
 import { call, Failure, TRANSFER_TIMEOUT_MS } from './http';
 
 const MAX_SIDE = 1600;
+/** Within the upload limit even if it does not compress. */
+const MAX_PNG_PIXELS = 1_250_000;
 
 export type PhotoOrigin = 'camera' | 'gallery';
 
-async function pick(
+/** Resolves to undefined if the person picks nothing. */
+export async function pickPhoto(
   origin: PhotoOrigin
 ): Promise<ImagePicker.ImagePickerAsset | undefined> {
   if (origin === 'gallery') {
@@ -24,20 +26,21 @@ async function pick(
 }
 
 /** A phone's photos may be HEIC, and far larger than the upload limit. */
-async function shrinkToJpeg({
-  uri,
-  width,
-  height,
-}: ImagePicker.ImagePickerAsset): Promise<string> {
+async function shrink(
+  { uri, width, height }: ImagePicker.ImagePickerAsset,
+  format: SaveFormat
+): Promise<string> {
+  const scale = Math.min(
+    MAX_SIDE / Math.max(width, height),
+    format === SaveFormat.PNG ? Math.sqrt(MAX_PNG_PIXELS / (width * height)) : 1
+  );
   try {
     const image = ImageManipulator.manipulate(uri);
-    if (Math.max(width, height) > MAX_SIDE) {
-      image.resize(width > height ? { width: MAX_SIDE } : { height: MAX_SIDE });
+    if (scale < 1) {
+      image.resize({ width: Math.ceil(width * scale) });
     }
     const rendered = await image.renderAsync();
-    return (
-      await rendered.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })
-    ).uri;
+    return (await rendered.saveAsync({ format, compress: 0.85 })).uri;
   } catch {
     throw new Failure(415, t('photo.unreadable'));
   } finally {
@@ -45,18 +48,17 @@ async function shrinkToJpeg({
   }
 }
 
-/** Resolves to undefined if the person picks nothing. */
-export async function pickAndUpload(
-  origin: PhotoOrigin
-): Promise<StoredFile | undefined> {
-  const picked = await pick(origin);
-  if (!picked) {
-    return undefined;
-  }
-  const uri = await shrinkToJpeg(picked);
+export async function uploadPhoto(
+  picked: ImagePicker.ImagePickerAsset
+): Promise<StoredFile> {
+  // A JPEG made here would be black where this is transparent. The server's is white.
+  const format = /png|gif|webp/.test(picked.mimeType ?? '')
+    ? SaveFormat.PNG
+    : SaveFormat.JPEG;
+  const uri = await shrink(picked, format);
   try {
     const data = new FormData();
-    data.append('file', await formPart(uri));
+    data.append('file', await formPart(uri, format));
     const headers = { 'Content-Type': 'multipart/form-data' };
     return await call(routes.files.upload, {
       config: { data, headers, timeout: TRANSFER_TIMEOUT_MS },
@@ -66,11 +68,10 @@ export async function pickAndUpload(
   }
 }
 
-/** As a data URI, so that no image loader caches a private photo on disk. */
-export async function downloadPhoto(id: string): Promise<string> {
-  const data = await call(routes.files.download, {
-    params: { id },
-    config: { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS },
-  });
-  return `data:image/jpeg;base64,${fromByteArray(new Uint8Array(data))}`;
-}
+export const downloadPhoto = async (id: string): Promise<Uint8Array> =>
+  new Uint8Array(
+    await call(routes.files.download, {
+      params: { id },
+      config: { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS },
+    })
+  );

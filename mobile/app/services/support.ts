@@ -24,5 +24,5 @@ export const staffTickets = (status: TicketStatus): Source<Page<Ticket>> =>
 export const replyToTicket = (id: string, reply: string): Promise<Ticket> =>
   call(tickets.reply, { params: { id }, body: { reply } });
 
-export const closeTicket = (id: string): Promise<Ticket> =>
-  call(tickets.close, { params: { id } });
+export const closeTicket = (id: string, reply?: string): Promise<Ticket> =>
+  call(tickets.close, { params: { id }, body: { reply } });

@@ -9,6 +9,7 @@ import {
   AESSealedData,
 } from 'expo-crypto';
 
+import { clearBlobs, readBlob, writeBlob } from './device/blobs';
 import { readSecret, writeSecret } from './device/secrets';
 import { inTurn } from './inTurn';
 
@@ -17,6 +18,7 @@ const PREFIX = 'vault1:';
 const SEAL_BYTES = 12 + 16;
 /** Lists have a budget of their own, in the device cache. */
 const MAX_OTHER_VALUE_BYTES = 750_000;
+const MAX_PHOTOS = 200;
 const next = inTurn();
 let key: AESEncryptionKey | undefined;
 
@@ -36,6 +38,24 @@ async function loadKey(): Promise<AESEncryptionKey> {
   return created;
 }
 
+const seal = async (plain: Uint8Array): Promise<AESSealedData> =>
+  aesEncryptAsync(plain, (key ??= await loadKey()));
+
+// Android's native side takes bytes here, not base64.
+const unseal = async (combined: Uint8Array): Promise<Uint8Array> =>
+  aesDecryptAsync(
+    AESSealedData.fromCombined(combined),
+    (key ??= await loadKey())
+  );
+
+export const readVaultPhoto = (id: string): Promise<Uint8Array | undefined> =>
+  next(async () => unseal(await readBlob(id))).catch(() => undefined);
+
+export const writeVaultPhoto = (id: string, jpeg: Uint8Array): Promise<void> =>
+  next(async () =>
+    writeBlob(id, await (await seal(jpeg)).combined(), MAX_PHOTOS)
+  ).catch(() => undefined);
+
 /** What cannot be read is only a cache miss. */
 export const readVault = <Value>(name: string): Promise<Value | undefined> =>
   next(async () => {
@@ -43,9 +63,7 @@ export const readVault = <Value>(name: string): Promise<Value | undefined> =>
     if (!stored) {
       return undefined;
     }
-    // Android's native side takes bytes here, not base64.
-    const sealed = AESSealedData.fromCombined(toByteArray(stored));
-    const plain = await aesDecryptAsync(sealed, (key ??= await loadKey()));
+    const plain = await unseal(toByteArray(stored));
     return JSON.parse(new TextDecoder().decode(plain)) as Value;
   }).catch(() => undefined);
 
@@ -93,11 +111,7 @@ async function storeMakingRoom(name: string, text: string): Promise<void> {
  */
 export const writeVault = (name: string, value: unknown): Promise<boolean> =>
   next(async () => {
-    const sealed = await aesEncryptAsync(
-      encode(value),
-      (key ??= await loadKey())
-    );
-    const text = await sealed.combined('base64');
+    const text = await (await seal(encode(value))).combined('base64');
     if (!isListPage(name)) {
       const fits = text.length <= MAX_OTHER_VALUE_BYTES;
       if (fits) {
@@ -124,4 +138,5 @@ export const wipeVault = (): Promise<void> =>
     await AsyncStorage.multiRemove(
       (await storedNames()).map((name) => PREFIX + name)
     );
+    await clearBlobs();
   });

@@ -13,11 +13,11 @@ import { myReservations } from '@app/services/lodging';
 import { newsFeed } from '@app/services/news';
 import { inbox } from '@app/services/notices';
 import { isOnLaterPage } from '@app/services/push/entries';
+import { myTickets } from '@app/services/support';
 
 import { laggingSources, useCache } from './cache';
 import { type Change, logChanges, useChangeLog } from './changeLog';
 import { fetchEventSoon, refreshSoon } from './followUps';
-import { visibleSources } from './freshness';
 import { cachedInbox } from './inbox';
 import { knownEvent } from './knownEvents';
 import { itemsOf } from './pages';
@@ -90,9 +90,7 @@ function askForTheRest(notice: Notice, before?: EventRecord): void {
   } else if (opens === 'newsId') {
     refreshSoon(newsFeed);
   } else if (opens === 'ticketId') {
-    visibleSources()
-      .filter(({ path }) => path.startsWith('/tickets'))
-      .forEach((source) => refreshSoon(source));
+    refreshSoon(myTickets);
   }
 }
 

@@ -248,6 +248,15 @@ export function refresh(
   return queued;
 }
 
+/** What the server says now, for a decision that an old answer must not make. */
+export async function fetchNow<Data>(source: Source<Data>): Promise<Data> {
+  const data = (await refresh(source)) && cached(source);
+  if (!data) {
+    throw useCache.getState().failures[source.path] ?? noConnection();
+  }
+  return data;
+}
+
 export async function restoreCache(): Promise<void> {
   const answers = await device.restore();
   for (const source of KEPT) {

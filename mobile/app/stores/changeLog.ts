@@ -54,6 +54,14 @@ export function logChanges(added: Change[], tick = nextTick()): void {
   ]);
 }
 
+/** For an event that was deleted, which its logged copies would bring back. */
+export function dropCopiesOf(eventId: string): void {
+  const { changes } = useChangeLog.getState();
+  setChanges(
+    changes.filter((one) => !('event' in one) || one.event.id !== eventId)
+  );
+}
+
 export const changesAfter = (tick: number): LoggedChange[] =>
   useChangeLog.getState().changes.filter((change) => change.tick > tick);
 

@@ -10,7 +10,7 @@ import type { Permission } from '@app/services/device/trayTypes';
 import { myPrefs, patchPrefs } from '@app/services/notices';
 import { push } from '@app/services/push';
 
-import { cached, refresh, remember } from './cache';
+import { cached, refresh } from './cache';
 import { refreshSoon, runSoon } from './followUps';
 import { syncInbox } from './inbox';
 import { syncReminders } from './reminders';
@@ -34,10 +34,7 @@ async function syncPushToken(sessionToken: string): Promise<string | null> {
     (await refresh(myPrefs)) &&
     cached(myPrefs)?.pushToken !== pushToken
   ) {
-    const prefs = await patchPrefs({ pushToken }).catch(() => undefined);
-    if (prefs && sessionToken === memberToken()) {
-      remember(myPrefs, prefs);
-    }
+    await patchPrefs({ pushToken }).catch(() => undefined);
   }
   return pushToken;
 }

@@ -3,8 +3,9 @@ import { myProfile } from '@app/services/account';
 import type { Source } from '@app/services/http';
 import { inbox } from '@app/services/notices';
 
-import { cached, refresh } from './cache';
+import { cached, refresh, useCache } from './cache';
 import { KEPT } from './kept';
+import { retryPhotos } from './photos';
 
 const visible = new Set<{ source: Source<unknown> }>();
 
@@ -19,7 +20,20 @@ export function watch(source: Source<unknown>): () => void {
 export const visibleSources = (): Source<unknown>[] =>
   [...visible].map(({ source }) => source);
 
+/** Returns the function that stops listening. */
+export const onVisibleChange = (listener: () => void): (() => void) =>
+  useCache.subscribe((now, before) => {
+    if (
+      visibleSources().some(
+        ({ path }) => now.pages[path] !== before.pages[path]
+      )
+    ) {
+      listener();
+    }
+  });
+
 export async function refreshVisible(): Promise<void> {
+  retryPhotos();
   await Promise.all(visibleSources().map((source) => refresh(source)));
 }
 

@@ -5,6 +5,7 @@ import type { Source } from '@app/services/http';
 import { myReservations } from '@app/services/lodging';
 import { newsFeed } from '@app/services/news';
 import { inbox, myPrefs } from '@app/services/notices';
+import { myTickets } from '@app/services/support';
 
 /** Stored on the device to be read offline. The last give way first. */
 export const KEPT: Source<unknown>[] = [
@@ -16,6 +17,7 @@ export const KEPT: Source<unknown>[] = [
   inbox,
   eventLists.all,
   newsFeed,
+  myTickets,
   eventLists.open,
 ];
 

@@ -12,6 +12,7 @@ import {
 import { t } from 'i18next';
 
 import { myAppointments } from '@app/services/agenda';
+import { byDeviceClock, useClockCorrection } from '@app/services/clock';
 import { alarmsMayBeLate } from '@app/services/device/alarms';
 import { tray } from '@app/services/device/tray';
 import type { Reminder } from '@app/services/device/trayTypes';
@@ -42,7 +43,7 @@ const remindersFor = (appointments: Appointment[], now: Instant): Reminder[] =>
       .slice(0, MAX_SCHEDULED),
   ].map(({ id, title, startAt, place }) => ({
     id: `reminder-${id}`,
-    at: reminderTime(startAt),
+    at: byDeviceClock(reminderTime(startAt)),
     title,
     body: [withZone(t('agenda.startsAt', { time: timeOf(startAt) })), place]
       .filter(Boolean)
@@ -75,7 +76,7 @@ export const syncReminders = (): Promise<void> =>
     );
     const wanted = JSON.stringify([
       reminders,
-      reminders.filter(({ at }) => at <= now).length,
+      reminders.filter(({ at }) => at <= byDeviceClock(now)).length,
       // Alarms set while they could not be exact stay so until set again.
       await alarmsMayBeLate(),
     ]);
@@ -89,8 +90,8 @@ export const syncReminders = (): Promise<void> =>
     // A failure is tried again at the next change, or return to the app.
   }).catch(() => undefined);
 
-/** Returns the function that stops following. */
-export const followAppointments = (): (() => void) =>
+export function followAppointments(): void {
+  useClockCorrection.subscribe(() => void syncReminders());
   useCache.subscribe((now, before) => {
     if (
       [myAppointments, myPrefs].some(
@@ -100,3 +101,4 @@ export const followAppointments = (): (() => void) =>
       void syncReminders();
     }
   });
+}

@@ -1,6 +1,13 @@
+import {
+  currentInstant,
+  type Instant,
+  MINUTE_MS,
+  shift,
+} from '@agenda/contract';
 import { create } from 'zustand';
 
-import { myProfile } from '@app/services/account';
+import { deleteAccount, myProfile } from '@app/services/account';
+import { restoreClock } from '@app/services/clock';
 import { setBackgroundTask } from '@app/services/device/background';
 import { forgetAddress } from '@app/services/device/links';
 import { discardExport } from '@app/services/device/localFiles';
@@ -14,9 +21,14 @@ import {
   signInOnPage,
   type SignInPage,
 } from '@app/services/signIn';
-import { vaultIsEmpty, wipeVault } from '@app/services/vault';
+import {
+  readVault,
+  vaultIsEmpty,
+  wipeVault,
+  writeVault,
+} from '@app/services/vault';
 
-import { cached, clearCache, remember, restoreCache } from './cache';
+import { cached, clearCache, remember, restoreCache, useCache } from './cache';
 import { cancelFollowUps } from './followUps';
 import { clearPhotos } from './photos';
 
@@ -24,12 +36,13 @@ interface SessionState {
   /** `unreadable`: the secure store failed, which is not a sign-out. */
   status: 'starting' | 'unreadable' | 'signedOut' | 'signedIn';
   token?: string;
-  /** The server ended the last sign-in. */
-  expired?: boolean;
+  /** Why the server ended the last sign-in, as far as can be told. */
+  ending?: 'expired' | 'maybeDeleted';
 }
 
 export const useSession = create<SessionState>(() => ({ status: 'starting' }));
 const next = inTurn();
+let deletionAskedAt: Instant | undefined;
 
 /** The sign-in's token, once its profile is complete. */
 export const memberToken = (): string | undefined =>
@@ -59,7 +72,17 @@ export function leave({ expired = false } = {}): Promise<void> {
   if (!expired) {
     forgetAddress();
   }
-  useSession.setState({ status: 'signedOut', expired }, true);
+  // An account that still answered well after the request was not deleted by it.
+  const lastSeenAt = useCache.getState().checkedAt[myProfile.path] ?? '';
+  const cause =
+    deletionAskedAt && lastSeenAt < shift(deletionAskedAt, MINUTE_MS)
+      ? 'maybeDeleted'
+      : 'expired';
+  deletionAskedAt = undefined;
+  useSession.setState(
+    { status: 'signedOut', ending: expired ? cause : undefined },
+    true
+  );
   cancelFollowUps();
   clearCache();
   clearPhotos();
@@ -77,7 +100,9 @@ export const restoreSession = (): Promise<void> =>
       await Promise.all([wipeDevice(), rememberEnded(token)]);
       useSession.setState({ status: 'signedOut' });
     } else if (token) {
+      await restoreClock();
       await restoreCache();
+      deletionAskedAt = await readVault('deletionAskedAt');
       enter(token);
     } else {
       useSession.setState({
@@ -104,4 +129,12 @@ export async function signOut(): Promise<void> {
   const { token } = useSession.getState();
   await Promise.all([leave(), token && rememberEnded(token)]);
   await revokeEndedSessions();
+}
+
+/** Noted first, since with its answer lost it looks like an expired sign-in. */
+export async function eraseAccount(): Promise<void> {
+  deletionAskedAt = currentInstant();
+  await writeVault('deletionAskedAt', deletionAskedAt);
+  await deleteAccount();
+  await leave();
 }

@@ -7,10 +7,11 @@ import { Copy } from '../Copy';
 import { Icon } from '../Icon';
 import { Touch } from '../Touch';
 
-import { FieldError, type FieldProps } from './FieldFrame';
+import { FieldNote, type FieldProps } from './FieldFrame';
 
 export function CheckField({
   label,
+  hint,
   error,
   value,
   onChange,
@@ -31,7 +32,7 @@ export function CheckField({
         />
         <Copy style={layout.fill}>{label}</Copy>
       </Touch>
-      <FieldError error={error} />
+      <FieldNote hint={hint} error={error} />
     </View>
   );
 }

@@ -43,6 +43,18 @@ export function FieldError({ error }: { error?: string }): ReactElement | null {
   ) : null;
 }
 
+export const FieldNote = ({
+  hint,
+  error,
+}: Pick<FieldProps, 'hint' | 'error'>): ReactElement =>
+  hint && !error ? (
+    <Copy kind='meta' ink='hint'>
+      {hint}
+    </Copy>
+  ) : (
+    <FieldError error={error} />
+  );
+
 export function FieldFrame(
   props: Pick<FieldProps, 'label' | 'hint' | 'error'> & { children: ReactNode }
 ): ReactElement {
@@ -52,12 +64,7 @@ export function FieldFrame(
         {props.label}
       </Copy>
       {props.children}
-      <FieldError error={props.error} />
-      {props.hint && !props.error ? (
-        <Copy kind='meta' ink='hint'>
-          {props.hint}
-        </Copy>
-      ) : null}
+      <FieldNote hint={props.hint} error={props.error} />
     </View>
   );
 }

@@ -6,6 +6,8 @@ export const account = {
     openApp: 'Abrir o evento no aplicativo',
     signUp: 'Criar conta',
     expired: 'Sua sessão expirou. Entre novamente.',
+    maybeDeleted:
+      'Você pediu a exclusão, e a sua conta pode ter sido excluída. Para ter certeza, tente entrar: se ela não existe mais, a entrada é recusada.',
     unreadable: 'Não foi possível abrir a sua sessão neste aparelho.',
     unsafeAddress:
       'Este aplicativo foi configurado com um endereço sem HTTPS. Avise a associação.',
@@ -79,6 +81,13 @@ export const account = {
     deleteHistory:
       'As participações passadas ficam apenas como estatística, sem identificar você.',
     typeWord: 'Digite {{word}} para confirmar',
+    wordMissing: 'Falta digitar {{word}}.',
+    lastStaffTitle: 'Você é a única pessoa da equipe',
+    lastStaffText:
+      'Sem a sua conta, ninguém poderá alterar eventos nem responder a pedidos, até que quem cuida do servidor convide outra pessoa.',
+    deleteAnyway: 'Excluir mesmo assim',
+    unconfirmedDeletion:
+      'A resposta não chegou. A sua conta pode ter sido excluída.',
     deleteNow: 'Excluir minha conta',
     deleted: 'Sua conta foi excluída',
   },

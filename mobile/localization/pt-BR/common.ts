@@ -5,7 +5,6 @@ export const common = {
     save: 'Salvar',
     done: 'Concluir',
     choose: 'Escolher',
-    notNow: 'Agora não',
     yesCancel: 'Sim, cancelar',
     yesDelete: 'Sim, excluir',
     cannotUndo: 'Não é possível desfazer.',
@@ -72,6 +71,12 @@ export const common = {
     discardText: 'O que você preencheu será perdido.',
     discard: 'Descartar',
     keepEditing: 'Continuar editando',
+    savedEarlier:
+      'O primeiro envio foi salvo, embora a resposta não tenha chegado. Salve de novo para aplicar o que você mudou depois.',
+    savedEarlierTitle: 'O primeiro envio foi salvo',
+    savedEarlierText:
+      'Ele chegou à associação, embora a resposta não tenha voltado. O que você mudou depois não foi enviado.',
+    seeSaved: 'Ver o que foi salvo',
     title: 'Título',
     optional: '{{label}} (opcional)',
     status: 'Situação',
@@ -89,6 +94,7 @@ export const common = {
     camera: 'Câmera',
     gallery: 'Galeria',
     remove: 'Remover',
+    notSent: 'A foto não foi enviada. Escolha-a de novo, ou salve sem ela.',
     cameraDenied: 'Permita o uso da câmera nos ajustes do aparelho.',
     unreadable: 'Não foi possível ler a imagem. Use uma foto JPEG ou PNG.',
   },
@@ -103,6 +109,7 @@ export const common = {
     open: 'Aberto',
     answered: 'Respondido',
     closed: 'Encerrado',
+    ended: 'Encerrado com a reserva',
   },
   home: {
     greeting: 'Olá, {{name}}',

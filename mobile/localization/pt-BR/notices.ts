@@ -7,6 +7,7 @@ export const notices = {
     open: 'Toque para abrir',
     aware: 'Estou ciente',
     seeEvent: 'Ver evento',
+    seeReservation: 'Ver reserva',
     unread: 'Não lido',
     readAll: 'Marcar todos como lidos',
     empty: 'Nenhum aviso',

@@ -2,6 +2,8 @@ export const staff = {
   title: 'Gestão da associação',
   emptyHint: 'Use o botão abaixo para começar.',
   deletedAccount: 'Conta excluída',
+  waiting_one: '1 pendente',
+  waiting_other: '{{amount}} pendentes',
   mail: {
     title: 'Os e-mails não estão saindo',
     waiting_one:
@@ -24,6 +26,8 @@ export const staff = {
     requests: 'Inscrições e reservas',
     capacity: 'Vagas',
     requiresApproval: 'Inscrições dependem de aprovação',
+    approvalHint:
+      'Ao desmarcar, quem aguarda é confirmado por ordem, enquanto houver vagas.',
     statusHint: 'Um rascunho só aparece para a equipe.',
     saved: 'Evento salvo',
     clash:
@@ -119,6 +123,11 @@ export const staff = {
     roomHint: 'Exemplo: Duplo standard',
     maxGuests: 'Máximo de hóspedes',
     totalRooms: 'Total de quartos',
+    addressHint: 'Quem tem reserva é avisado se o endereço ou a cidade mudar.',
+    largerPartyTitle: 'Há reserva para {{count}} hóspedes neste quarto',
+    largerPartyText:
+      'As reservas feitas continuam valendo, mesmo acima do novo limite. Para desfazer uma, use Pedidos.',
+    saveAnyway: 'Salvar mesmo assim',
     roomSaved: 'Tipo de quarto salvo',
   },
   news: {
@@ -129,6 +138,9 @@ export const staff = {
     body: 'Texto',
     bodyHint:
       'Aceita Markdown: ## subtítulo, **negrito**, - lista, [texto](https://…).',
+    insertImage: 'Inserir imagem',
+    imageAlt: 'Imagem',
+    preview: 'Prévia',
     published: 'Publicada (a primeira publicação avisa os associados)',
     saved: 'Notícia salva',
     delete: 'Excluir notícia',
@@ -143,6 +155,9 @@ export const staff = {
     send: 'Enviar resposta',
     replied: 'Resposta enviada',
     close: 'Encerrar chamado',
+    closesWithReply:
+      'A resposta que você escreveu será enviada, e o chamado não poderá ser reaberto.',
+    closesAlone: 'A pessoa será avisada, e o chamado não poderá ser reaberto.',
     yesClose: 'Sim, encerrar',
     closed: 'Chamado encerrado',
   },
@@ -201,10 +216,36 @@ export const staff = {
     everything: 'Todos',
     empty: 'Nenhum pedido',
     emptyHint: 'Mude os filtros para ver outros pedidos.',
-    approve: 'Aprovar',
-    decline: 'Recusar',
-    declineTitle: 'Recusar o pedido?',
-    yesDecline: 'Sim, recusar',
-    done: { approve: 'Pedido aprovado', decline: 'Pedido recusado' },
+    kind: 'Tipo de pedido',
+    filters: {
+      registrations: 'Inscrições',
+      reservations: 'Reservas',
+      transport: 'Transportes',
+      press: 'Coberturas de imprensa',
+    },
+    approve: {
+      label: 'Aprovar',
+      title: 'Aprovar mesmo assim?',
+      yes: 'Sim, aprovar',
+    },
+    decline: {
+      label: 'Recusar',
+      title: 'Recusar o pedido?',
+      text: 'Não é possível desfazer.',
+      yes: 'Sim, recusar',
+    },
+    cancel: {
+      label: 'Cancelar confirmação',
+      title: 'Cancelar a confirmação?',
+      text: 'A pessoa será avisada, e o lugar dela fica livre.',
+      yes: 'Sim, cancelar',
+    },
+    outcomes: {
+      approve: 'Pedido aprovado',
+      decline: 'Pedido recusado',
+      cancel: 'Confirmação cancelada',
+      ended: '$t(status.ended)',
+      gone: 'Já decidido ou cancelado',
+    },
   },
 } as const;

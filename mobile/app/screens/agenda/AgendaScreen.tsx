@@ -1,15 +1,22 @@
 import {
   addDays,
   addMonths,
-  currentInstant,
   type Day,
   dayOf,
   formatDay,
 } from '@agenda/contract';
-import { type ReactElement, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useNow } from '@app/hooks/useNow';
 import { useRemoteList } from '@app/hooks/useRemote';
 import { goTo } from '@app/navigation/routes';
 import { myAppointments } from '@app/services/agenda';
@@ -20,6 +27,7 @@ import { Card } from '@components/Card';
 import { Choices } from '@components/Choices';
 import { Copy } from '@components/Copy';
 import { IconLine } from '@components/Details';
+import { Reveal } from '@components/reveal';
 import { EmptyState } from '@components/States';
 import { Tag } from '@components/Tag';
 import { capitalized, dayName } from '@localization/phrases';
@@ -42,13 +50,23 @@ const VIEWS = ['month', 'week'] as const;
 function DayList({
   day,
   items,
+  isTapped,
 }: {
+  isTapped: boolean;
   day: Day;
   items: CalendarItem[];
 }): ReactElement {
   const { t } = useTranslation();
+  const reveal = useContext(Reveal);
+  const view = useRef<View>(null);
+  // Under a long month, on a small phone, it starts below the fold.
+  useEffect(() => {
+    if (isTapped && view.current) {
+      reveal(view.current);
+    }
+  }, [isTapped, reveal]);
   return (
-    <View style={layout.stack}>
+    <View ref={view} style={layout.stack}>
       <Copy kind='section' role='heading'>
         {dayName(day)}
       </Copy>
@@ -76,7 +94,11 @@ function DayList({
 export function AgendaScreen(): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('month');
-  const [chosen, setChosen] = useState(() => dayOf(currentInstant()));
+  const today = dayOf(useNow());
+  const [{ day: chosen = today, isTapped = false }, choose] = useState<{
+    day?: Day;
+    isTapped?: boolean;
+  }>({});
   const events = useRemoteList(eventLists.mine);
   const reservations = useRemoteList(myReservations);
   const appointments = useRemoteList(myAppointments);
@@ -92,14 +114,12 @@ export function AgendaScreen(): ReactElement {
     [events, reservations, appointments].find(({ failure }) => failure) ??
     events;
   const step = (direction: number): void =>
-    setChosen(
-      view === 'month'
-        ? addMonths(chosen, direction)
-        : addDays(chosen, 7 * direction)
-    );
-  // A week lists the chosen day, then whatever else it holds.
-  const otherDays =
-    view === 'week' ? weekOf(chosen).filter((day) => day !== chosen) : [];
+    choose({
+      day:
+        view === 'month'
+          ? addMonths(chosen, direction)
+          : addDays(chosen, 7 * direction),
+    });
   return (
     <RemotePage
       showsTimes
@@ -115,13 +135,22 @@ export function AgendaScreen(): ReactElement {
       {(items) => (
         <>
           <View style={layout.tight}>
-            <Choices
-              look='segments'
-              options={VIEWS}
-              labelOf={(option) => t(`agenda.${option}.label`)}
-              value={view}
-              onChange={setView}
-            />
+            <View style={layout.row}>
+              <View style={layout.fill}>
+                <Choices
+                  look='segments'
+                  options={VIEWS}
+                  labelOf={(option) => t(`agenda.${option}.label`)}
+                  value={view}
+                  onChange={setView}
+                />
+              </View>
+              <Button
+                kind='plain'
+                label={t('common.today')}
+                onPress={() => choose({})}
+              />
+            </View>
             <View style={layout.row}>
               <IconButton
                 icon='chevron-back'
@@ -141,15 +170,19 @@ export function AgendaScreen(): ReactElement {
               weeks={view === 'month' ? weeksOfMonth(chosen) : [weekOf(chosen)]}
               items={items}
               chosen={chosen}
-              onChoose={setChosen}
+              onChoose={(day) => choose({ day, isTapped: true })}
             />
           </View>
-          {[
-            chosen,
-            ...otherDays.filter((day) => itemsOn(items, day).length),
-          ].map((day) => (
-            <DayList key={day} day={day} items={itemsOn(items, day)} />
-          ))}
+          {(view === 'week' ? weekOf(chosen) : [chosen])
+            .filter((day) => day === chosen || itemsOn(items, day).length)
+            .map((day) => (
+              <DayList
+                key={day}
+                day={day}
+                items={itemsOn(items, day)}
+                isTapped={isTapped && day === chosen}
+              />
+            ))}
         </>
       )}
     </RemotePage>

@@ -9,7 +9,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRemoteList } from '@app/hooks/useRemote';
-import { useRecordForm } from '@app/hooks/useSavingForm';
+import { useRecordForm } from '@app/hooks/useRecordForm';
 import type { ScreenProps } from '@app/navigation/routes';
 import {
   deleteAppointment,
@@ -44,17 +44,21 @@ function AppointmentForm({
   day?: Day;
 }): ReactElement {
   const { t } = useTranslation();
-  const { id, title = '', place = '', notes = '' } = appointment ?? {};
   const suggested = day
     ? { startAt: instantAt(day, '09:00'), endAt: instantAt(day, '10:00') }
     : undefined;
   const form = useRecordForm({
-    id,
     schema,
-    initial: { title, place, notes, ...periodValues(appointment ?? suggested) },
+    record: appointment,
+    valuesOf: (saved) => ({
+      title: saved?.title ?? '',
+      place: saved?.place ?? '',
+      notes: saved?.notes ?? '',
+      ...periodValues(saved ?? suggested),
+    }),
     problems: periodProblems,
     apiFields: PERIOD_FIELDS,
-    save: saveAppointment,
+    save: ({ record, fields, key }) => saveAppointment(record?.id, fields, key),
     done: t('agenda.saved'),
   });
   return (
@@ -72,11 +76,11 @@ function AppointmentForm({
         hint={t('agenda.private')}
         multiline
       />
-      {id ? (
+      {appointment ? (
         <DeleteButton
           label={t('agenda.delete')}
-          remove={() => deleteAppointment(id)}
-          leave={form.leave}
+          remove={() => deleteAppointment(appointment.id)}
+          close={form.close}
         />
       ) : null}
     </FormPage>

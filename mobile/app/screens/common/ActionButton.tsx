@@ -23,7 +23,7 @@ export function ActionButton<Result>(
 ): ReactElement {
   const { perform, question, done, onDone, ...button } = props;
   const action = useAction();
-  const press = (): Promise<void> =>
+  const press = (): Promise<boolean> =>
     action.run({
       async perform(key) {
         if (question) {
@@ -40,7 +40,9 @@ export function ActionButton<Result>(
     });
   return (
     <>
-      {action.refusal ? <Callout tone='brand' text={action.refusal} /> : null}
+      {action.refusal && !props.obstacle ? (
+        <Callout tone='brand' text={action.refusal} />
+      ) : null}
       <Button {...button} busy={action.busy} onPress={press} />
     </>
   );

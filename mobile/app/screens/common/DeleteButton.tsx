@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SavingForm } from '@app/hooks/useSavingForm';
-import { goBack } from '@app/navigation/routes';
+import { useClose } from '@app/hooks/useLeaving';
 
 import { ActionButton } from './ActionButton';
 
@@ -12,7 +11,7 @@ interface DeleteButtonProps {
   remove(): Promise<boolean | void>;
   warning?: string;
   /** Given on a form, so that leaving it asks nothing more. */
-  leave?: SavingForm['leave'];
+  close?(): void;
 }
 
 /** Asks, deletes the screen's record, and goes back. */
@@ -20,9 +19,10 @@ export function DeleteButton({
   label,
   remove,
   warning,
-  leave,
+  close,
 }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useClose();
   return (
     <ActionButton
       kind='outline'
@@ -37,7 +37,7 @@ export function DeleteButton({
       done={(gone) =>
         t(gone === false ? 'staff.stays.deactivated' : 'common.deleted')
       }
-      onDone={() => (leave ? leave(goBack) : goBack())}
+      onDone={close ?? closeScreen}
     />
   );
 }

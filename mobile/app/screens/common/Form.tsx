@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SavingForm } from '@app/hooks/useSavingForm';
+import { FormUploads } from '@app/hooks/useUploads';
 import { Button } from '@components/Button';
 import { Callout } from '@components/Callout';
 import { CheckField } from '@components/fields/CheckField';
@@ -54,7 +55,7 @@ export function FormPage<Values extends FieldValues, Input>(props: {
         revealErrors={form.message && `${form.fields.formState.submitCount}`}
         footer={<Submit form={form} label={props.submitLabel} />}
       >
-        {props.children}
+        <FormUploads value={form.uploads}>{props.children}</FormUploads>
       </Page>
     </FormProvider>
   );

@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAction } from '@app/hooks/useAction';
 import { usePhoto } from '@app/hooks/usePhoto';
-import { type PhotoOrigin, pickAndUpload } from '@app/services/photos';
+import { usePhotoUpload } from '@app/hooks/useUploads';
 import { Button } from '@components/Button';
 import { FieldFrame } from '@components/fields/FieldFrame';
 import { Picture } from '@components/PhotoCard';
@@ -25,12 +24,7 @@ export function PhotoField({
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const [{ value, onChange, error }] = useBinding<string | null>(name);
-  const upload = useAction();
-  const choose = (origin: PhotoOrigin): Promise<void> =>
-    upload.run({
-      perform: () => pickAndUpload(origin),
-      onDone: (file) => file && onChange(file.id),
-    });
+  const upload = usePhotoUpload(onChange);
   return (
     <FieldFrame label={label} error={upload.refusal ?? error}>
       {preview(usePhoto(value))}
@@ -42,7 +36,7 @@ export function PhotoField({
             icon={origin === 'camera' ? 'camera-outline' : 'images-outline'}
             label={t(`photo.${origin}`)}
             busy={upload.busy}
-            onPress={() => choose(origin)}
+            onPress={() => upload.choose(origin)}
           />
         ))}
         {value ? (

@@ -2,8 +2,6 @@ import type { NotificationPrefs } from '@agenda/contract';
 import { type ReactElement, useState } from 'react';
 
 import { toastRefusal, useAction } from '@app/hooks/useAction';
-import { myPrefs } from '@app/services/notices';
-import { remember } from '@app/stores/cache';
 import { SwitchRow } from '@components/Panel';
 
 interface PrefSwitchProps {
@@ -21,13 +19,12 @@ export function PrefSwitch({
 }: PrefSwitchProps): ReactElement {
   const action = useAction();
   const [wanted, setWanted] = useState<boolean>();
-  const change = (next: boolean): Promise<void> =>
+  const change = (next: boolean): Promise<boolean> =>
     action.run({
       perform() {
         setWanted(next);
         return save(next).finally(() => setWanted(undefined));
       },
-      onDone: (prefs) => remember(myPrefs, prefs),
       onRefused: toastRefusal,
     });
   return <SwitchRow {...text} value={wanted ?? value} onChange={change} />;

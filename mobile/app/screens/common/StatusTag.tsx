@@ -15,6 +15,7 @@ const TONES = {
   open: 'warning',
   answered: 'success',
   closed: 'neutral',
+  ended: 'neutral',
 } satisfies Record<string, Tone>;
 
 /** The state of a request or a ticket. */

@@ -3,6 +3,7 @@ import {
   type EventRecord,
   type EventStanding,
   formatCount,
+  type RegistrationStatus,
   standingOf,
 } from '@agenda/contract';
 import { t as translate } from 'i18next';
@@ -38,16 +39,27 @@ const REGISTRATION_TONES = {
   declined: 'brand',
 } as const;
 
-export function EventTags({ event }: { event: EventRecord }): ReactElement {
+/** What says nothing to someone with such a registration. */
+const IDLE_STANDINGS: Partial<Record<RegistrationStatus, EventStanding[]>> = {
+  pending: ['open'],
+  confirmed: ['open', 'soldOut', 'closed'],
+};
+
+export function EventTags(props: {
+  event: EventRecord;
+  forStaff?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
-  const standing = standingOf(event, useNow());
-  const mine = event.myRegistration?.status;
+  const standing = standingOf(props.event, useNow());
+  const mine = props.forStaff ? undefined : props.event.myRegistration?.status;
   return (
     <>
-      <Tag
-        tone={STANDING_TONES[standing]}
-        label={t(`events.standing.${standing}`)}
-      />
+      {!IDLE_STANDINGS[mine ?? 'cancelled']?.includes(standing) && (
+        <Tag
+          tone={STANDING_TONES[standing]}
+          label={t(`events.standing.${standing}`)}
+        />
+      )}
       {mine && mine !== 'cancelled' && (
         <Tag tone={REGISTRATION_TONES[mine]} label={t(`events.mine.${mine}`)} />
       )}
@@ -89,7 +101,7 @@ export function EventRow(props: {
         {isChanged && !isOff && (
           <Tag tone='warning' label={t('events.changed')} />
         )}
-        <EventTags event={item} />
+        <EventTags event={item} forStaff={opens === 'ManageEvent'} />
       </View>
     </Card>
   );

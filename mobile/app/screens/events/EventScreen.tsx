@@ -112,7 +112,8 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactElement {
             aside={flag('capacity', 'requiresApproval', 'status')}
           >
             <Copy>{seatsText(event)}</Copy>
-            {event.requiresApproval && (
+            {(event.requiresApproval ||
+              event.myRegistration?.status === 'declined') && (
               <Copy kind='meta' ink='secondary'>
                 {t('events.needsApproval')}
               </Copy>

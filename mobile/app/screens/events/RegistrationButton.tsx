@@ -9,8 +9,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@app/hooks/useNow';
 import { cancelRegistration, registerFor } from '@app/services/events';
-import { Copy } from '@components/Copy';
-import { layout } from '@styles/theme';
 
 import { ActionButton } from '../common/ActionButton';
 import { offerInstantDeliveryOnce } from '../profile/offerInstantDelivery';
@@ -30,7 +28,10 @@ export function RegistrationButton({
         key='cancel'
         kind='outline'
         label={t('events.cancelRegistration')}
-        disabled={!registrationsCanChange(event, now)}
+        obstacle={
+          !registrationsCanChange(event, now) &&
+          registrationObstacle(event, now)
+        }
         question={{
           title: t('events.cancelTitle'),
           text: t('events.cancelText'),
@@ -41,24 +42,16 @@ export function RegistrationButton({
       />
     );
   }
-  const obstacle = registrationObstacle(event, now);
   return (
-    <>
-      {obstacle ? (
-        <Copy kind='label' ink='secondary' style={layout.centredText}>
-          {obstacle}
-        </Copy>
-      ) : null}
-      <ActionButton
-        key='register'
-        label={t('events.register')}
-        disabled={obstacle !== null}
-        perform={(key) => registerFor(event.id, key)}
-        done={({ status }) =>
-          t(status === 'pending' ? 'events.requested' : 'events.registered')
-        }
-        onDone={offerInstantDeliveryOnce}
-      />
-    </>
+    <ActionButton
+      key='register'
+      label={t('events.register')}
+      obstacle={registrationObstacle(event, now)}
+      perform={(key) => registerFor(event.id, key)}
+      done={({ status }) =>
+        t(status === 'pending' ? 'events.requested' : 'events.registered')
+      }
+      onDone={offerInstantDeliveryOnce}
+    />
   );
 }

@@ -7,7 +7,6 @@ import {
   myProfile,
   openPrivacyNotice,
 } from '@app/services/account';
-import { remember } from '@app/stores/cache';
 import { Button } from '@components/Button';
 import { Callout } from '@components/Callout';
 
@@ -25,9 +24,7 @@ export function ConsentCard(): ReactElement | null {
     >
       <ActionButton
         label={t('consent.accept')}
-        perform={async () =>
-          remember(myProfile, await acceptConsent(consent.version))
-        }
+        perform={() => acceptConsent(consent.version)}
         done={t('consent.accepted')}
       />
       <Button

@@ -1,3 +1,4 @@
+import { firstName } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,9 +35,7 @@ export function HomeScreen(): ReactElement {
     <RemotePage showsTimes remote={{ ...events, data: useCached(myProfile) }}>
       {({ name }) => (
         <>
-          <Heading
-            title={t('home.greeting', { name: name.split(' ')[0] ?? name })}
-          >
+          <Heading title={t('home.greeting', { name: firstName(name) })}>
             <AssociationName kind='meta' ink='secondary' />
           </Heading>
           <Pins />

@@ -39,7 +39,7 @@ export function Pins({ eventId }: { eventId?: string }): ReactElement[] {
           {!eventId && (
             <Button
               kind='plain'
-              label={t('inbox.seeEvent')}
+              label={t(pin.eventId ? 'inbox.seeEvent' : 'inbox.seeReservation')}
               onPress={() => openDestination(destinationOf(pin))}
             />
           )}

@@ -1,11 +1,11 @@
 import {
   bookingProblems,
   currentInstant,
-  formatService,
   type ReservationInput,
   SERVICE_NAMES,
   stateOfCapital,
 } from '@agenda/contract';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +14,10 @@ import { confirmOrDecline } from '@app/hooks/useAction';
 import { useRemote } from '@app/hooks/useRemote';
 import { useSavingForm } from '@app/hooks/useSavingForm';
 import type { ScreenProps } from '@app/navigation/routes';
-import { book, oneReservation, oneStay } from '@app/services/lodging';
-import { remember } from '@app/stores/cache';
+import { book, oneStay } from '@app/services/lodging';
 import { knownEvent } from '@app/stores/knownEvents';
 import { Heading } from '@components/Details';
-import { Panel, ValueRow } from '@components/Panel';
+import { Panel } from '@components/Panel';
 import { countOf } from '@localization/phrases';
 
 import {
@@ -32,7 +31,7 @@ import {
 import { ZoneHint } from '../common/ZoneHint';
 
 import { BOOKING_FIELDS, bookingSchema } from './bookingForm';
-import { BookingSummary } from './BookingSummary';
+import { BookingReview } from './BookingReview';
 import { NightsFields, nightsValues, readNights } from './NightsFields';
 
 function Services({ state }: { state?: string }): ReactElement {
@@ -108,30 +107,22 @@ export function BookingScreen({
       await confirmOrDecline({
         title: t('lodging.summary'),
         content: (
-          <>
-            <ValueRow label={t('screens.Stay')} value={stay.name} />
-            <BookingSummary
-              booking={input}
-              roomLabel={roomOf(input)?.label ?? ''}
-            />
-            {input.services.map((service) => (
-              <ValueRow
-                key={service.type}
-                label={SERVICE_NAMES[service.type]}
-                value={formatService(service)}
-              />
-            ))}
-          </>
+          <BookingReview
+            stay={stay}
+            booking={input}
+            roomLabel={roomOf(input)?.label ?? ''}
+          />
         ),
         confirmLabel: t('lodging.submit'),
         dismissLabel: t('form.keepEditing'),
       });
       return book(input, key);
     },
-    onSaved(reservation) {
-      remember(oneReservation(reservation.id), reservation);
-      navigation.replace('Reservation', { id: reservation.id });
-    },
+    onSaved: ({ id }) =>
+      navigation.dispatch({
+        ...StackActions.replace('Reservation', { id }),
+        target: navigation.getState().key,
+      }),
   });
   const typed = readNights(
     useWatch({ control: form.fields.control }),

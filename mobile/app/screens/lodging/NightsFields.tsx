@@ -1,6 +1,8 @@
 import {
   addDays,
+  type Day,
   dayOf,
+  daysBetween,
   formatDay,
   type Instant,
   type Nights,
@@ -12,6 +14,8 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
+
+import { type Followers, useFollowers } from '@app/hooks/useFollowers';
 
 import { FieldPair, FormMoment } from '../common/Form';
 
@@ -42,12 +46,29 @@ export function readNights(
   };
 }
 
+const STAY_FOLLOWS: Followers<Day> = {
+  startOf: ({ checkIn }) => typedDay.safeParse(checkIn).data,
+  follow(values, from, to) {
+    const moved = (name: string): string | undefined => {
+      const day = typedDay.safeParse(values[name]).data;
+      return day && formatDay(addDays(day, daysBetween(from, to)));
+    };
+    // A check-out that is not after its check-in is being mended, not moved.
+    const isInOrder = (typedDay.safeParse(values.checkOut).data ?? '') > from;
+    return {
+      checkOut: isInOrder ? moved('checkOut') : undefined,
+      pickupDay: moved('pickupDay'),
+    };
+  },
+};
+
 export function NightsFields({
   problems = {},
 }: {
   problems?: Problems;
 }): ReactElement {
   const { t } = useTranslation();
+  useFollowers(STAY_FOLLOWS);
   return (
     <FieldPair>
       {(['checkIn', 'checkOut'] as const).map((name) => (

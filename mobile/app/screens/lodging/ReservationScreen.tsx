@@ -93,7 +93,9 @@ export function ReservationScreen({
                     {formatService(service)}
                   </Copy>
                   <View style={layout.wrap}>
-                    <StatusTag status={service.status} />
+                    <StatusTag
+                      status={service.ended ? 'ended' : service.status}
+                    />
                   </View>
                 </Card>
               ))}

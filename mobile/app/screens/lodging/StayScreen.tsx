@@ -20,7 +20,7 @@ import { layout } from '@styles/theme';
 import { RemotePage } from '../common/RemoteViews';
 
 import { tonight } from './NightsFields';
-import { VacancyTag } from './StayCard';
+import { roomsFreeIn, VacancyTag } from './StayCard';
 
 export function StayScreen({ route }: ScreenProps<'Stay'>): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function StayScreen({ route }: ScreenProps<'Stay'>): ReactElement {
       footer={(stay) => (
         <Button
           label={t('lodging.book')}
-          disabled={!stay.roomTypes.length}
+          obstacle={!roomsFreeIn(stay) && t('lodging.noneFree')}
           onPress={() => goTo('Booking', { stay, nights, eventId })}
         />
       )}

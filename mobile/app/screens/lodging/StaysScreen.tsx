@@ -1,10 +1,14 @@
 import {
+  dayOf,
   type EventRecord,
+  foldText,
+  formatDay,
   type Nights,
   nightsFor,
   type Stay,
+  typedDay,
 } from '@agenda/contract';
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, type ReactElement, useContext, useEffect } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -46,24 +50,27 @@ function Stays({ event }: { event?: EventRecord }): ReactElement {
   const form = useForm({
     defaultValues: nightsValues(event ? nightsFor(event, now) : tonight(now)),
   });
+  const today = dayOf(now);
+  // The tab may be left open past midnight.
+  useEffect(() => {
+    if ((typedDay.safeParse(form.getValues('checkIn')).data ?? today) < today) {
+      form.setValue('checkIn', formatDay(today));
+    }
+  }, [form, today]);
   const { nights, problems } = readNights(
     useWatch({ control: form.control }),
     now
   );
   const remote = useRemoteList(staysFor(nights));
   const isElsewhere = ({ city }: Stay): number =>
-    Number(
-      city.localeCompare(event?.city ?? city, 'pt-BR', {
-        sensitivity: 'base',
-      }) !== 0
-    );
+    Number(foldText(city) !== foldText(event?.city ?? city));
   const data = nights
     ? remote.data?.slice().sort((a, b) => isElsewhere(a) - isElsewhere(b))
     : [];
   const empty = {
     icon: 'bed-outline',
-    title: t('lodging.empty'),
-    hint: t('lodging.emptyHint'),
+    title: t(nights ? 'lodging.empty' : 'lodging.badDates'),
+    hint: t(nights ? 'lodging.emptyHint' : 'lodging.badDatesHint'),
   } as const;
   return (
     <Trip value={{ nights, eventId: event?.id }}>

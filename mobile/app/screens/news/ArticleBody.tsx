@@ -1,96 +1,130 @@
-import { ownImageId } from '@agenda/contract';
-import type { ReactElement } from 'react';
-import { Image, Text } from 'react-native';
+import { articleParser } from '@agenda/contract/articles';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import Markdown, {
-  MarkdownIt,
+  type ASTNode,
+  type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
 
-import { usePhoto } from '@app/hooks/usePhoto';
-import { serverUrl } from '@app/services/device/address';
-import { TextLink } from '@components/links';
-import { themed } from '@styles/theme';
-import { radius, space, typeScale } from '@styles/tokens';
+import { Copy } from '@components/Copy';
+import { openerOf, TextLink } from '@components/links';
+import { Touch } from '@components/Touch';
+import { layout, themed } from '@styles/theme';
+import { space, typeScale } from '@styles/tokens';
 
-// Raw HTML stays text.
-const parser = MarkdownIt({ html: false, linkify: true });
+import { ArticleImage } from './ArticleImage';
+import {
+  ArticleCell,
+  ArticleRow,
+  ArticleTable,
+  TABLE_FONT_SIZE,
+} from './ArticleTable';
 
-/** An image from anywhere else would tell that site who reads what. */
-function OwnImage({
-  address,
-  alt,
-}: {
-  address: string;
-  alt: string;
-}): ReactElement {
-  const styles = useStyles();
-  const uri = usePhoto(ownImageId(address, serverUrl()));
-  return uri ? (
-    <Image
-      testID='photo'
-      alt={alt}
-      source={{ uri }}
-      resizeMode='contain'
-      style={styles.picture}
-    />
-  ) : (
-    <Text style={styles.body}>{alt}</Text>
-  );
-}
+const READING = { fontSize: 17, lineHeight: 26 };
 
-const link: RenderRules['link'] = ({ key, attributes }, children) => (
-  <TextLink key={key} address={String(attributes.href)}>
-    {children}
-  </TextLink>
-);
+const drawnBy = (
+  Part: ComponentType<{ node: ASTNode; children: ReactNode }>
+): RenderFunction =>
+  function draw(node, children) {
+    return (
+      <Part key={node.key} node={node}>
+        {children}
+      </Part>
+    );
+  };
 
 const RULES: RenderRules = {
-  link,
-  blocklink: link,
-  image: ({ key, attributes, content }) => (
-    <OwnImage key={key} address={String(attributes.src)} alt={content} />
+  link: ({ key, attributes }, children) => (
+    <TextLink key={key} address={String(attributes.href)}>
+      {children}
+    </TextLink>
   ),
+  // A link around a picture, which has no size inside a line of text.
+  blocklink({ key, attributes }, children) {
+    const open = openerOf(String(attributes.href));
+    return open ? (
+      <Touch key={key} role='link' onPress={open}>
+        {children}
+      </Touch>
+    ) : (
+      <View key={key}>{children}</View>
+    );
+  },
+  // With the colour set here, and not on each word, a link's own shows.
+  textgroup: ({ key }, children) => <Copy key={key}>{children}</Copy>,
+  image: ({ key, attributes }) => (
+    <ArticleImage
+      key={key}
+      address={String(attributes.src)}
+      alt={String(attributes.alt)}
+    />
+  ),
+  // The library's gives bullets to any list that is inside a bulleted one.
+  list_item: ({ key, index }, children, [list]) => (
+    <View key={key} style={layout.rowTop}>
+      <Copy style={READING}>
+        {list?.type === 'ordered_list'
+          ? `${Number(list.attributes.start ?? 1) + index}.`
+          : '•'}
+      </Copy>
+      <View style={layout.fill}>{children}</View>
+    </View>
+  ),
+  table: drawnBy(ArticleTable),
+  tr: drawnBy(ArticleRow),
+  th: drawnBy(ArticleCell),
+  td: drawnBy(ArticleCell),
 };
 
 export function ArticleBody({ markdown }: { markdown: string }): ReactElement {
   return (
-    <Markdown markdownit={parser} rules={RULES} style={useStyles()}>
+    <Markdown markdownit={articleParser} rules={RULES} style={useStyles()}>
       {markdown}
     </Markdown>
   );
 }
 
 const useStyles = themed((palette) => {
+  // In a row, a long word would push past the edge instead of breaking.
+  const block = {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'stretch',
+  } as const;
   const heading = {
     ...typeScale.section,
+    ...block,
     marginTop: space.md,
     marginBottom: space.xs,
   };
-  const code = { backgroundColor: palette.panel, borderColor: palette.rule };
+  const minorHeading = { ...heading, ...READING };
+  const code = {
+    color: palette.text,
+    backgroundColor: palette.panel,
+    borderColor: palette.rule,
+  };
   return {
-    body: {
-      ...typeScale.body,
-      fontSize: 17,
-      lineHeight: 26,
-      color: palette.text,
-    },
+    body: READING,
+    paragraph: block,
     heading1: { ...heading, ...typeScale.title },
-    heading2: { ...heading, fontSize: 20 },
-    heading3: heading,
-    link: { color: palette.info },
-    bullet_list: { marginBottom: space.md },
-    ordered_list: { marginBottom: space.md },
+    heading2: { ...heading, fontSize: 21, lineHeight: 27 },
+    heading3: { ...heading, fontSize: 19 },
+    heading4: minorHeading,
+    heading5: minorHeading,
+    heading6: minorHeading,
+    bullet_list: { marginBottom: space.sm },
+    ordered_list: { marginBottom: space.sm },
     blockquote: {
       backgroundColor: palette.panel,
       borderColor: palette.accent,
       paddingHorizontal: space.md,
     },
     hr: { backgroundColor: palette.rule },
-    table: { borderColor: palette.rule },
-    tr: { borderColor: palette.rule },
+    table: { fontSize: TABLE_FONT_SIZE, lineHeight: 22 },
+    th: { fontWeight: '600' },
     code_inline: { ...code, padding: 0 },
     code_block: code,
     fence: code,
-    picture: { width: '100%', aspectRatio: 1.5, borderRadius: radius.card },
   };
 });

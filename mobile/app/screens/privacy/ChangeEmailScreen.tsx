@@ -2,7 +2,7 @@ import { emailChangeInput } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { backWith, useSavingForm } from '@app/hooks/useSavingForm';
+import { useSavingForm } from '@app/hooks/useSavingForm';
 import { requestEmailChange } from '@app/services/account';
 import { Copy } from '@components/Copy';
 
@@ -14,7 +14,7 @@ export function ChangeEmailScreen(): ReactElement {
     schema: emailChangeInput,
     initial: { email: '', password: '' },
     save: requestEmailChange,
-    onSaved: ({ message }) => backWith(message),
+    done: ({ message }) => message,
   });
   return (
     <FormPage form={form} submitLabel={t('privacy.sendLink')}>

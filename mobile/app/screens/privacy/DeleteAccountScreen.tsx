@@ -2,9 +2,12 @@ import { cleanLine } from '@agenda/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toastDone } from '@app/hooks/useAction';
-import { deleteAccount } from '@app/services/account';
-import { leave } from '@app/stores/session';
+import { confirmOrDecline, toastDone } from '@app/hooks/useAction';
+import { myProfile } from '@app/services/account';
+import { asFailure, Failure } from '@app/services/http';
+import { staffSummary } from '@app/services/queue';
+import { cached, fetchNow } from '@app/stores/cache';
+import { eraseAccount } from '@app/stores/session';
 import { Callout } from '@components/Callout';
 import { Copy } from '@components/Copy';
 import { TextField } from '@components/fields/TextField';
@@ -18,8 +21,23 @@ export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   async function erase(): Promise<void> {
-    await deleteAccount();
-    await leave();
+    const { isStaff, consentAt } = cached(myProfile) ?? {};
+    if (
+      isStaff &&
+      consentAt &&
+      (await fetchNow(staffSummary)).staffAccounts < 2
+    ) {
+      await confirmOrDecline({
+        title: t('privacy.lastStaffTitle'),
+        text: t('privacy.lastStaffText'),
+        confirmLabel: t('privacy.deleteAnyway'),
+      });
+    }
+    await eraseAccount().catch((error: unknown) => {
+      throw asFailure(error).isTemporary
+        ? new Failure(0, t('privacy.unconfirmedDeletion'))
+        : error;
+    });
     toastDone(t('privacy.deleted'));
   }
   return (
@@ -27,7 +45,10 @@ export function DeleteAccountScreen(): ReactElement {
       footer={
         <ActionButton
           label={t('privacy.deleteNow')}
-          disabled={cleanLine(typed).toUpperCase() !== WORD}
+          obstacle={
+            cleanLine(typed).toUpperCase() !== WORD &&
+            t('privacy.wordMissing', { word: WORD })
+          }
           perform={erase}
         />
       }

@@ -6,9 +6,7 @@ import * as z from 'zod';
 
 import { useCached } from '@app/hooks/useRemote';
 import { useSavingForm } from '@app/hooks/useSavingForm';
-import { goBack } from '@app/navigation/routes';
 import { myPrefs, patchPrefs } from '@app/services/notices';
-import { remember } from '@app/stores/cache';
 import { Choice } from '@components/Choices';
 import { Copy } from '@components/Copy';
 import { layout } from '@styles/theme';
@@ -55,10 +53,6 @@ export function NewEventStatesScreen(): ReactElement {
     schema,
     initial: { newEventStates: useCached(myPrefs)?.newEventStates ?? [] },
     save: patchPrefs,
-    onSaved(prefs) {
-      remember(myPrefs, prefs);
-      goBack();
-    },
   });
   return (
     <FormPage form={form}>

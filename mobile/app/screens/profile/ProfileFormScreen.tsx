@@ -1,6 +1,7 @@
 import {
   CONSENT_REQUIRED,
   formatPhone,
+  type Profile,
   profileInput,
   ROLES,
 } from '@agenda/contract';
@@ -9,14 +10,14 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { useCached } from '@app/hooks/useRemote';
-import { backWith, useSavingForm } from '@app/hooks/useSavingForm';
+import { useRecordForm } from '@app/hooks/useRecordForm';
 import { goTo } from '@app/navigation/routes';
 import {
+  editProfile,
   myProfile,
   openPrivacyNotice,
   saveProfile,
 } from '@app/services/account';
-import { remember } from '@app/stores/cache';
 import { signOut } from '@app/stores/session';
 import { Avatar } from '@components/Avatar';
 import { Button } from '@components/Button';
@@ -32,30 +33,32 @@ const schema = profileInput.extend({
   consent: z.boolean().pipe(z.literal(true, CONSENT_REQUIRED)),
 });
 
+const valuesOf = (profile?: Profile): z.input<typeof schema> => ({
+  name: profile?.name ?? '',
+  role: profile?.role ?? '',
+  state: profile?.state ?? '',
+  office: profile?.office ?? '',
+  phone: formatPhone(profile?.phone ?? ''),
+  photoFileId: profile?.photoFileId ?? null,
+  consent: Boolean(profile?.consentAt),
+});
+
 /** Completes a new profile, with consent, or edits a complete one. */
 export function ProfileFormScreen(): ReactElement {
   const { t } = useTranslation();
 
   const profile = useCached(myProfile);
   const consented = Boolean(profile?.consentAt);
-  const form = useSavingForm({
+  const form = useRecordForm({
     schema,
-    initial: {
-      name: profile?.name ?? '',
-      role: profile?.role ?? '',
-      state: profile?.state ?? '',
-      office: profile?.office ?? '',
-      phone: formatPhone(profile?.phone ?? ''),
-      photoFileId: profile?.photoFileId ?? null,
-      consent: consented,
-    },
-    save: saveProfile,
-    onSaved(saved) {
-      remember(myProfile, saved);
-      if (consented) {
-        backWith(t('profile.saved'));
-      }
-    },
+    record: profile,
+    valuesOf,
+    save: ({ fields, input }) =>
+      consented ? editProfile(fields) : saveProfile(input),
+    // A completed profile changes the screens by itself.
+    ...(consented
+      ? { done: t('profile.saved') }
+      : { onSaved: () => undefined }),
   });
   return (
     <FormPage

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { useSavingForm } from '@app/hooks/useSavingForm';
-import { goBack } from '@app/navigation/routes';
 import { myPrefs, patchPrefs } from '@app/services/notices';
 import { cached } from '@app/stores/cache';
 import { Copy } from '@components/Copy';
@@ -20,7 +19,6 @@ export function QuietHoursScreen(): ReactElement {
     schema,
     initial,
     save: (hours) => patchPrefs(changedFields(initial, hours)),
-    onSaved: goBack,
   });
   return (
     <FormPage form={form}>

@@ -1,9 +1,10 @@
-import { replyInput } from '@agenda/contract';
+import { cleanText, replyInput } from '@agenda/contract';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { backWith, useSavingForm } from '@app/hooks/useSavingForm';
-import { goBack, type ScreenProps } from '@app/navigation/routes';
+import { useSavingForm } from '@app/hooks/useSavingForm';
+import type { ScreenProps } from '@app/navigation/routes';
 import { closeTicket, replyToTicket } from '@app/services/support';
 import { Page } from '@components/Page';
 
@@ -20,20 +21,25 @@ export function AnswerTicketScreen({
     schema: replyInput,
     initial: { reply: '' },
     save: ({ reply }) => replyToTicket(ticket.id, reply),
-    onSaved: () => backWith(t('staff.tickets.replied')),
+    done: t('staff.tickets.replied'),
   });
+  const typed = cleanText(
+    useWatch({ control: form.fields.control, name: 'reply' })
+  );
   const close = ticket.status !== 'closed' && (
     <ActionButton
       kind='outline'
       label={t('staff.tickets.close')}
       question={{
         title: `${t('staff.tickets.close')}?`,
-        text: t('common.cannotUndo'),
+        text: t(
+          typed ? 'staff.tickets.closesWithReply' : 'staff.tickets.closesAlone'
+        ),
         confirmLabel: t('staff.tickets.yesClose'),
       }}
-      perform={() => closeTicket(ticket.id)}
+      perform={() => closeTicket(ticket.id, typed || undefined)}
       done={t('staff.tickets.closed')}
-      onDone={() => form.leave(goBack)}
+      onDone={form.close}
     />
   );
   return ticket.status === 'open' ? (

@@ -1,5 +1,4 @@
 import {
-  changedFields,
   eventContent,
   eventProblems,
   type EventRecord,
@@ -12,11 +11,11 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { backWith, useSavingForm } from '@app/hooks/useSavingForm';
+import { useRecordForm } from '@app/hooks/useRecordForm';
 import type { ScreenProps } from '@app/navigation/routes';
 import { oneEvent } from '@app/services/events';
 import { asFailure, Failure } from '@app/services/http';
-import { cached, refresh } from '@app/stores/cache';
+import { fetchNow } from '@app/stores/cache';
 
 import { FormCheck, FormPage, FormSelect, FormText } from '../common/Form';
 import {
@@ -65,8 +64,7 @@ export function EventFormScreen({
 }: ScreenProps<'EventForm'>): ReactElement {
   const { t } = useTranslation();
   const { event } = route.params;
-  const version = useRef(event?.version ?? 0);
-  const initial = valuesOf(event);
+  const clashedWith = useRef<number>(undefined);
 
   // Only what was typed here is sent, so saving again after a clash keeps a
   // colleague's other changes, and the preview shows what gets overwritten.
@@ -74,33 +72,33 @@ export function EventFormScreen({
     if (!asFailure(error).fields?.version) {
       throw error;
     }
-    await refresh(oneEvent(id));
-    version.current = cached(oneEvent(id))?.version ?? version.current;
+    clashedWith.current = (await fetchNow(oneEvent(id))).version;
     throw new Failure(
       409,
       `${asFailure(error).message} ${t('staff.events.clash')}`
     );
   }
 
-  const form = useSavingForm({
+  const form = useRecordForm({
     schema,
-    initial,
+    record: event,
+    valuesOf,
     problems: eventProblems,
     apiFields: { ...PERIOD_FIELDS, latitude: 'coordinates' },
-    async save(content, key) {
-      await askAboutSlips(content, event);
-      if (!event) {
-        return saveWithPreview({ data: content }, key);
+    async save({ record, fields, input, key }) {
+      await askAboutSlips(input, record);
+      if (!record) {
+        return saveWithPreview({ data: input }, key);
       }
       const data = {
-        ...changedFields(schema.safeParse(initial).data ?? event, content),
-        version: version.current,
+        ...fields,
+        version: clashedWith.current ?? record.version,
       };
-      return saveWithPreview({ id: event.id, data }, key).catch(
-        (error: unknown) => explainClash(event.id, error)
+      return saveWithPreview({ id: record.id, data }, key).catch(
+        (error: unknown) => explainClash(record.id, error)
       );
     },
-    onSaved: () => backWith(t('staff.events.saved')),
+    done: t('staff.events.saved'),
   });
   const statuses = (['draft', 'open', 'closed'] as const).slice(
     !event || event.status === 'draft' ? 0 : 1
@@ -122,6 +120,9 @@ export function EventFormScreen({
       <FormCheck
         name='requiresApproval'
         label={t('staff.events.requiresApproval')}
+        hint={
+          event?.requiresApproval ? t('staff.events.approvalHint') : undefined
+        }
       />
       <FormSelect
         name='status'

@@ -2,7 +2,7 @@ import { messageInput } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { backWith, useSavingForm } from '@app/hooks/useSavingForm';
+import { useSavingForm } from '@app/hooks/useSavingForm';
 import type { ScreenProps } from '@app/navigation/routes';
 
 import { FormPage, FormText } from '../common/Form';
@@ -18,7 +18,7 @@ export function EventMessageScreen({
     initial: { message: '' },
     save: ({ message }, key) =>
       messageWithPreview(route.params.id, message, key),
-    onSaved: () => backWith(t('staff.message.sent')),
+    done: t('staff.message.sent'),
   });
   return (
     <FormPage form={form} submitLabel={t('staff.message.review')}>

@@ -105,7 +105,7 @@ export function ManageEventScreen({
       header={
         <>
           <Heading title={event.title}>
-            <EventTags event={event} />
+            <EventTags forStaff event={event} />
           </Heading>
           <View style={layout.tight}>
             <IconLine icon='time-outline' text={periodText(event)} />

@@ -2,7 +2,7 @@ import { newsContent } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordForm } from '@app/hooks/useSavingForm';
+import { useRecordForm } from '@app/hooks/useRecordForm';
 import type { ScreenProps } from '@app/navigation/routes';
 import { deleteNews, saveNews } from '@app/services/news';
 
@@ -10,23 +10,24 @@ import { DeleteButton } from '../common/DeleteButton';
 import { FormCheck, FormPage, FormText } from '../common/Form';
 import { PhotoField } from '../common/PhotoField';
 
+import { ArticleField } from './ArticleField';
+
 export function NewsFormScreen({
   route,
 }: ScreenProps<'NewsForm'>): ReactElement {
   const { t } = useTranslation();
-  const {
-    id,
-    title = '',
-    category = '',
-    body = '',
-    coverFileId = null,
-    published = false,
-  } = route.params.item ?? {};
+  const { item } = route.params;
   const form = useRecordForm({
-    id,
     schema: newsContent,
-    initial: { title, category, body, coverFileId, published },
-    save: saveNews,
+    record: item,
+    valuesOf: (saved) => ({
+      title: saved?.title ?? '',
+      category: saved?.category ?? '',
+      body: saved?.body ?? '',
+      coverFileId: saved?.coverFileId ?? null,
+      published: saved?.published ?? false,
+    }),
+    save: ({ record, fields, key }) => saveNews(record?.id, fields, key),
     done: t('staff.news.saved'),
   });
   return (
@@ -34,19 +35,13 @@ export function NewsFormScreen({
       <FormText name='title' label={t('form.title')} />
       <FormText name='category' label={t('staff.news.category')} />
       <PhotoField name='coverFileId' label={t('staff.news.cover')} />
-      <FormText
-        name='body'
-        label={t('staff.news.body')}
-        hint={t('staff.news.bodyHint')}
-        multiline
-        numberOfLines={14}
-      />
+      <ArticleField />
       <FormCheck name='published' label={t('staff.news.published')} />
-      {id ? (
+      {item ? (
         <DeleteButton
           label={t('staff.news.delete')}
-          remove={() => deleteNews(id)}
-          leave={form.leave}
+          remove={() => deleteNews(item.id)}
+          close={form.close}
         />
       ) : null}
     </FormPage>

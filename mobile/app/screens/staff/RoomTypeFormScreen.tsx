@@ -2,9 +2,11 @@ import { roomTypeContent, typedCount } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordForm } from '@app/hooks/useSavingForm';
+import { confirmOrDecline } from '@app/hooks/useAction';
+import { useRecordForm } from '@app/hooks/useRecordForm';
 import type { ScreenProps } from '@app/navigation/routes';
-import { removeStock, saveRoomType } from '@app/services/lodging';
+import { removeStock, saveRoomType, staffStay } from '@app/services/lodging';
+import { fetchNow } from '@app/stores/cache';
 
 import { DeleteButton } from '../common/DeleteButton';
 import { FormCheck, FormPage, FormText } from '../common/Form';
@@ -20,23 +22,37 @@ export function RoomTypeFormScreen({
 }: ScreenProps<'RoomTypeForm'>): ReactElement {
   const { t } = useTranslation();
   const { stayId, room } = route.params;
-  const {
-    id,
-    label = '',
-    maxGuests = '',
-    totalRooms = '',
-    active = true,
-  } = room ?? {};
+
+  async function warnOfLargerParties(
+    id: string,
+    maxGuests: number
+  ): Promise<void> {
+    const { roomTypes } = await fetchNow(staffStay(stayId));
+    const count = roomTypes.find((one) => one.id === id)?.largestParty ?? 0;
+    if (count > maxGuests) {
+      await confirmOrDecline({
+        title: t('staff.stays.largerPartyTitle', { count }),
+        text: t('staff.stays.largerPartyText'),
+        confirmLabel: t('staff.stays.saveAnyway'),
+      });
+    }
+  }
+
   const form = useRecordForm({
-    id,
     schema,
-    initial: {
-      label,
-      active,
-      maxGuests: String(maxGuests),
-      totalRooms: String(totalRooms),
+    record: room,
+    valuesOf: (saved) => ({
+      label: saved?.label ?? '',
+      active: saved?.active ?? true,
+      maxGuests: String(saved?.maxGuests ?? ''),
+      totalRooms: String(saved?.totalRooms ?? ''),
+    }),
+    async save({ record, fields, key }) {
+      if (record && fields.maxGuests) {
+        await warnOfLargerParties(record.id, fields.maxGuests);
+      }
+      return saveRoomType(stayId, record?.id, fields, key);
     },
-    save: (...save) => saveRoomType(stayId, ...save),
     done: t('staff.stays.roomSaved'),
   });
   return (
@@ -57,12 +73,12 @@ export function RoomTypeFormScreen({
         inputMode='numeric'
       />
       <FormCheck name='active' label={t('staff.stays.active')} />
-      {id ? (
+      {room ? (
         <DeleteButton
           label={t('staff.stays.deleteRoom')}
           warning={t('staff.stays.deleteWarning')}
-          remove={() => removeStock('room-types', id)}
-          leave={form.leave}
+          remove={() => removeStock('room-types', room.id)}
+          close={form.close}
         />
       ) : null}
     </FormPage>

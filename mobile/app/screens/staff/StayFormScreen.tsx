@@ -1,13 +1,15 @@
 import {
   formatCoordinates,
   formatPrice,
+  type Stay,
   stayContent,
   typedCoordinates,
 } from '@agenda/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type * as z from 'zod';
 
-import { useRecordForm } from '@app/hooks/useSavingForm';
+import { useRecordForm } from '@app/hooks/useRecordForm';
 import type { ScreenProps } from '@app/navigation/routes';
 import { saveStay } from '@app/services/lodging';
 
@@ -20,29 +22,27 @@ const schema = stayContent
   .extend({ coordinates: typedCoordinates })
   .transform(({ coordinates, ...rest }) => ({ ...rest, ...coordinates }));
 
+const valuesOf = (stay?: Stay): z.input<typeof schema> => ({
+  name: stay?.name ?? '',
+  city: stay?.city ?? '',
+  address: stay?.address ?? '',
+  coordinates: stay ? formatCoordinates(stay) : '',
+  nightlyPrice: stay ? formatPrice(stay.nightlyPrice) : '',
+  photoFileId: stay?.photoFileId ?? null,
+  active: stay?.active ?? true,
+});
+
 export function StayFormScreen({
   route,
 }: ScreenProps<'StayForm'>): ReactElement {
   const { t } = useTranslation();
   const { stay } = route.params;
-  const {
-    id,
-    name = '',
-    city = '',
-    address = '',
-    photoFileId = null,
-    active = true,
-  } = stay ?? {};
   const form = useRecordForm({
-    id,
     schema,
-    initial: {
-      ...{ name, city, address, photoFileId, active },
-      nightlyPrice: stay ? formatPrice(stay.nightlyPrice) : '',
-      coordinates: stay ? formatCoordinates(stay) : '',
-    },
-    save: saveStay,
-    done: t(id ? 'staff.stays.saved' : 'staff.stays.created'),
+    record: stay,
+    valuesOf,
+    save: ({ record, fields, key }) => saveStay(record?.id, fields, key),
+    done: t(stay ? 'staff.stays.saved' : 'staff.stays.created'),
   });
   return (
     <FormPage form={form}>
@@ -52,7 +52,11 @@ export function StayFormScreen({
         autoCapitalize='words'
       />
       <FormText name='city' label={t('form.city')} autoCapitalize='words' />
-      <FormText name='address' label={t('lodging.address')} />
+      <FormText
+        name='address'
+        label={t('lodging.address')}
+        hint={stay && t('staff.stays.addressHint')}
+      />
       <CoordinatesField />
       <FormText
         name='nightlyPrice'

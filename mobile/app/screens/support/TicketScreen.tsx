@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useRemoteRecord } from '@app/hooks/useRemote';
+import { useRemote, useRemoteRecord } from '@app/hooks/useRemote';
 import { useUnreadAbout } from '@app/hooks/useUnreadAbout';
 import type { ScreenProps } from '@app/navigation/routes';
 import { myTickets, oneTicket } from '@app/services/support';
@@ -12,6 +12,8 @@ import { Conversation } from './TicketParts';
 export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const { id } = route.params;
   useUnreadAbout(id);
+  // The list is what stays on the device.
+  useRemote(myTickets);
   return (
     <RemotePage
       showsTimes

@@ -22,12 +22,12 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { expired } = useSession();
+  const { ending } = useSession();
   const action = useAction();
-  const enter = (page: SignInPage): Promise<void> =>
+  const enter = (page: SignInPage): Promise<boolean> =>
     action.run({ perform: () => signIn(page) });
   const openApp = appOpener();
-  const problem = action.refusal ?? (expired && t('welcome.expired'));
+  const problem = action.refusal ?? (ending && t(`welcome.${ending}`));
   return (
     <LinearGradient
       colors={[fixed.night, fixed.wine, fixed.crimsonDark]}

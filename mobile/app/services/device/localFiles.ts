@@ -10,9 +10,9 @@ export function removeLocalFile(uri: string): void {
   }
 }
 
-/** What `FormData` takes for a JPEG on this platform. */
-export const formPart = async (uri: string): Promise<Blob> =>
-  ({ uri, name: 'foto.jpg', type: 'image/jpeg' }) as unknown as Blob;
+/** What `FormData` takes for a photo on this platform. */
+export const formPart = async (uri: string, format: string): Promise<Blob> =>
+  ({ uri, name: `foto.${format}`, type: `image/${format}` }) as unknown as Blob;
 
 const exportFile = (): File => new File(Paths.cache, 'meus-dados.json');
 

@@ -1,7 +1,12 @@
 import * as SecureStore from 'expo-secure-store';
 
 export type SecretName =
-  'session' | 'endedSessions' | 'pushToken' | 'cacheKey' | 'permissionAsked';
+  | 'session'
+  | 'endedSessions'
+  | 'pushToken'
+  | 'cacheKey'
+  | 'permissionAsked'
+  | 'clockCorrection';
 
 // Readable while the phone is locked, as the background task needs.
 const OPTIONS = {

@@ -1,0 +1,5 @@
+import { articleJourneys } from '../journeys/articles';
+
+import { journey } from './journey';
+
+articleJourneys(journey);

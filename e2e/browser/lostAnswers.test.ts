@@ -1,0 +1,5 @@
+import { lostAnswerJourneys } from '../journeys/lostAnswers';
+
+import { journey } from './journey';
+
+lostAnswerJourneys(journey);

@@ -1,0 +1,5 @@
+import { requestJourneys } from '../journeys/requests';
+
+import { journey } from './journey';
+
+requestJourneys(journey);

@@ -1,0 +1,5 @@
+import { savingJourneys } from '../journeys/saving';
+
+import { journey } from './journey';
+
+savingJourneys(journey);

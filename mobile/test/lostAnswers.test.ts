@@ -1,0 +1,5 @@
+import { lostAnswerJourneys } from '../../e2e/journeys/lostAnswers';
+
+import { journey } from './phone';
+
+lostAnswerJourneys(journey);

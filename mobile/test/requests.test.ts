@@ -1,0 +1,5 @@
+import { requestJourneys } from '../../e2e/journeys/requests';
+
+import { journey } from './phone';
+
+requestJourneys(journey);
