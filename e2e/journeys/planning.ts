@@ -41,7 +41,9 @@ export function planningJourneys(journey) {
       await ok(
         register(await stage.person(), await stage.publish({ capacity: 2 }))
       );
-      const { app } = await memberOnPhone(stage);
+      const { app } = await memberOnPhone(stage, {
+        system: { build: 'without the service' },
+      });
       await tapThrough(app, 'Eventos', /Fórum das Assembleias/, 'Inscrever-se');
       await seeAll(app, '2/2 inscritos', 'Inscrição confirmada');
       await app.tap('Voltar');

@@ -59,11 +59,13 @@ journey(
 journey('an answer that comes after sign-out is discarded', async (stage) => {
   await stage.publish();
   const { app } = await memberOnPhone(stage);
+  await stage.fault({ holdAnswerTo: 'GET /events.*' });
   const late = load('stores/cache').refresh(
     load('services/events').eventLists.all
   );
   await new Promise((resolve) => setImmediate(resolve));
   await load('stores/session').leave();
+  await stage.fault({});
   expect(await late).toBe(false);
   await eventually(async () => expect(await app.stored()).toEqual([]));
   expect(load('stores/cache').useCache.getState().pages).toEqual({});

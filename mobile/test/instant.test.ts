@@ -85,7 +85,8 @@ if (isAndroid) {
 
       await app.setOnline(false);
       app.comeBack();
-      await app.see(/Sala 3/);
+      await app.tap(/^Fórum/);
+      await app.see('Sala 3');
       expect(await app.banners()).toEqual([]);
     }
   );

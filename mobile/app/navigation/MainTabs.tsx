@@ -15,16 +15,15 @@ import { StaffScreen } from '@app/screens/staff/StaffScreen';
 import { myProfile } from '@app/services/account';
 import { staffSummary } from '@app/services/queue';
 import { Copy } from '@components/Copy';
+import { CountBadge } from '@components/CountBadge';
 import { Icon } from '@components/Icon';
 import { countOf } from '@localization/phrases';
 import { layout } from '@styles/theme';
-import { fixed } from '@styles/tokens';
 
 import type { TabName } from './routes';
 
 const Tabs = createBottomTabNavigator<Record<TabName, undefined>>();
 const BAR_HEIGHT = 60;
-const MAX_BADGE = 99;
 
 const TABS = [
   ['Home', HomeScreen, 'home'],
@@ -76,14 +75,10 @@ export function MainTabs(): ReactElement {
               component={component}
               options={{
                 title: t(`tabs.${name}`),
-                tabBarAccessibilityLabel: t(`tabs.${name}`),
-                ...(name === 'Staff' &&
-                  waiting > 0 && {
-                    tabBarBadge:
-                      waiting > MAX_BADGE ? `${MAX_BADGE}+` : waiting,
-                    tabBarBadgeStyle: styles.badge,
-                    tabBarAccessibilityLabel: `${t('tabs.Staff')}, ${t('staff.waiting', countOf(waiting))}`,
-                  }),
+                tabBarAccessibilityLabel:
+                  name === 'Staff' && waiting > 0
+                    ? `${t('tabs.Staff')}, ${t('staff.waiting', countOf(waiting))}`
+                    : t(`tabs.${name}`),
                 tabBarIcon: ({ focused }) => (
                   <Icon
                     name={focused ? icon : `${icon}-outline`}
@@ -93,14 +88,17 @@ export function MainTabs(): ReactElement {
                 ),
                 // Six labels have to fit 360 points whole.
                 tabBarLabel: ({ focused, children }) => (
-                  <Copy
-                    kind='tag'
-                    ink={focused ? 'accent' : 'secondary'}
-                    allowFontScaling={false}
-                    style={styles.label}
-                  >
-                    {children}
-                  </Copy>
+                  <>
+                    <Copy
+                      kind='tag'
+                      ink={focused ? 'accent' : 'secondary'}
+                      allowFontScaling={false}
+                      style={styles.label}
+                    >
+                      {children}
+                    </Copy>
+                    {name === 'Staff' && <CountBadge count={waiting} />}
+                  </>
                 ),
               }}
             />
@@ -113,5 +111,4 @@ export function MainTabs(): ReactElement {
 
 const styles = StyleSheet.create({
   label: { marginHorizontal: -5 },
-  badge: { backgroundColor: fixed.crimson, color: fixed.white },
 });

@@ -3,7 +3,6 @@ import type { StackHeaderProps } from '@react-navigation/stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { usePhoto } from '@app/hooks/usePhoto';
 import { useCached } from '@app/hooks/useRemote';
@@ -11,12 +10,11 @@ import { myProfile } from '@app/services/account';
 import { inbox } from '@app/services/notices';
 import { Avatar } from '@components/Avatar';
 import { IconButton } from '@components/Button';
-import { Copy } from '@components/Copy';
+import { CountBadge } from '@components/CountBadge';
 import { HeaderBar } from '@components/HeaderBar';
 import { Icon } from '@components/Icon';
 import { Touch } from '@components/Touch';
 import { layout } from '@styles/theme';
-import { fixed, radius, space } from '@styles/tokens';
 
 import { goTo } from './routes';
 
@@ -34,13 +32,7 @@ function Bell(): ReactElement {
         size={26}
         ink='secondary'
       />
-      {count > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <Copy kind='tag' ink='white' allowFontScaling={false}>
-            {count > 99 ? '99+' : count}
-          </Copy>
-        </View>
-      )}
+      <CountBadge count={count} />
     </Touch>
   );
 }
@@ -92,17 +84,3 @@ export function StackHeader(
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: 2,
-    right: 0,
-    minWidth: 18,
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    paddingVertical: 1,
-    borderRadius: radius.pill,
-    backgroundColor: fixed.crimson,
-  },
-});

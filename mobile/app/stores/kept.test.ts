@@ -11,5 +11,6 @@ test('kept sources have the paths that devices already store them under', () => 
     '/news',
     '/notifications',
     '/reservations?limit=200',
+    '/tickets',
   ]);
 });

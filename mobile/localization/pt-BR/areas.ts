@@ -2,6 +2,7 @@ export const areas = {
   news: {
     empty: 'Nenhuma notícia publicada',
     emptyHint: 'As publicações da associação aparecem aqui.',
+    wideTable: 'Deslize a tabela para ver mais colunas.',
   },
   agenda: {
     month: { label: 'Mês', previous: 'Mês anterior', next: 'Próximo mês' },

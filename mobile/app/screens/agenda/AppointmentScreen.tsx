@@ -8,8 +8,8 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRemoteList } from '@app/hooks/useRemote';
 import { useRecordForm } from '@app/hooks/useRecordForm';
+import { useRemoteList } from '@app/hooks/useRemote';
 import type { ScreenProps } from '@app/navigation/routes';
 import {
   deleteAppointment,

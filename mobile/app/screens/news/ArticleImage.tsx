@@ -1,5 +1,5 @@
 import { ownImageId } from '@agenda/contract/articles';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { usePhoto } from '@app/hooks/usePhoto';
@@ -14,17 +14,18 @@ export function ArticleImage(props: {
 }): ReactElement {
   const uri = usePhoto(ownImageId(props.address, serverUrl()));
   const [aspectRatio, setAspectRatio] = useState(1.5);
-  useEffect(() => {
-    if (uri) {
-      Image.getSize(uri, (width, height) => setAspectRatio(width / height));
-    }
-  }, [uri]);
+  const fit = (width: number, height: number): void =>
+    setAspectRatio(width / height);
   return uri ? (
     <Image
       testID='photo'
       alt={props.alt}
       aria-label={props.alt}
       source={{ uri }}
+      // The web's event has no size, and Android's getSize takes no data URI.
+      onLoad={({ nativeEvent: { source } }) =>
+        source ? fit(source.width, source.height) : Image.getSize(uri, fit)
+      }
       resizeMode='contain'
       style={[styles.picture, { aspectRatio }]}
     />

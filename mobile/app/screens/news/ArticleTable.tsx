@@ -4,10 +4,13 @@ import {
   type ReactElement,
   type ReactNode,
   useContext,
+  useState,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
+import { Copy } from '@components/Copy';
 import { themed } from '@styles/theme';
 import { space } from '@styles/tokens';
 
@@ -29,6 +32,9 @@ const textOf = ({ children, content }: ASTNode): string =>
 
 export function ArticleTable({ node, children }: PartProps): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const [room, setRoom] = useState(Infinity);
+  const [width, setWidth] = useState(0);
   const lengths: number[] = [];
   for (const row of node.children.flatMap((section) => section.children)) {
     row.children.forEach((cell, column) => {
@@ -36,18 +42,27 @@ export function ArticleTable({ node, children }: PartProps): ReactElement {
     });
   }
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      tabIndex={0}
-      testID='table'
-      style={styles.frame}
-      contentContainerStyle={styles.grows}
-    >
-      <View role='table' style={styles.grows}>
-        <ColumnLengths value={lengths}>{children}</ColumnLengths>
-      </View>
-    </ScrollView>
+    <>
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+        onContentSizeChange={(content) => setWidth(content)}
+        tabIndex={0}
+        testID='table'
+        style={styles.frame}
+        contentContainerStyle={styles.grows}
+      >
+        <View role='table' style={styles.grows}>
+          <ColumnLengths value={lengths}>{children}</ColumnLengths>
+        </View>
+      </ScrollView>
+      {width > room && (
+        <Copy kind='meta' ink='hint'>
+          {t('news.wideTable')}
+        </Copy>
+      )}
+    </>
   );
 }
 

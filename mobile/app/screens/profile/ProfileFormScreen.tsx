@@ -9,8 +9,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { useCached } from '@app/hooks/useRemote';
 import { useRecordForm } from '@app/hooks/useRecordForm';
+import { useCached } from '@app/hooks/useRemote';
 import { goTo } from '@app/navigation/routes';
 import {
   editProfile,

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@components/Card';
 import { Copy } from '@components/Copy';
 import { positionText } from '@localization/phrases';
-import { layout, themed } from '@styles/theme';
+import { themed } from '@styles/theme';
 import { space } from '@styles/tokens';
 
 import { Decisions } from './Decisions';
@@ -44,7 +44,7 @@ export function RequestCard({ item }: { item: QueueItem }): ReactElement {
 
 const useStyles = themed((palette) => ({
   request: {
-    ...layout.tight,
+    gap: space.sm,
     marginTop: space.xs,
     paddingTop: space.sm,
     borderTopWidth: 1,
