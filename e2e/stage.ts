@@ -71,6 +71,8 @@ export async function openStage(root) {
     },
     runDue: () => control('run-due'),
     rows: (table) => control('rows', { table }),
+    backUp: () => control('backup'),
+    beginRestore: () => control('restore'),
     fault: (fault) => control('fault', fault),
     async close() {
       server.stdin.end();

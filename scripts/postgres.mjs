@@ -17,7 +17,7 @@ const DEBIAN = '/usr/lib/postgresql';
 const newest =
   existsSync(DEBIAN) && readdirSync(DEBIAN).sort((a, b) => b - a)[0];
 
-function run(program, ...args) {
+export function run(program, ...args) {
   const command = [
     newest ? join(DEBIAN, newest, 'bin', program) : program,
     ...args,

@@ -8,8 +8,8 @@ import {
   isActive,
 } from './events';
 import { formatCount } from './fields';
-import { foldText } from './text';
 import type { FieldChange, FieldValue, Notice } from './notices';
+import { foldText } from './text';
 import { bothTimes, zoneNote } from './zones';
 
 const isTime = (field: EventField): boolean =>

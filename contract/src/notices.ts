@@ -64,6 +64,7 @@ export const NOTICE_KINDS = {
   reservation_status: { switch: 'reservations', opens: 'reservationId' },
   news_published: { switch: 'news', opens: 'newsId' },
   ticket_replied: { switch: null, opens: 'ticketId' },
+  data_restored: { switch: null, opens: null },
   test: { switch: null, opens: null },
 } satisfies Record<string, NoticeKind>;
 export type NoticeType = keyof typeof NOTICE_KINDS;
@@ -96,6 +97,8 @@ export const notice = noticeSubject.extend({
   pinned: z.literal(true).optional(),
   /** About other people's event: it raises no banner. */
   passive: z.literal(true).optional(),
+  /** The server went back to a backup, so what a device holds may be gone. */
+  restored: z.literal(true).optional(),
   createdAt: z.string(),
   readAt: z.string().optional(),
   changes: z.array(fieldChange).optional(),

@@ -129,7 +129,7 @@ export async function openTab(
         .or(page.getByLabel(words, { exact: true }))
     );
 
-  async function enter(button, email, password) {
+  async function enter(button, email, password, readCode?) {
     const [popup] = await Promise.all([
       page.waitForEvent('popup'),
       control(button).click(),
@@ -140,7 +140,9 @@ export async function openTab(
     if (button === 'Criar conta') {
       await last.press('Enter');
       last = popup.getByLabel('Código');
-      await last.fill(await popup.getByText(/^\d{6}$/).textContent());
+      await last.fill(
+        await (readCode?.() ?? popup.getByText(/^\d{6}$/).textContent())
+      );
     }
     await Promise.all([
       popup.waitForEvent('close'),
@@ -175,7 +177,8 @@ export async function openTab(
         .first()
         .waitFor({ state: 'attached' }),
     signIn: (email, password = PASSWORD) => enter('Entrar', email, password),
-    signUp: (email) => enter('Criar conta', email, PASSWORD),
+    signUp: (email, readCode?) =>
+      enter('Criar conta', email, PASSWORD, readCode),
     async choosePhoto(file?, button = 'Galeria') {
       const [chooser] = await Promise.all([
         page.waitForEvent('filechooser'),

@@ -57,6 +57,35 @@ export function afterPushJourneys(journey) {
     }
   );
 
+  journey(
+    'after a restore, the phone drops what the server lost',
+    async (stage) => {
+      const { app, event } = await travellerOnPhone(stage);
+      await stage.backUp();
+      await stage.edit(event, { city: 'Vila Perdida' });
+      await stage.publish({ title: 'Sessão Perdida' });
+      await tapThrough(app, 'Eventos', /^Fórum/);
+      await app.see(/^Vila Perdida/);
+      await app.tap('Voltar');
+      await app.see('Sessão Perdida');
+      await app.settled();
+
+      await stage.beginRestore();
+      await eventually(async () =>
+        expect(await app.frames()).toContainEqual(
+          expect.objectContaining({ restored: true })
+        )
+      );
+      await app.expectTray([
+        { title: 'Confira data e local: Fórum das Assembleias' },
+      ]);
+      await app.seeNo(/Perdida/);
+      // This version number was once the lost move's.
+      await stage.edit(event, { city: 'Gama' });
+      await app.see('Gama/DF');
+    }
+  );
+
   for (const permission of ['granted', 'denied']) {
     journey(
       `with the permission ${permission}, 70 missed notices are announced as 70`,

@@ -6,7 +6,7 @@ import { Command } from 'commander';
 
 import { version } from '../../package.json';
 
-import { inviteStaff, revokeStaff } from './accounts/staff';
+import { inviteStaff, listStaff, revokeStaff } from './accounts/staff';
 import { sendTestMail } from './operations/mailTest';
 import { readConfig, requireSafeExposure } from './platform/config';
 import { OperatorError } from './platform/errors';
@@ -23,13 +23,19 @@ function addressFrom(typed: string): string {
   return address;
 }
 
-async function forAccount<Result>(
+async function withData<Result>(
+  job: (work: Work) => Promise<Result>
+): Promise<Result> {
+  const service = await openService(readConfig(process.env));
+  return service.write(job).finally(service.close);
+}
+
+function forAccount<Result>(
   typed: string,
   job: (work: Work, address: string) => Promise<Result>
 ): Promise<Result> {
   const address = addressFrom(typed);
-  const service = await openService(readConfig(process.env));
-  return service.write((work) => job(work, address)).finally(service.close);
+  return withData((work) => job(work, address));
 }
 
 const program = new Command('agenda-legislativa')
@@ -46,6 +52,13 @@ program
   });
 
 const staff = program.command('staff').description('manage staff accounts');
+
+staff
+  .command('list')
+  .description('list the staff accounts and the open invitations')
+  .action(async () =>
+    say((await withData(listStaff)).join('\n') || 'There is no staff account.')
+  );
 
 staff
   .command('invite <email>')

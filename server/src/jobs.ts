@@ -1,42 +1,37 @@
 // Timed work. Each job acts on what is due inside a write, so it happens once
 // however many instances run, and catches up after the service was down.
 import { markRefusing } from './accounts/loginEmail';
-import { endSessions } from './accounts/sessions';
+import { expiredSessions } from './accounts/sessions';
 import { composeDigest, describeEvent, queueDigests } from './events/mails';
 import { lapseRegistrations } from './events/registrations';
 import { sendReminders } from './events/reminders';
-import { removeAbandonedFiles } from './files/store';
+import { abandonedFiles } from './files/store';
 import { describeReservation } from './lodging/notices';
 import { settleReservations } from './lodging/reservations';
-import { removeExpiredNotices } from './notifications/expiry';
+import { EXPIRED_NOTICES } from './notifications/expiry';
 import { checkIn, checkOut } from './notifications/instances';
 import { queueDueNotices } from './notifications/mail/escalation';
 import { pinMail } from './notifications/mail/pinMail';
+import { mendRestore } from './operations/afterRestore';
 import { Courier } from './platform/mail/courier';
 import { openTransport } from './platform/mail/transport';
-import type { Service, Work } from './platform/service';
+import type { Service } from './platform/service';
+import { expiredRows } from './platform/sweeps';
 
 const SUBJECTS = { event: describeEvent, reservation: describeReservation };
 const TICK_MS = 5000;
 const TIDY_EVERY_MS = 10 * 60_000;
 
-async function removeExpired(work: Work): Promise<void> {
-  for (const table of [
-    'links',
-    'attempts',
-    'mailQueue',
-    'signUps',
-    'storedAnswers',
-  ] as const) {
-    await work.db
-      .deleteFrom(table)
-      .where('expiresAt', '<=', work.now)
-      .execute();
-  }
-  await endSessions(work, 'expiresAt', '<=', work.now);
-  await removeExpiredNotices(work);
-  await removeAbandonedFiles(work);
-}
+const SWEEPS = [
+  expiredRows('links', 'secretHash'),
+  expiredRows('attempts', 'key'),
+  expiredRows('mailQueue', 'id'),
+  expiredRows('signUps', 'sheetHash'),
+  expiredRows('storedAnswers', 'userId', 'key'),
+  expiredSessions,
+  ...EXPIRED_NOTICES,
+  abandonedFiles,
+];
 
 export interface Jobs {
   /** Runs everything that is due, and resolves when it is done. */
@@ -79,13 +74,18 @@ export async function startJobs(service: Service): Promise<Jobs> {
       await sendReminders(work);
       await queueDueNotices(work);
       await queueDigests(work);
-      const now = Date.parse(work.now);
-      if (now - tidiedAt >= TIDY_EVERY_MS) {
-        tidiedAt = now;
-        await removeExpired(work);
-      }
     })
   );
+  const tidy = serially('expiry', async () => {
+    const now = Date.parse(service.read().now);
+    // The clock may have stepped back.
+    if (Math.abs(now - tidiedAt) >= TIDY_EVERY_MS) {
+      tidiedAt = now;
+      for (const sweep of SWEEPS) {
+        while (!stopping.signal.aborted && (await service.write(sweep))){;}
+      }
+    }
+  });
   const report = serially('check-in', () => checkIn(service));
   const courier = new Courier(service, transport, {
     composers: {
@@ -100,10 +100,13 @@ export async function startJobs(service: Service): Promise<Jobs> {
     courier.deliver(stopping.signal)
   );
   const runDue = async (): Promise<void> => {
-    await Promise.all([report(), settle()]);
-    await sendMail();
+    await Promise.all([
+      Promise.all([report(), settle()]).then(sendMail),
+      tidy(),
+    ]);
   };
 
+  await service.write(mendRestore);
   await Promise.all([report(), settle()]);
   service.wakeups.on('mail', () => void sendMail());
   const timer = setInterval(() => void runDue(), TICK_MS);

@@ -3,6 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 
 import { hasStaff } from './accounts/users';
 import type { Config } from './platform/config';
+import { describeOutage, isOutage } from './platform/database/open';
 import { OperatorError } from './platform/errors';
 import { mailFolder } from './platform/mail/transport';
 import { type RunningServer, startServer } from './server';
@@ -43,9 +44,16 @@ export async function serve(
   return server;
 }
 
+function explain(error: Error): string | undefined {
+  if (error instanceof OperatorError) {
+    return error.message;
+  }
+  return isOutage(error)
+    ? `cannot use the data: ${describeOutage(error)}`
+    : error.stack;
+}
+
 export function exitOnError(error: unknown): never {
-  const told =
-    error instanceof OperatorError ? error.message : (error as Error).stack;
-  process.stderr.write(`agenda-legislativa: ${told}\n`);
+  process.stderr.write(`agenda-legislativa: ${explain(error as Error)}\n`);
   process.exit(1);
 }

@@ -13,10 +13,10 @@ import { startWorld } from './world';
 const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
 export const PATIENCE_MS = 40_000;
 
-function launch(env, args) {
-  const child = spawn(process.execPath, [CLI, ...args], {
-    env: { PORT: '0', ...env },
-  });
+/** `launcher` is a command to run it under. */
+function launch({ launcher = [], ...env }, args) {
+  const [program, ...rest] = [...launcher, process.execPath, CLI, ...args];
+  const child = spawn(program, rest, { env: { PORT: '0', ...env } });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (text) => (output.stdout += text));
   child.stderr.on('data', (text) => (output.stderr += text));

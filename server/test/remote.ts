@@ -3,10 +3,12 @@
 import { rmSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import { takeBackup } from './backups';
 import { install } from './installation';
 import { startProxy } from './proxy';
 
 const proxy = await startProxy();
+let restore;
 
 function prepare(api, site) {
   const control = (name, handler) =>
@@ -25,6 +27,9 @@ function prepare(api, site) {
     writeFileSync(`${site.settings.DATA_DIR}/mail`, '')
   );
   control('rows', ({ table }) => site.rows(table));
+  control('backup', () => void (restore = takeBackup(site)));
+  // Stopping waits for this very request.
+  control('restore', () => void setImmediate(restore));
   control('fault', proxy.setFault);
 }
 

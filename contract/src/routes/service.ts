@@ -16,7 +16,11 @@ export const service = {
   }),
   health: route('GET', '/health', {
     access: 'public',
-    response: z.object({ status: z.string(), mail: mailStatus }),
+    response: z.object({
+      status: z.string(),
+      mail: mailStatus,
+      disk: z.object({ freeMb: z.int(), low: z.boolean() }),
+    }),
   }),
 };
 

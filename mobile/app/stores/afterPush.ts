@@ -17,8 +17,9 @@ import { myTickets } from '@app/services/support';
 
 import { laggingSources, useCache } from './cache';
 import { type Change, logChanges, useChangeLog } from './changeLog';
-import { fetchEventSoon, refreshSoon } from './followUps';
-import { cachedInbox } from './inbox';
+import { fetchEventSoon, refreshSoon, runSoon } from './followUps';
+import { refreshKept, refreshVisible } from './freshness';
+import { cachedInbox, syncInbox } from './inbox';
 import { knownEvent } from './knownEvents';
 import { itemsOf } from './pages';
 import { canWordPublication } from './views/inbox';
@@ -94,6 +95,11 @@ function askForTheRest(notice: Notice, before?: EventRecord): void {
   }
 }
 
+async function fetchAllAgain(): Promise<boolean> {
+  await Promise.all([refreshKept(), refreshVisible()]);
+  return syncInbox();
+}
+
 export function applyNotices(notices: Notice[]): void {
   const copies = new Map(
     notices.map(({ eventId }) => [
@@ -119,7 +125,9 @@ export function applyNotices(notices: Notice[]): void {
   notices.forEach((notice) =>
     askForTheRest(notice, copies.get(notice.eventId))
   );
-  if (useChangeLog.getState().changes.length > MAX_LOGGED_CHANGES) {
+  if (notices.some(({ restored }) => restored)) {
+    runSoon('restore', fetchAllAgain, { evenInBackground: true });
+  } else if (useChangeLog.getState().changes.length > MAX_LOGGED_CHANGES) {
     laggingSources().forEach((source) =>
       refreshSoon(source, { evenInBackground: true })
     );

@@ -7,7 +7,7 @@ import { changesAfter } from './changeLog';
 import { itemsOf } from './pages';
 import { byEvent, latestEvent } from './views/events';
 
-/** The newest copy of a published event that this phone has. */
+/** The copy of a published event last asked for. After a restore, an older one may have a higher version. */
 export function knownEvent(id: string): EventRecord | undefined {
   const { pages } = useCache.getState();
   const [best] = [
@@ -26,6 +26,6 @@ export function knownEvent(id: string): EventRecord | undefined {
     .flatMap(({ event, tick }) =>
       event && event.status !== 'draft' ? { event, tick } : []
     )
-    .sort((a, b) => b.event.version - a.event.version || b.tick - a.tick);
+    .sort((a, b) => b.tick - a.tick);
   return best?.event;
 }

@@ -5,6 +5,7 @@ import * as z from 'zod';
 
 import { signalMembers } from '../notifications/signals';
 import { invalid } from '../platform/errors';
+import { recordRevocation } from '../platform/revocations';
 import type { Scope, Service, Work } from '../platform/service';
 
 import { forgetAttempts, spendAttempt } from './attempts';
@@ -121,6 +122,9 @@ export async function claimAddress(
   }
   await work.db.deleteFrom('signUps').where('userId', '=', id).execute();
   await endSessions(work, 'userId', '=', id);
+  if (kept) {
+    await recordRevocation(work, { of: 'password', key: kept.subject });
+  }
   await forgetAttempts(work, 'guessesPerAccount', email);
   return id;
 }

@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
+
 import { hash, verify } from '@node-rs/argon2';
 
 import { newSecret } from '../platform/cipher';
 import type { Service, Work } from '../platform/service';
+import { turns } from '../platform/turns';
 
 import {
   countAttempt,
@@ -11,11 +14,23 @@ import {
 } from './attempts';
 import { type User, usersSigningInAs } from './users';
 
+// Hashes share Node's four worker threads with file reads, and the cores with
+// the API, so one of each is left free.
+const inTurn = turns(Math.min(4, availableParallelism()) - 1 || 1);
+
 /** Argon2id, at the library's defaults of 19 MiB and two passes. */
 export const hashPassword = (password: string): Promise<string> =>
-  hash(password);
+  inTurn(() => hash(password));
+
+export const isPassword = (
+  stored: string,
+  password: string
+): Promise<boolean> => inTurn(() => verify(stored, password));
 
 let decoyHash: Promise<string> | undefined;
+
+export const unguessableHash = (): Promise<string> =>
+  (decoyHash ??= hash(newSecret()));
 
 export interface Guess {
   email: string;
@@ -30,11 +45,9 @@ async function matchingHash(
   password: string
 ): Promise<string | undefined> {
   // An unknown address takes as long as a known one.
-  const tried = hashes.length
-    ? hashes
-    : [await (decoyHash ??= hashPassword(newSecret()))];
+  const tried = hashes.length ? hashes : [await unguessableHash()];
   for (const stored of tried) {
-    if (await verify(stored, password)) {
+    if (await isPassword(stored, password)) {
       return stored;
     }
   }

@@ -46,6 +46,6 @@ export const accountData: PersonalData = {
       'storedAnswers'
     );
     await work.db.deleteFrom('users').where('id', '=', userId).execute();
-    await removeMailFiles(work.service.config, userId);
+    work.afterCommit(() => removeMailFiles(work.service.config, userId));
   },
 };

@@ -1,5 +1,3 @@
-import { verify } from '@node-rs/argon2';
-
 import type { Service, Work } from '../platform/service';
 
 import { countAttempt, hasRoom, spendAttempt } from './attempts';
@@ -7,7 +5,7 @@ import { type Claim, claimAddress, countPhoneGuess } from './claims';
 import { findLink, markUsed, PASSWORD_LINKS, spentLink } from './links';
 import { mailOwnLink, vouchForAddress } from './loginEmail';
 import { mailLink } from './mails';
-import { hashPassword } from './passwords';
+import { hashPassword, isPassword } from './passwords';
 import { findUserByEmail, loadUser } from './users';
 
 export const RESET_SENT =
@@ -61,7 +59,7 @@ export async function setPassword(
     return null;
   });
   // A second tap sends the same password, and has got what it asked for.
-  if (alreadySet && !(await verify(alreadySet, password))) {
+  if (alreadySet && !(await isPassword(alreadySet, password))) {
     throw spentLink(PASSWORD_LINKS);
   }
 }

@@ -11,7 +11,7 @@ import {
   saveProfile,
 } from './profile';
 import { requestOwnReset, requestPasswordReset, RESET_SENT } from './resets';
-import { endSessions, prolongSession } from './sessions';
+import { prolongSession, signOut } from './sessions';
 import { exchangeCode } from './signIn';
 import { emailOf, loadUser } from './users';
 
@@ -23,7 +23,7 @@ export const accountRoutes: Routes = (api, service) => {
   );
 
   handle(api, auth.signOut, ({ viewer }) =>
-    service.write((work) => endSessions(work, 'id', '=', viewer.sessionId))
+    service.write((work) => signOut(work, viewer.sessionId))
   );
 
   handle(api, auth.resetPassword, async (request) => {

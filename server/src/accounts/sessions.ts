@@ -2,7 +2,9 @@ import { DAY_MS, shift } from '@agenda/contract';
 
 import { signalMembers } from '../notifications/signals';
 import { newSecret, sha256 } from '../platform/cipher';
+import { recordRevocation } from '../platform/revocations';
 import type { Service, Work } from '../platform/service';
+import { ROWS_PER_SLICE, type Sweep } from '../platform/sweeps';
 
 const SESSION_MS = 90 * DAY_MS;
 
@@ -53,18 +55,39 @@ export async function prolongSession(
   }
 }
 
-/** Ends the matching sign-ins and closes their sockets. */
+/** Ends the matching sign-ins and closes their sockets. Resolves to their hashes. */
 export async function endSessions(
   work: Work,
-  ...match: ['id' | 'userId', '=', number] | ['expiresAt', '<=', string]
-): Promise<void> {
+  ...match:
+    | ['id', 'in', number[]]
+    | ['userId', '=', number]
+    | ['tokenHash', '=', string]
+): Promise<string[]> {
   const ended = await work.db
     .deleteFrom('sessions')
     .where(match[0], match[1], match[2])
-    .returning('userId')
+    .returning(['userId', 'tokenHash'])
     .execute();
   await signalMembers(
     work,
     ended.map(({ userId }) => userId)
   );
+  return ended.map(({ tokenHash }) => tokenHash);
 }
+
+export async function signOut(work: Work, sessionId: number): Promise<void> {
+  for (const key of await endSessions(work, 'id', 'in', [sessionId])) {
+    await recordRevocation(work, { of: 'signIn', key });
+  }
+}
+
+export const expiredSessions: Sweep = async (work) => {
+  const expired = await work.db
+    .selectFrom('sessions')
+    .select('id')
+    .where('expiresAt', '<=', work.now)
+    .limit(ROWS_PER_SLICE)
+    .execute();
+  const ids = expired.map(({ id }) => id);
+  return ids.length && (await endSessions(work, 'id', 'in', ids)).length;
+};

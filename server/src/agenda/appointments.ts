@@ -11,12 +11,14 @@ import {
 import { loadUser } from '../accounts/users';
 import { mapPage, paginate } from '../platform/database/queries';
 import { found, requireValid } from '../platform/errors';
+import { requireQuota } from '../platform/quota';
 import type { Scope, Work } from '../platform/service';
 
 import type { AgendaTables } from './tables';
 
 type Row = AgendaTables['appointments'];
 
+const MAX_APPOINTMENTS = 5000;
 const NOT_FOUND = 'Compromisso não encontrado.';
 
 const contentOf = (
@@ -76,11 +78,18 @@ const loadOwn = async (
     NOT_FOUND
   );
 
-export const createAppointment = (
+export async function createAppointment(
   work: Work,
   userId: number,
   content: AppointmentContent
-): Promise<Appointment> => save(work, userId, randomUUID(), content);
+): Promise<Appointment> {
+  await requireQuota(
+    work.db.selectFrom('appointments').where('userId', '=', userId),
+    MAX_APPOINTMENTS,
+    'compromissos. Exclua alguns antigos para criar outro.'
+  );
+  return save(work, userId, randomUUID(), content);
+}
 
 export const editAppointment = async (
   work: Work,

@@ -143,3 +143,12 @@ test('a repeated Idempotency-Key returns the first answer', async () => {
   expect((await post('B')).status).toBe(409);
   expect(await rows('events')).toHaveLength(1);
 });
+
+test('lists are right after the clock steps back', async () => {
+  const { publish, member, advance } = await startWorld();
+  await publish();
+  advance(8 * DAY);
+  expect(await items(member, '/events?filter=open')).toEqual([]);
+  advance(-8 * DAY);
+  expect(await items(member, '/events?filter=open')).toHaveLength(1);
+});

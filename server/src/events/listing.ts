@@ -34,7 +34,7 @@ export interface OpenList {
   recall(digest: string): readonly Stamp[] | undefined;
 }
 
-/** What holds until the next write, or until the clock reorders a list. */
+/** What holds until the next write, or until the clock reorders a list or steps back. */
 interface Epoch {
   revision: string;
   since: string;
@@ -84,7 +84,9 @@ export class EventListing {
     query: ListQuery
   ): Promise<OpenList> {
     const epoch =
-      this.#epoch?.revision === revision && scope.now < this.#epoch.until
+      this.#epoch?.revision === revision &&
+      this.#epoch.since <= scope.now &&
+      scope.now < this.#epoch.until
         ? this.#epoch
         : await runOnce(this.#starting, revision, () =>
             this.#startEpoch(scope, revision)

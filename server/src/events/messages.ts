@@ -1,4 +1,4 @@
-// Staff speak to an event's travellers.
+// Messages to an event's travellers.
 import { formatCount } from '@agenda/contract';
 
 import { spendAttempt } from '../accounts/attempts';
@@ -10,9 +10,9 @@ import type { Announcement } from '../notifications/types';
 import { conflict } from '../platform/errors';
 import type { Scope, Work } from '../platform/service';
 
-import { loadEvent, type SharedEvent } from './store';
+import { loadEvent, type SharedEvent, toEvent } from './store';
 import { travellersOf } from './travellers';
-import { spanOf, staffNotice } from './wording';
+import { restatement, spanOf, staffNotice } from './wording';
 
 async function loadComing(scope: Scope, eventId: string): Promise<SharedEvent> {
   const event = await loadEvent(scope, eventId, { isStaff: true });
@@ -71,4 +71,25 @@ export async function resend(work: Work, eventId: string): Promise<string> {
   });
   await mailAgain(work, 'resend', pins);
   return `Aviso reenviado a ${formatCount(attendees.length)} ${attendees.length > 1 ? 'pessoas' : 'pessoa'}`;
+}
+
+/** After a restore, travellers may know of a change that the data has lost. */
+export async function restateComingEvents(work: Work): Promise<void> {
+  const coming = await work.db
+    .selectFrom('events')
+    .selectAll()
+    .where('status', 'in', ['open', 'closed'])
+    .where('endAt', '>', work.now)
+    .orderBy('startAt', 'desc')
+    .execute();
+  for (const event of coming) {
+    const attendees = await travellersOf(work, event.id);
+    if (attendees.length) {
+      await announce(work, {
+        ...restatement(toEvent(event)),
+        attendees,
+        among: attendees,
+      });
+    }
+  }
 }

@@ -12,7 +12,13 @@ import type { Scope, Work } from '../platform/service';
 
 import { editsBetween } from './edits';
 import { travellersOf } from './travellers';
-import { cancellation, publication, spanOf, update } from './wording';
+import {
+  cancellation,
+  publication,
+  restatement,
+  spanOf,
+  update,
+} from './wording';
 
 type Event = EventContent & { id: string };
 
@@ -115,7 +121,15 @@ export async function announceEventChange(
   const announcement = await announcementFor(work, change);
   // Whoever is told of the change rewords the publication from that.
   const untold = announcement ? await announce(work, announcement) : undefined;
-  await reword(work, after.id, 'event_created', publication(after), untold);
+  const subject = { eventId: after.id };
+  await reword(
+    work,
+    { type: 'event_created', subject },
+    publication(after),
+    untold
+  );
+  const restated = restatement(after);
+  await reword(work, restated, restated.content);
   if (announcement?.content.changes?.some(movesEvent)) {
     await withdraw(work, after.id, ['event_reminder']);
   }

@@ -14,7 +14,7 @@ import {
 } from '@agenda/contract';
 
 import { withMessages } from '../notifications/messages';
-import type { Content, Merge } from '../notifications/types';
+import type { Announcement, Content, Merge } from '../notifications/types';
 
 import { changeOf, type Edit, mergeEdits } from './edits';
 
@@ -126,4 +126,18 @@ export const staffNotice = (event: EventContent, message: string): Content => ({
   affectsTravel: true,
   message,
   ...spanOf(event),
+});
+
+export const restatement = (
+  event: EventContent & { id: string }
+): Announcement => ({
+  type: 'event_message',
+  subject: { eventId: event.id, restored: true },
+  content: {
+    title: `Confira data e local: ${event.title}`,
+    body: `${whenAndWhere(event)}\nO sistema foi restaurado e pode ter perdido mudanças recentes. Se você recebeu um aviso diferente ou um cancelamento, fale com a associação antes de viajar.`,
+    important: true,
+    affectsTravel: true,
+    ...spanOf(event),
+  },
 });

@@ -1,19 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, shift, type StoredFile } from '@agenda/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Db } from '../platform/database/engine';
 import type { Tables } from '../platform/database/tables';
 import { found, invalid } from '../platform/errors';
 import type { Viewer } from '../platform/http/api';
+import { requireQuota } from '../platform/quota';
 import type { Scope, Work } from '../platform/service';
+import { deleteSlice, type Sweep } from '../platform/sweeps';
+
+/** Pictures in a stay or an article are the association's, and do not count. */
+const MAX_PHOTOS = { member: 100, staff: 1000 };
+const FILES_PER_SLICE = 5;
 
 export async function storeFile(
   work: Work,
-  userId: number,
+  { userId, isStaff }: Pick<Viewer, 'userId' | 'isStaff'>,
   jpeg: Buffer
 ): Promise<StoredFile> {
+  await requireQuota(
+    work.db.selectFrom('files').where('userId', '=', userId),
+    MAX_PHOTOS[isStaff ? 'staff' : 'member'],
+    'fotos guardadas. As que não estão em uso são apagadas em um dia.'
+  );
   const id = randomUUID();
   await work.db
     .insertInto('files')
@@ -86,11 +97,12 @@ export const profilePhotos = (
     .where('photoFileId', 'is not', null);
 
 /** Pictures that nothing shows, once their form has had a day to be saved. */
-export async function removeAbandonedFiles({ db, now }: Work): Promise<void> {
-  await db
-    .deleteFrom('files')
-    .where('createdAt', '<', shift(now, -DAY_MS))
-    .where('id', 'not in', profilePhotos(db))
-    .where('id', 'not in', db.selectFrom('attachments').select('fileId'))
-    .execute();
-}
+export const abandonedFiles: Sweep = (work) =>
+  deleteSlice(
+    work,
+    ['files', 'id'],
+    sql`"createdAt" < ${shift(work.now, -DAY_MS)}
+      and id not in ${profilePhotos(work.db)}
+      and id not in (select "fileId" from attachments)`,
+    FILES_PER_SLICE
+  );

@@ -167,7 +167,7 @@ export async function arrivals(
 }
 
 /** Those that have ended show only with their reservation. */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joined row
+ 
 const liveServices = (
   scope: Scope,
   query: QueueQuery,

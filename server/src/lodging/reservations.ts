@@ -23,6 +23,7 @@ import {
   requireValid,
 } from '../platform/errors';
 import { type Ruling, statusAfter } from '../platform/queueSource';
+import { requireQuota } from '../platform/quota';
 import type { Scope, Work } from '../platform/service';
 
 import { withRoomsFree } from './availability';
@@ -38,6 +39,8 @@ import {
 import { loadRoomType } from './stays';
 
 type Outcome = Exclude<Reservation['status'], 'pending'>;
+
+const MAX_OPEN_RESERVATIONS = 100;
 
 const NEWS: Record<Outcome | 'lapsed', News> = {
   confirmed: { title: 'Reserva confirmada' },
@@ -73,6 +76,14 @@ export async function book(
   if (!stay?.active || !room.active || !available?.roomsFree) {
     throw conflict(NO_VACANCY);
   }
+  await requireQuota(
+    db
+      .selectFrom('reservations')
+      .where('userId', '=', userId)
+      .where('status', 'in', ACTIVE_STATUSES),
+    MAX_OPEN_RESERVATIONS,
+    'reservas em aberto. Cancele uma delas para fazer outra.'
+  );
   const { services, notes, ...booking } = input;
   const id = randomUUID();
   await db

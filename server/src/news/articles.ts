@@ -101,7 +101,11 @@ async function save(
     });
   } else {
     await (published
-      ? reword(work, id, 'news_published', content)
+      ? reword(
+          work,
+          { type: 'news_published', subject: { newsId: id } },
+          content
+        )
       : withdraw(work, id));
   }
   return saved;

@@ -1,6 +1,6 @@
 // The one way to send a notice. It runs inside the transaction of the change
 // that causes it, and nothing leaves before that commits.
-import { flag } from '../platform/database/queries';
+import { flag, unusedId } from '../platform/database/queries';
 import type { Work } from '../platform/service';
 
 import { subjectIdOf } from './audience';
@@ -22,6 +22,7 @@ async function append(
   const notice = await db
     .insertInto('notices')
     .values({
+      id: unusedId('notices'),
       threadId: plan.threadId,
       dispatchId: await recordDispatch(work, announcement, plan.deliveries),
       type,

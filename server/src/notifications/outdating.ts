@@ -5,9 +5,10 @@ import { groupBy } from '../platform/batch';
 import { idList, parseIdList } from '../platform/database/queries';
 import type { Work } from '../platform/service';
 
+import { subjectIdOf } from './audience';
 import { idsBehind, latestIds, loadLog, RUN_COLUMNS, stepsOf } from './runs';
 import { signalMembers } from './signals';
-import type { Content } from './types';
+import type { Announcement, Content } from './types';
 
 /** All that a member had unread. Those who had the same share the object. */
 export interface Outdated {
@@ -103,8 +104,7 @@ export async function withdraw(
  */
 export async function reword(
   work: Work,
-  subjectId: string,
-  type: NoticeType,
+  { type, subject }: Pick<Announcement, 'type' | 'subject'>,
   { title, body }: Pick<Content, 'title' | 'body'>,
   among?: number[]
 ): Promise<void> {
@@ -112,12 +112,13 @@ export async function reword(
   const threads = db
     .selectFrom('threads')
     .select('id')
-    .where('subjectId', '=', subjectId)
+    .where('subjectId', '=', subjectIdOf({ type, subject }))
     .where('type', '=', type);
   const { numUpdatedRows } = await db
     .updateTable('notices')
     .set({ title, body })
     .where('threadId', 'in', threads)
+    .where('subject', '=', JSON.stringify(subject))
     .where((eb) => eb('title', '!=', title).or('body', '!=', body))
     .executeTakeFirstOrThrow();
   if (numUpdatedRows) {

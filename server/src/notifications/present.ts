@@ -44,11 +44,11 @@ export function presentNotice(
 
 /** Ids that no notice can have become 0, which matches none. */
 export const noticeNumber = (id: string): number =>
-  /^\d{1,9}$/.test(id) ? Number(id) : 0;
+  /^\d{1,15}$/.test(id) ? Number(id) : 0;
 
 /** The cursor of a list that runs from the newest id back. */
 export function idBefore(cursor?: string): number {
-  const id = cursor ? noticeNumber(cursor) : 2 ** 31 - 1;
+  const id = cursor ? noticeNumber(cursor) : Number.MAX_SAFE_INTEGER;
   if (!id) {
     throw badCursor();
   }

@@ -1,3 +1,4 @@
+import { unusedId } from '../platform/database/queries';
 import type { Work } from '../platform/service';
 
 import { subjectIdOf } from './audience';
@@ -17,6 +18,7 @@ export async function recordDispatch(
   const { id } = await work.db
     .insertInto('dispatches')
     .values({
+      id: unusedId('dispatches'),
       subjectId,
       authorId,
       type,

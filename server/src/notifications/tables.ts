@@ -37,7 +37,7 @@ export interface NotificationTables {
   mutes: { userId: number; eventId: string };
   /** One staff action's notice, with the counts that staff see. */
   dispatches: {
-    id: Generated<number>;
+    id: number;
     subjectId: string;
     type: NoticeType;
     title: string;
@@ -65,7 +65,7 @@ export interface NotificationTables {
   };
   /** The log: one row for each thing that happened, whoever is told. */
   notices: {
-    id: Generated<number>;
+    id: number;
     threadId: Generated<number>;
     dispatchId: number | null;
     type: NoticeType;

@@ -1,5 +1,10 @@
 // What a domain hands to the dispatcher, and the dispatcher to a channel.
-import type { FieldChange, NoticeSubject, NoticeType } from '@agenda/contract';
+import type {
+  FieldChange,
+  Notice,
+  NoticeSubject,
+  NoticeType,
+} from '@agenda/contract';
 
 import type { Flag } from '../platform/database/queries';
 import type { Work } from '../platform/service';
@@ -25,7 +30,7 @@ export interface Content {
 
 export interface Announcement {
   type: NoticeType;
-  subject: NoticeSubject;
+  subject: NoticeSubject & Pick<Notice, 'restored'>;
   content: Content;
   /** For a type that merges: the subject's new version, and what `Merge` needs. */
   step?: { version: number; detail?: unknown };

@@ -15,7 +15,11 @@ import Sqlite from 'better-sqlite3';
 import type { Config } from '../platform/config';
 import { requireKnownVersion } from '../platform/database/migrate';
 import { makeDataDir } from '../platform/database/open';
-import { databaseFile, lockDataDir } from '../platform/database/sqlite';
+import {
+  databaseFile,
+  lockDataDir,
+  markAsCopy,
+} from '../platform/database/sqlite';
 import { hasKey, keyFile, loadCipher } from '../platform/dataKey';
 import { OperatorError } from '../platform/errors';
 
@@ -64,6 +68,7 @@ function copyDatabase(
   try {
     // One read transaction, which holds up no writer.
     withDatabase(source, (from) => from.prepare('vacuum into ?').run(partial));
+    withDatabase(partial, markAsCopy);
     flush(partial);
     makeRoom?.();
     renameSync(partial, target);

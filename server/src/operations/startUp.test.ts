@@ -116,7 +116,7 @@ test('a missing or wrong key stops start-up and damages nothing', async () => {
   expect((await ok(server.as(member).get('/me'))).email).toBe(member.email);
 });
 
-test('staff are invited and revoked from the command line, while serving', async () => {
+test('staff are invited, listed and revoked from the command line, while serving', async () => {
   const env = await newSettings();
   const { url, output } = await serveCommand(env);
   expect(output.stdout).toContain('staff invite');
@@ -131,14 +131,18 @@ test('staff are invited and revoked from the command line, while serving', async
     'invite',
     'Chefe@Example.org'
   );
+  const listed = async () => (await runCommand(env, 'staff', 'list')).stdout;
+  expect(await listed()).toBe(`${email}\tinvited\t(no profile yet)\n`);
   const link = invited.stdout.trim();
   expect((await submitPage(link, { password: PASSWORD })).status).toBe(200);
   expect((await submitPage(link, { password: PASSWORD })).status).toBe(400);
   const chief = await signInThroughPage(url, email);
   await ok(chief.put('/me', PROFILE));
   expect((await chief.get('/staff/events')).status).toBe(200);
+  expect(await listed()).toBe(`${email}\tstaff\t${PROFILE.name}\n`);
 
   expect((await runCommand(env, 'staff', 'revoke', email)).code).toBe(0);
+  expect(await listed()).toBe('There is no staff account.\n');
   expect((await chief.get('/staff/events')).status).toBe(403);
   await expectRefusal(env, ['staff', 'revoke', 'x@example.org'], 'no account');
   await expectRefusal(env, ['staff', 'invite', 'chefe'], 'not an e-mail');

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Cipher, KEY_BYTES } from './cipher';
@@ -24,10 +24,16 @@ export function loadCipher(config: Config, keyCheck?: string): Cipher {
         `the data is encrypted and its key is missing: set DATA_KEY or put back ${file}`
       );
     }
-    writeFileSync(file, `${randomBytes(KEY_BYTES).toString('base64')}\n`, {
-      mode: 0o600,
-      flush: true,
-    });
+    // A full disk must not leave an empty key behind.
+    writeFileSync(
+      `${file}.new`,
+      `${randomBytes(KEY_BYTES).toString('base64')}\n`,
+      {
+        mode: 0o600,
+        flush: true,
+      }
+    );
+    renameSync(`${file}.new`, file);
   }
   const source = config.DATA_KEY ? 'DATA_KEY' : file;
   const text = (config.DATA_KEY ?? readFileSync(file, 'utf8')).trim();

@@ -21,7 +21,7 @@ import { filesIn } from '../../test/installation';
 import { upload } from '../../test/photos';
 import { START, startWorld } from '../../test/world';
 
-import { PERSONAL_DATA } from './routes';
+import { PERSONAL_DATA } from './personalData';
 
 const FIELDS = [
   'name',

@@ -1,24 +1,10 @@
 import { routes } from '@agenda/contract';
 
-import { accountData } from '../accounts/personalData';
-import { agendaData } from '../agenda/personalData';
-import { registrationData } from '../events/personalData';
-import { fileData } from '../files/personalData';
-import { lodgingData } from '../lodging/personalData';
-import { notificationData } from '../notifications/personalData';
+import { loadUser } from '../accounts/users';
 import { handle, type Routes, writeAs } from '../platform/http/api';
-import { supportData } from '../support/personalData';
+import { recordRevocation } from '../platform/revocations';
 
-/** The account is first in an export, and the last to be erased. */
-export const PERSONAL_DATA = [
-  accountData,
-  notificationData,
-  registrationData,
-  lodgingData,
-  agendaData,
-  supportData,
-  fileData,
-];
+import { eraseAccount, PERSONAL_DATA } from './personalData';
 
 export const privacyRoutes: Routes = (api, service) => {
   handle(api, routes.account.export, async ({ viewer }) => {
@@ -31,10 +17,9 @@ export const privacyRoutes: Routes = (api, service) => {
 
   handle(api, routes.account.remove, (request) =>
     writeAs(service, request, async (work) => {
-      for (const data of PERSONAL_DATA.toReversed()) {
-        await data.erase(work, request.viewer.userId);
-      }
-      work.afterCommit(service.engine.scrub);
+      const { id, subject } = await loadUser(work, request.viewer.userId);
+      await eraseAccount(work, id);
+      await recordRevocation(work, { of: 'account', key: subject });
     })
   );
 };

@@ -15,7 +15,10 @@ import { announce } from '../notifications/dispatcher';
 import { mapPage, paginate } from '../platform/database/queries';
 import type { Tables } from '../platform/database/tables';
 import { conflict, found } from '../platform/errors';
+import { requireQuota } from '../platform/quota';
 import type { Scope, Work } from '../platform/service';
+
+const MAX_OPEN_TICKETS = 50;
 
 type Row = Tables['tickets'] &
   Pick<User, 'subject' | 'details' | 'consentVersion'>;
@@ -84,6 +87,14 @@ export async function openTicket(
   userId: number,
   input: TicketInput
 ): Promise<Ticket> {
+  await requireQuota(
+    work.db
+      .selectFrom('tickets')
+      .where('userId', '=', userId)
+      .where('status', '=', 'open'),
+    MAX_OPEN_TICKETS,
+    'chamados sem resposta. Aguarde o retorno da associação.'
+  );
   const id = randomUUID();
   await work.db
     .insertInto('tickets')

@@ -38,6 +38,7 @@ const ICONS: Partial<Record<NoticeType, IconName>> = {
   reservation_status: 'bed-outline',
   news_published: 'newspaper-outline',
   ticket_replied: 'chatbubble-outline',
+  data_restored: 'warning-outline',
 };
 
 type Entry = Notice & { opensDay?: boolean };

@@ -1,20 +1,13 @@
 // What this device has shown, so that nothing is shown twice or out of order.
-import {
-  type Instant,
-  isImportant,
-  kindOf,
-  type Notice,
-} from '@agenda/contract';
+import { isImportant, kindOf, type Notice } from '@agenda/contract';
 
 const REMEMBERED = { notices: 2000, events: 200 };
 
-// Ids are judged with their times, because a server restored from a backup
-// gives the same ids to new notices.
 export interface Ledger {
-  /** Each id shown or replaced, with the time of the notice that settled it. */
-  settled: [string, Instant][];
+  /** Each id shown or replaced. Release 0.1.0 stored a time after it. */
+  settled: [id: string][];
   /** By event: its newest update or cancellation, and what was urgent in it. */
-  latest: [string, { id: string; at: Instant; urgent: string }][];
+  latest: [string, { id: string; urgent: string }][];
 }
 
 export const EMPTY_LEDGER: Ledger = { settled: [], latest: [] };
@@ -24,24 +17,23 @@ export function pickUnshown(
   ledger: Ledger,
   incoming: Notice[]
 ): { ledger: Ledger; unshown: Notice[] } {
-  const settled = new Map(ledger.settled);
+  const settled = new Set(ledger.settled.map(([id]) => id));
   const latest = new Map(ledger.latest);
   const unshown: Notice[] = [];
-  for (const { replaces = [], createdAt } of incoming) {
-    replaces.forEach((id) => settled.set(id, createdAt));
+  for (const { replaces = [] } of incoming) {
+    replaces.forEach((id) => settled.add(id));
   }
   for (const notice of [...incoming].sort(
     (a, b) => Number(a.id) - Number(b.id)
   )) {
-    const { id, createdAt: at, eventId = '', replaces = [] } = notice;
+    const { id, eventId = '', replaces = [] } = notice;
     const changesEvent = kindOf(notice.type)?.changesEvent;
     const previous = changesEvent && latest.get(eventId);
-    const isLate =
-      previous && Number(previous.id) > Number(id) && previous.at >= at;
-    if ((settled.get(id) ?? '') >= at || isLate) {
+    const isLate = previous && Number(previous.id) > Number(id);
+    if (settled.has(id) || isLate) {
       continue;
     }
-    settled.set(id, at);
+    settled.add(id);
     const urgent = JSON.stringify(
       notice.changes
         ? [...notice.changes.filter(isImportant), ...(notice.messages ?? [])]
@@ -49,7 +41,7 @@ export function pickUnshown(
     );
     if (changesEvent) {
       latest.delete(eventId);
-      latest.set(eventId, { id, at, urgent });
+      latest.set(eventId, { id, urgent });
     }
     // A minor edit that merged into a move does not ring for the move again.
     const rangAlready =
@@ -59,7 +51,7 @@ export function pickUnshown(
   return {
     unshown,
     ledger: {
-      settled: [...settled].slice(-REMEMBERED.notices),
+      settled: [...settled].slice(-REMEMBERED.notices).map((id) => [id]),
       latest: [...latest].slice(-REMEMBERED.events),
     },
   };

@@ -16,7 +16,7 @@ interface Mailed {
   noticeIds: number[];
 }
 
-export const awareUrl = (scope: Scope, mailed: Mailed): string =>
+export const awareUrl = (scope: Scope, mailed: Mailed): Promise<string> =>
   actionUrl(scope, PATH, mailed);
 
 /** The member's pins that say nothing about travel beyond the mail. */

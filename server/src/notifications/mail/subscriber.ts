@@ -28,7 +28,7 @@ export async function subscriber(
       to: scope.cipher.open(user.email),
       subscription: {
         reason: `Você recebe este e-mail porque ${because}.`,
-        unsubscribeUrl: unsubscribeUrl(scope, userId, kind),
+        unsubscribeUrl: await unsubscribeUrl(scope, userId, kind),
       },
     }
   );

@@ -22,7 +22,7 @@ export const unsubscribeUrl = (
   scope: Scope,
   userId: number,
   kind: MailSwitch
-): string => actionUrl<Subscription>(scope, PATH, { userId, kind });
+): Promise<string> => actionUrl<Subscription>(scope, PATH, { userId, kind });
 
 export const unsubscribePage: Routes = (api, service) =>
   hostAction<Subscription>(api, service, PATH, {

@@ -35,6 +35,8 @@ export interface Engine {
   texts(values: string[]): RawBuilder<string>;
   /** The same, with an integer column `key` beside the text `value`. */
   pairs(values: Record<number, string>): RawBuilder<unknown>;
+  /** In a write: true once after the data was put back from a backup. */
+  takeRestoreMark(db: Db): Promise<boolean>;
   /** Reaches the other instances if and when the transaction commits. */
   tellPeers(db: Db, message: string): Promise<void>;
   /** Takes this process's place as a serving instance. */

@@ -29,17 +29,25 @@ export async function openEngine(
     return engine;
   } catch (error) {
     const setting = config.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
-    const reason = (error as Error).message || errorCode(error);
-    throw new OperatorError(`cannot open the database (${setting}): ${reason}`);
+    throw new OperatorError(
+      `cannot open the database (${setting}): ${describeOutage(error)}`
+    );
   }
 }
 
 /** Whether the database is down, full or busy, rather than misused. */
 export const isOutage = (error: unknown): boolean =>
-  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|(08|53|57|58)\w{3}$)/.test(
+  /^(SQLITE_(FULL|IOERR|BUSY|CANTOPEN)|ENOSPC|ECONN|EPIPE|ETIMEDOUT|E\w+UNREACH|ENOTFOUND|(08|53|57|58)\w{3}$)/.test(
     errorCode(error)
   ) ||
   // node-postgres gives these no code.
   /^(Connection terminated|Client has encountered|timeout exceeded|Query read timeout)/.test(
     (error as Error).message
   );
+
+export function describeOutage(error: unknown): string {
+  const reason = (error as Error).message || errorCode(error);
+  return /^(SQLITE_(FULL|IOERR)|ENOSPC|53100)/.test(errorCode(error))
+    ? `${reason}; check that the disk is not full`
+    : reason;
+}

@@ -9,8 +9,12 @@ import type { Db, Engine, EngineOptions, PeerListener } from './engine';
 
 const CHANNEL = 'agenda_signals';
 const WRITE_LOCK = 20_270_106;
+// A frozen instance must not keep the write lock from the others. PgBouncer
+// would refuse the timeout as a parameter of the connection.
 const BEGIN_WRITE = CompiledQuery.raw(
-  `begin isolation level read committed; select pg_advisory_xact_lock(${WRITE_LOCK})`
+  `begin isolation level read committed;
+  set local idle_in_transaction_session_timeout = '30s';
+  select pg_advisory_xact_lock(${WRITE_LOCK})`
 );
 const RELISTEN_MS = 500;
 const PROBE_MS = 15_000;
@@ -68,6 +72,23 @@ async function keepListening(
   };
 }
 
+/** pg_restore makes every table anew, here or in another cluster. */
+async function takeRestoreMark(db: Db): Promise<boolean> {
+  const { home, here } = await db
+    .selectFrom('meta')
+    .select([
+      'home',
+      sql<string>`(select system_identifier from pg_control_system()) || '/' || tableoid`.as(
+        'here'
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  if (home !== here) {
+    await db.updateTable('meta').set({ home: here }).execute();
+  }
+  return home !== null && home !== here;
+}
+
 export function openPostgres(
   connectionString: string,
   { log, beforeRead }: EngineOptions
@@ -76,8 +97,6 @@ export function openPostgres(
     connectionString,
     connectionTimeoutMillis: 10_000,
     query_timeout: 60_000,
-    // A frozen instance must not keep the write lock from the others.
-    idle_in_transaction_session_timeout: 30_000,
   };
   const pool = new pg.Pool(options);
   // The failing query reports the error; unheard, it would end the process.
@@ -107,10 +126,11 @@ export function openPostgres(
     async beginWrite(db) {
       await db.executeQuery(BEGIN_WRITE);
     },
-    integers: (values) => sql`(select unnest(${values}::integer[]) as value)`,
+    integers: (values) => sql`(select unnest(${values}::bigint[]) as value)`,
     texts: (values) => sql`(select unnest(${values}::text[]) as value)`,
     pairs: (values) =>
       sql`(select key::integer, value from json_each_text(${JSON.stringify(values)}))`,
+    takeRestoreMark,
     async tellPeers(transaction, message) {
       await sql`select pg_notify(${CHANNEL}, ${sender + message})`.execute(
         transaction

@@ -19,6 +19,16 @@ export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
 export const rowCount = sql<number>`count(*)`;
 
+/**
+ * A growing id that follows the system's clock, in milliseconds. A counter
+ * would go back with a restore, and give out again what phones and mails hold.
+ */
+export function unusedId(table: string): RawBuilder<number> {
+  const now = Date.now();
+  return sql`(select case when max(id) >= ${now} then max(id) + 1 else ${now} end
+    from ${sql.table(table)})`;
+}
+
 /** Gathers a group's ids in one value, far cheaper than a row for each. */
 export const idList = (column: string): RawBuilder<string> =>
   sql`string_agg(cast(${sql.ref(column)} as text), ',')`;

@@ -96,6 +96,20 @@ function emptyLog(file: Sqlite.Database): boolean {
   );
 }
 
+export const markAsCopy = (file: Sqlite.Database): unknown =>
+  file.pragma('user_version = 1');
+
+async function takeRestoreMark(db: Db): Promise<boolean> {
+  const { rows } =
+    await sql`select 1 from pragma_user_version where user_version = 1`.execute(
+      db
+    );
+  if (rows.length) {
+    await sql`pragma user_version = 0`.execute(db);
+  }
+  return rows.length > 0;
+}
+
 export function openSqlite(
   dataDir: string,
   { log, beforeRead }: EngineOptions
@@ -133,9 +147,12 @@ export function openSqlite(
     texts: listOf,
     pairs: (values) =>
       sql`(select cast(key as integer) as key, value from json_each(${JSON.stringify(values)}))`,
+    takeRestoreMark,
     tellPeers: async () => undefined,
     async join() {
       lock = lockDataDir(dataDir);
+      // The last process may have stopped before its turn came.
+      scrub();
     },
     scrub,
     async close() {

@@ -31,7 +31,11 @@ export interface Tables
     profilesRevision: Generated<number>;
     /** The last day whose mail of new events was queued. */
     digestDay: Generated<string>;
+    /** On PostgreSQL: the cluster and table that this row was last served from. */
+    home: string | null;
   };
+  /** The entries of the revocation journal that this data has had. */
+  revocations: { id: string };
   /** What a request with an `Idempotency-Key` was answered. */
   storedAnswers: {
     userId: number;

@@ -1,3 +1,5 @@
+import { statfsSync } from 'node:fs';
+
 import { problemsOf, routes } from '@agenda/contract';
 import etag from '@fastify/etag';
 import rateLimit from '@fastify/rate-limit';
@@ -24,6 +26,7 @@ import {
 } from './transport';
 
 const MAX_BODY_BYTES = 256 * 1024;
+const LOW_DISK_MB = 500;
 const WRITES_PER_MINUTE = { member: 600, staff: 20_000 };
 
 function acceptEmptyJson(api: Api): void {
@@ -133,6 +136,12 @@ export function serviceRoutes(api: Api, service: Service): void {
   }));
   handle(api, routes.service.health, async () => {
     await sql`select version from meta`.execute(service.read().db);
-    return { status: 'ok', mail: await mailStatus(service.read()) };
+    const { bavail, bsize } = statfsSync(service.config.DATA_DIR);
+    const freeMb = Math.floor((bavail * bsize) / 2 ** 20);
+    return {
+      status: 'ok',
+      mail: await mailStatus(service.read()),
+      disk: { freeMb, low: freeMb < LOW_DISK_MB },
+    };
   });
 }

@@ -1,7 +1,11 @@
+import { basename } from 'node:path';
+
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
 import { type Api, PUBLIC_PAGE } from './api';
+
+const NAMED_BY_CONTENT = /[.-][\da-f]{32}[.@]/;
 
 /** Serves the app's web build, which may talk to this server alone. */
 export async function serveWebApp(api: Api, root: string): Promise<void> {
@@ -27,6 +31,11 @@ export async function serveWebApp(api: Api, root: string): Promise<void> {
     prefix: '/app',
     redirect: true,
     preCompressed: true,
+    setHeaders(reply, path) {
+      if (NAMED_BY_CONTENT.test(basename(path))) {
+        reply.header('cache-control', 'public, max-age=31536000, immutable');
+      }
+    },
     // The tests build the server alone.
     suppressWarning: true,
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { rmSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { createTransport } from 'nodemailer';
@@ -32,11 +33,8 @@ export const mailFolder = (config: Config): string =>
 const folderOf = (config: Config, userId?: number | null): string =>
   join(mailFolder(config), String(userId ?? 0));
 
-export const removeMailFiles = (
-  config: Config,
-  userId: number
-): Promise<void> =>
-  rm(folderOf(config, userId), { recursive: true, force: true });
+export const removeMailFiles = (config: Config, userId: number): void =>
+  rmSync(folderOf(config, userId), { recursive: true, force: true });
 
 const footerOf = ({ subscription }: Mail): string =>
   subscription

@@ -12,6 +12,10 @@ import { DeadEnd, OPEN_APP, type PageContent, sendPage } from './page';
 
 const tokenQuery = z.object({ token: z.string() });
 
+interface Personal {
+  userId: number;
+}
+
 interface MailedAction<Grant> {
   ask(
     scope: Scope,
@@ -20,28 +24,43 @@ interface MailedAction<Grant> {
   act(work: Work, grant: Grant): Promise<PageContent>;
 }
 
-export const actionUrl = <Grant,>(
-  { cipher, service }: Scope,
+// A restore may give an account's id to another, but never its subject.
+const subjectOf = async (
+  { db }: Scope,
+  { userId }: Personal
+): Promise<string | undefined> =>
+  (
+    await db
+      .selectFrom('users')
+      .select('subject')
+      .where('id', '=', userId)
+      .executeTakeFirst()
+  )?.subject;
+
+export async function actionUrl<Grant extends Personal>(
+  scope: Scope,
   path: string,
   grant: Grant
-): string =>
-  `${publicUrl(service.config)}${path}?token=${cipher.seal([path, grant]).toString('base64url')}`;
+): Promise<string> {
+  const token = scope.cipher.seal([path, grant, await subjectOf(scope, grant)]);
+  return `${publicUrl(scope.service.config)}${path}?token=${token.toString('base64url')}`;
+}
 
-export function hostAction<Grant>(
+export function hostAction<Grant extends Personal>(
   api: Api,
   service: Service,
   path: string,
   { ask, act }: MailedAction<Grant>
 ): void {
-  function grantIn({ query }: FastifyRequest): Grant {
+  function unseal({ query }: FastifyRequest): [Grant, string] {
     try {
-      const sealed: Sealed<[string, Grant]> = Buffer.from(
+      const sealed: Sealed<[string, Grant, string]> = Buffer.from(
         tokenQuery.parse(query).token,
         'base64url'
       );
-      const [madeFor, grant] = service.read().cipher.open(sealed);
+      const [madeFor, ...content] = service.read().cipher.open(sealed);
       z.literal(path).parse(madeFor);
-      return grant;
+      return content;
     } catch {
       throw new DeadEnd(
         'Este link está incompleto. Abra-o de novo pelo e-mail.',
@@ -50,9 +69,24 @@ export function hostAction<Grant>(
     }
   }
 
+  async function grantIn(
+    scope: Scope,
+    request: FastifyRequest
+  ): Promise<Grant> {
+    const [grant, subject] = unseal(request);
+    if (subject !== (await subjectOf(scope, grant))) {
+      throw new DeadEnd('A conta deste link não existe mais.', OPEN_APP);
+    }
+    return grant;
+  }
+
   // Opening the link only shows the button, since mail scanners open links too.
   api.get(path, PUBLIC_PAGE, async (request, reply) => {
-    const { title, text, button } = await ask(service.read(), grantIn(request));
+    const scope = service.read();
+    const { title, text, button } = await ask(
+      scope,
+      await grantIn(scope, request)
+    );
     return sendPage(reply, service.config, {
       title,
       body: (
@@ -64,7 +98,7 @@ export function hostAction<Grant>(
     });
   });
   api.post(path, PUBLIC_PAGE, async (request, reply) => {
-    const grant = grantIn(request);
+    const grant = await grantIn(service.read(), request);
     const page = await service.write((work) => act(work, grant));
     return sendPage(reply, service.config, page);
   });

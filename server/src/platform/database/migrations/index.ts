@@ -8,6 +8,7 @@ import { noticeThreads } from './007-notice-threads';
 import { mail } from './008-mail';
 import { travellers } from './009-travellers';
 import { arrivals } from './010-arrivals';
+import { restores } from './011-restores';
 import type { Migration } from './migration';
 
 /** Append only: a database's format version is how many of these it has had. */
@@ -22,4 +23,5 @@ export const MIGRATIONS: Migration[] = [
   mail,
   travellers,
   arrivals,
+  restores,
 ];
