@@ -22,7 +22,7 @@ const SERVER_LAYERS = [
   ['accounts'],
   ['events', 'news', 'agenda', 'support'],
   ['lodging'],
-  ['privacy', 'queue', 'operations'],
+  ['privacy', 'queue'],
 ];
 const SERVER_FOLDERS = readdirSync(`${ROOT}server/src`, { withFileTypes: true })
   .filter((entry) => entry.isDirectory())
@@ -154,6 +154,7 @@ export default defineConfig(
         'error',
         { patterns: ['@agenda/mobile', '@agenda/server'] },
       ],
+      '@typescript-eslint/restrict-template-expressions': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': [
         'error',

@@ -114,6 +114,9 @@ export async function signInThroughPage(
   return { ...clientOf(url, grant.token), email };
 }
 
+export const readAll = (client) =>
+  ok(client.post('/notifications/read', { through: '9'.repeat(15) }));
+
 export const linkIn = (mail) => /https?:\S+token=\S+/.exec(mail)[0];
 
 export const PROFILE = {

@@ -94,6 +94,7 @@ export function useSavingForm<Values extends FieldValues, Input, Result>(
     }
   });
   useEffect(
+    // eslint-disable-next-line react-hooks/incompatible-library -- nothing is drawn from it, and `subscribe` also fires on blur
     () => fields.watch((_values, { name }) => name && dropMended()).unsubscribe,
     [fields]
   );

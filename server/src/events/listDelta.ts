@@ -33,7 +33,7 @@ export function pageDelta(
       ? expected
       : base.shown.findIndex(matches);
     if (index < 0) {
-      parts.push(`${fragment.json}${ownJson(fragment)}}`);
+      parts.push(`${fragment.json.toString()}${ownJson(fragment)}}`);
       continue;
     }
     let fields = '';

@@ -7,6 +7,7 @@ import {
   HOUR,
   items,
   ok,
+  readAll,
   register,
   reserve,
   setPrefs,
@@ -50,9 +51,7 @@ test('a move is pinned first for a traveller, until read by id, and is quiet for
   await ok(world.member.post('/notifications/test'));
   await ok(world.member.post('/notifications/test'));
   await ok(world.member.get(`/events/${world.event.id}`));
-  expect(
-    await ok(world.member.post('/notifications/read', { through: '999' }))
-  ).toEqual({ unreadCount: 1 });
+  expect(await readAll(world.member)).toEqual({ unreadCount: 1 });
   const first = await ok(world.member.get('/notifications?limit=2'));
   expect(first.items).toMatchObject([mine, { type: 'test' }]);
   expect(

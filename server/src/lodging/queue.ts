@@ -167,11 +167,11 @@ export async function arrivals(
 }
 
 /** Those that have ended show only with their reservation. */
- 
 const liveServices = (
   scope: Scope,
   query: QueueQuery,
   status: ServiceRequest['status']
+  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joined row
 ) =>
   about(scope, query)
     .innerJoin(

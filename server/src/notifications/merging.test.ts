@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { items, ok, register, setPrefs } from '../../test/client';
+import { items, ok, readAll, register, setPrefs } from '../../test/client';
 import { startWorld } from '../../test/world';
 
 async function worldWithEvent(fields?) {
@@ -135,7 +135,7 @@ test('staff are shown the combined notice, before and after saving', async () =>
   const { staff, event } = world;
   const [reader] = await world.people(2);
   await world.change({ venue: 'Sala 1' });
-  await ok(reader.post('/notifications/read', { through: '999' }));
+  await readAll(reader);
   const combined = {
     recipients: 2,
     texts: [
@@ -175,7 +175,7 @@ test('an edit adds the same few rows, however differently members have read', as
   const added = [];
   for (const [index, reader] of readers.entries()) {
     const before = await countRows();
-    await ok(reader.post('/notifications/read', { through: '999' }));
+    await readAll(reader);
     await world.change({ venue: `Sala ${index}` });
     added.push((await countRows()) - before);
   }

@@ -134,9 +134,10 @@ test('a signal says whether the preferences changed, and skips the device that r
   await world.publish();
   const tablet = await world.secondDevice();
   const phone = await world.connect();
+  const [newer, older] = await world.inbox();
   for (const act of [
-    () => world.member.post('/notifications/read', { through: '1' }),
-    () => tablet.post('/notifications/read', { through: '2' }),
+    () => world.member.post('/notifications/read', { through: older.id }),
+    () => tablet.post('/notifications/read', { through: newer.id }),
     () => setPrefs(world.member, { news: false }),
     () => world.member.put(`/events/${event.id}/mute`),
   ]) {

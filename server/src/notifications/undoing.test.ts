@@ -2,7 +2,14 @@
 // server learns that they did.
 import { expect, test } from 'vitest';
 
-import { items, MINUTE, ok, register, setPrefs } from '../../test/client';
+import {
+  items,
+  MINUTE,
+  ok,
+  readAll,
+  register,
+  setPrefs,
+} from '../../test/client';
 import { anotherProcess, freezeWriting } from '../../test/locks';
 import { dataAtRest, serveCommand } from '../../test/program';
 import { startWorld } from '../../test/world';
@@ -73,7 +80,7 @@ test('so is one whose member has meanwhile read the rest of the edit', async () 
   const world = await worldWithSlip();
   await withoutWriting(world, () => world.member.get('/events'));
   await world.undo({ capacity: 50 });
-  await ok(world.member.post('/notifications/read', { through: '999' }));
+  await readAll(world.member);
   await world.runDue();
   expect(await world.bodies()).toEqual([
     `${CHANGED_BACK}\nVagas: 100 → 50`,
@@ -114,6 +121,6 @@ test('a notice reads the same after it is shown as before', async () => {
   expect(await world.bodies()).toEqual(['Vagas: 100 → 50']);
   await world.settle();
   expect(await world.bodies()).toEqual(['Vagas: 100 → 50']);
-  await ok(world.member.post('/notifications/read', { through: '999' }));
+  await readAll(world.member);
   expect(await world.bodies()).toEqual(['Vagas: 100 → 50']);
 });

@@ -74,7 +74,7 @@ export const pinMail =
         text: [
           ...pins.map(textOf),
           summary,
-          `Estou ciente: ${awareUrl(work, { userId, subjectId, noticeIds })}`,
+          `Estou ciente: ${await awareUrl(work, { userId, subjectId, noticeIds })}`,
           link,
         ].join('\n\n'),
       },

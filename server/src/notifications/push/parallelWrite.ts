@@ -59,7 +59,7 @@ export function startThread(write = 'require("node:fs").writeSync'): Worker {
   const thread = new Worker(
     `const write = ${write};
     require('node:worker_threads').parentPort.on('message',
-      (job) => (${writeShare})(job, write));`,
+      (job) => (${writeShare.toString()})(job, write));`,
     { eval: true, execArgv: [] }
   );
   // Without it, the main thread claims every write itself.
