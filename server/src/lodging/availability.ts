@@ -41,12 +41,13 @@ export async function withRoomsFree(
 }
 
 export async function withLargestParty<Room extends RoomType>(
-  { db, now }: Scope,
+  { db, now, service }: Scope,
   rooms: Room[]
 ): Promise<(Room & { largestParty: number })[]> {
   const rows = await db
     .selectFrom('reservations')
     .select((eb) => ['roomTypeId', eb.fn.max('guests').as('guests')])
+    .where('roomTypeId', 'in', service.engine.texts(rooms.map(({ id }) => id)))
     .where('status', 'in', ACTIVE_STATUSES)
     .where('checkOut', '>=', dayOf(now))
     .groupBy('roomTypeId')

@@ -183,8 +183,7 @@ const liveServices = (
     .selectAll('serviceRequests')
     .select(['name', 'checkIn', 'checkOut', 'details', 'consentVersion'])
     .select('reservations.status as stayStatus')
-    // Live reservations are far fewer than the services ever decided.
-    .where(sql<boolean>`"serviceRequests".status || '' = ${status}`)
+    .where(hasStatus('serviceRequests', status, query))
     .where('reservations.status', 'in', [
       ...ACTIVE_STATUSES,
       ...(status === 'approved' ? (['completed'] as const) : []),
