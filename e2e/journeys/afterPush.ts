@@ -77,6 +77,7 @@ export function afterPushJourneys(journey) {
         )
       );
       await app.expectTray([
+        { title: 'Confira as suas inscrições e reservas' },
         { title: 'Confira data e local: Fórum das Assembleias' },
       ]);
       await app.seeNo(/Perdida/);
