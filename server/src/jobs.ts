@@ -82,7 +82,7 @@ export async function startJobs(service: Service): Promise<Jobs> {
     if (Math.abs(now - tidiedAt) >= TIDY_EVERY_MS) {
       tidiedAt = now;
       for (const sweep of SWEEPS) {
-        while (!stopping.signal.aborted && (await service.write(sweep))){;}
+        while (!stopping.signal.aborted && (await service.write(sweep))) {}
       }
     }
   });
