@@ -63,8 +63,9 @@ describe.skipIf(onPostgres)('on the embedded database', () => {
     expect(photo.status).toBe(200);
     expect(await download(restored, member, id)).toEqual(photo);
     const [{ venue }] = await items(restored.as(member), '/events');
-    const [notice] = await items(restored.as(member), '/notifications');
-    expect(notice.body).toContain(`→ ${venue}`);
+    const notices = await items(restored.as(member), '/notifications');
+    const move = notices.find(({ type }) => type === 'event_updated');
+    expect(move.body).toContain(`→ ${venue}`);
   });
 
   test('data is overwritten only when asked, and never while served', async () => {
