@@ -70,15 +70,19 @@ export function afterPushJourneys(journey) {
       await app.see('Sessão Perdida');
       await app.settled();
 
+      const before = await app.banners();
       await stage.beginRestore();
       await eventually(async () =>
         expect(await app.frames()).toContainEqual(
           expect.objectContaining({ restored: true })
         )
       );
-      await app.expectTray([
-        { title: 'Confira as suas inscrições e reservas' },
-        { title: 'Confira data e local: Fórum das Assembleias' },
+      await app.expectBanners([
+        ...before,
+        {
+          title: '2 novos avisos',
+          body: expect.stringMatching(/^Confira data e local: Fórum/),
+        },
       ]);
       await app.seeNo(/Perdida/);
       // This version number was once the lost move's.
