@@ -22,6 +22,7 @@ import {
   loadReservation,
   type ReservationRow,
   reservationRows,
+  statusColumn,
 } from './reading';
 
 type Place = Pick<StayContent, 'address' | 'city'>;
@@ -71,7 +72,11 @@ export async function announceStayMove(
   }
   const booked = await reservationRows(work.db)
     .where('stayId', '=', before.id)
-    .where('status', 'in', ACTIVE_STATUSES)
+    .where(
+      statusColumn('reservations', { stayId: before.id }),
+      'in',
+      ACTIVE_STATUSES
+    )
     .where('checkOut', '>=', dayOf(work.now))
     .execute();
   for (const row of booked) {

@@ -10,7 +10,6 @@ import {
   SERVICE_NAMES,
   type ServiceRequest,
 } from '@agenda/contract';
-import { type RawBuilder, sql } from 'kysely';
 
 import { presentRequester } from '../accounts/profile';
 import {
@@ -25,10 +24,12 @@ import type { Scope } from '../platform/service';
 
 import {
   lastCheckOutServed,
+  type Narrowing,
   presentReservations,
   presentService,
   type ReservationRow,
   reservationRows,
+  statusColumn,
 } from './reading';
 
 const WARNINGS = {
@@ -47,18 +48,6 @@ const QUEUE_STATUS_OF = {
   approved: 'confirmed',
   declined: 'declined',
 } as const;
-
-type Narrowing = Pick<QueueQuery, 'eventId' | 'stayId'>;
-
-/** In a narrowed queue, keeps SQLite from walking all requests of the status. */
-function hasStatus(
-  table: 'reservations' | 'serviceRequests',
-  status: string,
-  { eventId, stayId }: Narrowing
-): RawBuilder<boolean> {
-  const unindexed = eventId || stayId ? sql`|| ''` : sql``;
-  return sql`${sql.ref(`${table}.status`)} ${unindexed} = ${status}`;
-}
 
 const about = (
   { db }: Scope,
@@ -121,7 +110,11 @@ export const reservationQueue: QueueSource = async (scope, query) => {
   }
   const page = (stored: QueueStatus | 'completed'): Promise<ReservationRow[]> =>
     seek(
-      about(scope, query).where(hasStatus('reservations', stored, query)),
+      about(scope, query).where(
+        statusColumn('reservations', query),
+        '=',
+        stored
+      ),
       ['reservations', 'createdAt', order],
       position
     )
@@ -146,7 +139,11 @@ export async function arrivals(
     order: 'asc' | 'desc'
   ): Promise<ReservationRow[]> =>
     seek(
-      about(scope, query).where(hasStatus('reservations', status, query)),
+      about(scope, query).where(
+        statusColumn('reservations', query),
+        '=',
+        status
+      ),
       ['reservations', 'checkIn', order],
       reached === status ? [checkIn, id] : undefined
     )
@@ -183,8 +180,8 @@ const liveServices = (
     .selectAll('serviceRequests')
     .select(['name', 'checkIn', 'checkOut', 'details', 'consentVersion'])
     .select('reservations.status as stayStatus')
-    .where(hasStatus('serviceRequests', status, query))
-    .where('reservations.status', 'in', [
+    .where(statusColumn('serviceRequests', query), '=', status)
+    .where(statusColumn('reservations', query), 'in', [
       ...ACTIVE_STATUSES,
       ...(status === 'approved' ? (['completed'] as const) : []),
     ])

@@ -5,10 +5,12 @@ import {
   isActive,
   type Page,
   type PageQuery,
+  type QueueQuery,
   type Reservation,
   type ServiceRequest,
   TIME_AND_PLACE,
 } from '@agenda/contract';
+import { type RawBuilder, sql } from 'kysely';
 
 import { groupBy } from '../platform/batch';
 import type { Db } from '../platform/database/engine';
@@ -45,6 +47,15 @@ export const reservationRows = (db: Db) =>
 export type ReservationRow = Awaited<
   ReturnType<ReturnType<typeof reservationRows>['execute']>
 >[number];
+
+export type Narrowing = Pick<QueueQuery, 'eventId' | 'stayId'>;
+
+/** For one event or stay, keeps SQLite from walking all rows of a status. */
+export const statusColumn = (
+  table: 'reservations' | 'serviceRequests',
+  { eventId, stayId }: Narrowing
+): RawBuilder<string> =>
+  sql`${sql.ref(`${table}.status`)} ${eventId || stayId ? sql`|| ''` : sql``}`;
 
 type Standing = Pick<Reservation, 'status' | 'checkOut'>;
 
