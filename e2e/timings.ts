@@ -89,10 +89,12 @@ async function measureParticipants(browser, { travellers }) {
   const app = await openTab(browser, stage.url, { watched: false });
   await app.signIn(stage.staff.email);
   await tapThrough(app, 'Gestão', 'Gerenciar eventos', /^Fórum/);
+  await app.see('Participantes');
+  const eventPage = app.page.url();
   await slowDown(app);
   const times = [];
   while (times.length < ROUNDS) {
-    await app.page.reload({ waitUntil: 'networkidle' });
+    await app.page.goto(eventPage, { waitUntil: 'networkidle' });
     await app.page
       .getByText('Participantes')
       .evaluate((row) => (row.ariaLabel = 'Participantes'));
