@@ -26,6 +26,8 @@ async function backedUpWorld() {
 
 const mailsTo = ({ email }, mails) => mails.filter(({ to }) => to === email);
 
+const bySubject = (a, b) => a.subject.localeCompare(b.subject);
+
 test('no id is given twice, so reading a lost notice hides no new one', async () => {
   const world = await backedUpWorld();
   const { event, member } = world;
@@ -48,11 +50,12 @@ test('no id is given twice, so reading a lost notice hides no new one', async ()
   for (const id of [...notices.map(({ id }) => id), ...(await ids(history))]) {
     expect(Number(id)).toBeGreaterThan(Math.max(...lost));
   }
-  expect(mailsTo(member, await world.mailsAfter(120))).toContainEqual(
-    expect.objectContaining({
-      subject: expect.stringContaining('Evento cancelado'),
-    })
-  );
+  expect(
+    mailsTo(member, await world.mailsAfter(120)).sort(bySubject)
+  ).toMatchObject([
+    { subject: 'Confira as suas inscrições e reservas' },
+    { subject: expect.stringContaining('Evento cancelado') },
+  ]);
 });
 
 test('travellers get the details that now hold, and staff are asked to check, once', async () => {
@@ -76,9 +79,10 @@ test('travellers get the details that now hold, and staff are asked to check, on
     sound: true,
   });
   const mails = await world.mailsAfter(10);
-  expect(
-    mailsTo(member, mails).filter(({ text }) => text.includes('Plenário 2'))
-  ).toHaveLength(1);
+  expect(mailsTo(member, mails).sort(bySubject)).toMatchObject([
+    { subject: 'Confira as suas inscrições e reservas' },
+    { text: expect.stringContaining('Plenário 2') },
+  ]);
   expect(mailsTo(staff, mails)).toMatchObject([
     { text: expect.stringContaining('Refaça as mudanças') },
   ]);
